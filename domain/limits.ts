@@ -1,0 +1,8 @@
+/** Limits that both the app and the server keep to. */
+
+export const PHOTO_MAX_BYTES = 2 * 1024 * 1024;
+export const PHOTO_MAX_EDGE = 1600;
+export const PHOTO_MAX_PIXELS = 50_000_000;
+
+export const CONTACTS_PER_LOOKUP = 2000;
+export const WATCHES_PER_SOCKET = 200;

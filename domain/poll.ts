@@ -1,0 +1,35 @@
+export const CATEGORIES = ['Fashion', 'Food', 'Travel', 'Money', 'Relationships', 'Work', 'Fun', 'Other'] as const;
+export const AUDIENCES = ['friends', 'public'] as const;
+export const CHOICES = ['A', 'B'] as const;
+export const WINNERS = ['A', 'B', 'tie'] as const;
+export const STATUSES = ['open', 'closed', 'deleted'] as const;
+export const VIAS = ['feed', 'quickpick'] as const;
+/** In minutes. */
+export const DURATIONS = [5, 15, 60, 360, 1440, 4320] as const;
+
+export type Category = (typeof CATEGORIES)[number];
+export type Audience = (typeof AUDIENCES)[number];
+export type Choice = (typeof CHOICES)[number];
+export type Winner = (typeof WINNERS)[number];
+export type Status = (typeof STATUSES)[number];
+export type Via = (typeof VIAS)[number];
+export type Duration = (typeof DURATIONS)[number];
+
+export interface Tally {
+  votesA: number;
+  votesB: number;
+}
+
+export function winnerOf({ votesA, votesB }: Tally): Winner {
+  if (votesA === votesB) return 'tie';
+  return votesA > votesB ? 'A' : 'B';
+}
+
+/** Whole percentages that add up to 100, or null with no votes. A half point goes to the leader. */
+export function percentages({ votesA, votesB }: Tally): Record<Choice, number> | null {
+  const total = votesA + votesB;
+  if (total === 0) return null;
+  const leader = Math.round((100 * Math.max(votesA, votesB)) / total);
+  const A = votesA >= votesB ? leader : 100 - leader;
+  return { A, B: 100 - A };
+}

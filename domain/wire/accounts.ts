@@ -1,0 +1,86 @@
+import { z } from 'zod';
+import { checkHandle } from '../handle';
+import { checkText, TEXT_RULES } from '../text';
+import { TITLES } from '../titles';
+import { checked, done, photoPath, time } from './common';
+
+export const quota = z.object({ remaining: z.number().nullable(), resetsAt: time });
+
+const notifPrefs = z.object({
+  friendPosts: z.boolean(),
+  results: z.boolean(),
+  nudges: z.boolean(),
+  requests: z.boolean(),
+  daily: z.boolean(),
+});
+
+export const me = z
+  .object({
+    id: z.string(),
+    handle: z.string().nullable().describe('Null until setup is finished.'),
+    displayName: z.string().nullable(),
+    photoPath: z.string().nullable(),
+    timeZone: z.string(),
+    findableByContacts: z.boolean(),
+    votesCast: z.number(),
+    closedVotes: z.number(),
+    majorityVotes: z.number(),
+    title: z.enum(TITLES),
+    isPro: z.boolean(),
+    proExpiresAt: time.nullable(),
+    subscription: z.object({ platform: z.enum(['ios', 'android']), willRenew: z.boolean() }).nullable(),
+    friendCount: z.number(),
+    waitingRequests: z.number(),
+    notifPrefs,
+    quota: z.object({ textPolls: quota, photoPolls: quota, quickPickVotes: quota }),
+  })
+  .meta({ id: 'Me' });
+
+const profileChange = z
+  .object({
+    displayName: checked(typed => checkText(TEXT_RULES.displayName, typed)),
+    handle: checked(checkHandle),
+    photoPath: photoPath.nullable(),
+    timeZone: z.string().max(64),
+    findableByContacts: z.boolean(),
+    notifPrefs: notifPrefs.partial(),
+  })
+  .partial();
+
+export const accountRoutes = {
+  'POST /auth/nonce': {
+    summary: 'Get a nonce that is good for one sign-in',
+    access: 'anyone',
+    answer: z.object({ nonce: z.string() }),
+  },
+  'POST /auth/apple': {
+    summary: 'Sign in with an Apple identity token',
+    access: 'anyone',
+    body: z.object({
+      identityToken: z.string().max(8192),
+      nonce: z.string().max(200),
+      authorizationCode: z.string().max(1024).nullish(),
+    }),
+    answer: z.object({ userId: z.string(), sessionToken: z.string(), isNew: z.boolean() }),
+  },
+  'POST /auth/apple/notifications': {
+    summary: "Receive Apple's account notifications",
+    access: 'anyone',
+    body: z.object({ payload: z.string().max(8192) }),
+    answer: done,
+  },
+  'POST /auth/sign-out': { summary: 'End this sign-in', access: 'account', answer: done },
+  'GET /me': { summary: 'Read your profile and quotas', access: 'account', answer: me },
+  'PATCH /me': { summary: 'Finish setup or edit your profile', access: 'account', body: profileChange, answer: me },
+  'DELETE /me': { summary: 'Delete your account', access: 'account', answer: done },
+  'PUT /me/push-token': {
+    summary: "Register this device's FCM token",
+    access: 'member',
+    body: z.object({ token: z.string().regex(/^[!-~]{1,2048}$/, 'Send the token that Firebase gave the app.') }),
+    answer: done,
+  },
+} as const;
+
+export type Me = z.output<typeof me>;
+export type Quota = z.output<typeof quota>;
+export type ProfileChange = z.output<typeof profileChange>;

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { CONTACTS_PER_LOOKUP } from '../limits';
+import { byId, done, id } from './common';
+
+export const person = z.object({
+  id: z.string(),
+  handle: z.string(),
+  displayName: z.string(),
+  photoPath: z.string().nullable(),
+});
+
+const people = z.object({ users: z.array(person) });
+const friendRequest = z.object({ id: z.string(), user: person });
+
+export const friendRoutes = {
+  'GET /users': {
+    summary: 'Search other people by the start of their handle',
+    access: 'member',
+    query: z.object({ handle: z.string().max(200) }),
+    answer: people,
+  },
+  'POST /contacts/matches': {
+    summary: 'Find people by the e-mail addresses in your contacts',
+    access: 'member',
+    body: z.object({ emails: z.array(z.string().max(320)).max(CONTACTS_PER_LOOKUP) }),
+    answer: people,
+  },
+  'GET /friends': {
+    summary: 'List your friends and waiting requests',
+    access: 'member',
+    answer: z.object({ friends: z.array(person), incoming: z.array(friendRequest), outgoing: z.array(friendRequest) }),
+  },
+  'DELETE /friends/:id': { summary: 'Remove a friend, by user id', access: 'member', params: byId, answer: done },
+  'POST /friend-requests': {
+    summary: 'Ask to be friends',
+    access: 'member',
+    body: z.object({ userId: id }),
+    answer: z.object({ id: z.string(), status: z.enum(['pending', 'accepted']) }),
+  },
+  'POST /friend-requests/:id/accept': { summary: 'Accept a request', access: 'member', params: byId, answer: done },
+  'POST /friend-requests/:id/decline': { summary: 'Decline a request', access: 'member', params: byId, answer: done },
+  'DELETE /friend-requests/:id': { summary: 'Cancel your request', access: 'member', params: byId, answer: done },
+} as const;
+
+export type Person = z.output<typeof person>;
+export type FriendRequest = z.output<typeof friendRequest>;

@@ -1,0 +1,50 @@
+import type { z } from 'zod';
+import { accountRoutes } from './accounts';
+import { billingRoutes } from './billing';
+import { friendRoutes } from './friends';
+import { mediaRoutes } from './media';
+import { pollRoutes } from './polls';
+import { safetyRoutes } from './safety';
+import { serviceRoutes } from './service';
+
+/**
+ * Who may call a route:
+ * - `member` has finished setup; `account` is signed in, perhaps without setup.
+ * - `voter` is a member whose sign-in is checked by the vote's own statement, which saves a query.
+ * - `optional` may be signed in; `anyone` needs no sign-in; `probe` also skips every limit.
+ */
+export type Access = 'member' | 'account' | 'voter' | 'optional' | 'anyone' | 'probe';
+
+export interface RouteContract {
+  summary: string;
+  access: Access;
+  params?: z.ZodType;
+  query?: z.ZodType;
+  headers?: z.ZodType;
+  body?: z.ZodType;
+  answer?: z.ZodType;
+}
+
+/** The HTTP API. The server validates, serialises and documents from it, and the app takes its types. */
+export const ROUTES = {
+  ...serviceRoutes,
+  ...accountRoutes,
+  ...pollRoutes,
+  ...mediaRoutes,
+  ...friendRoutes,
+  ...safetyRoutes,
+  ...billingRoutes,
+} as const satisfies Record<string, RouteContract>;
+
+export type RouteName = keyof typeof ROUTES;
+type Part = Exclude<keyof RouteContract, 'summary' | 'access'>;
+
+/** A part of a route as a client writes it. */
+export type Sent<R extends RouteName, P extends Part> =
+  (typeof ROUTES)[R] extends Record<P, infer Schema> ? z.input<Schema> : undefined;
+
+/** A part of a route after validation. */
+export type Parsed<R extends RouteName, P extends Part> =
+  (typeof ROUTES)[R] extends Record<P, infer Schema> ? z.output<Schema> : unknown;
+
+export type Answer<R extends RouteName> = Parsed<R, 'answer'>;

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { checkText, TEXT_RULES } from '../text';
+import { byId, checked, done, time } from './common';
+import { person } from './friends';
+
+const report = z.object({ reason: checked(typed => checkText(TEXT_RULES.reportReason, typed)) });
+
+const block = z.object({
+  id: z.string(),
+  user: person.nullable().describe('Null for the author of an anonymous poll.'),
+  createdAt: time,
+});
+
+export const safetyRoutes = {
+  'POST /polls/:id/reports': { summary: 'Report a poll', access: 'member', params: byId, body: report, answer: done },
+  'POST /users/:id/reports': { summary: 'Report a user', access: 'member', params: byId, body: report, answer: done },
+  'POST /polls/:id/block-author': { summary: "Block a poll's author", access: 'member', params: byId, answer: done },
+  'POST /users/:id/block': { summary: 'Block a user', access: 'member', params: byId, answer: done },
+  'GET /blocks': { summary: 'List your blocks', access: 'member', answer: z.object({ blocks: z.array(block) }) },
+  'DELETE /blocks/:id': { summary: 'Unblock', access: 'member', params: byId, answer: done },
+} as const;
+
+export type Block = z.output<typeof block>;
