@@ -1,0 +1,23 @@
+import type { ErrorCode } from '../../domain/errors';
+
+interface Details {
+  field?: string;
+  resetsAt?: Date;
+  retryAfterSeconds?: number;
+}
+
+/** A request that cannot be granted. Its message goes to the caller, and it is never reported as a fault. */
+export class Refusal extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly details: Details = {},
+  ) {
+    super(message);
+  }
+}
+
+/** One answer for all that is missing or not the caller's to see, so the two cannot be told apart. */
+export function notFound(): Refusal {
+  return new Refusal('not_found', "That doesn't exist, or isn't yours to see.");
+}
