@@ -1,0 +1,44 @@
+import {
+  createRemoteJWKSet,
+  errors,
+  jwtVerify,
+  type JWTClaimVerificationOptions,
+  type JWTPayload,
+  type JWTVerifyGetKey,
+} from 'jose';
+import { HOUR } from '../clock';
+import { Refusal } from '../http/refusal';
+
+interface Signer {
+  /** As callers should read it: "Apple". */
+  name: string;
+  keysUrl: string;
+}
+
+/** Gives a token's claims, or refuses it. `noun` names the token in the refusal. */
+export type TokenVerifier = (token: string, noun: string) => Promise<JWTPayload>;
+
+/** Verifies RS256 tokens against the key set that their signer publishes. */
+export function createTokenVerifier(signer: Signer, expected: JWTClaimVerificationOptions): TokenVerifier {
+  const keys = createRemoteJWKSet(new URL(signer.keysUrl), { cacheMaxAge: HOUR });
+
+  const keyFor: JWTVerifyGetKey = (header, token) =>
+    keys(header, token).catch((error: unknown) => {
+      if (error instanceof errors.JWKSNoMatchingKey || error instanceof errors.JWKSMultipleMatchingKeys) throw error;
+      throw new Refusal('unavailable', `${signer.name} can't be reached just now. Try again in a moment.`);
+    });
+
+  function faultOf(error: unknown): string {
+    if (error instanceof errors.JWTExpired) return 'has expired';
+    if (!(error instanceof errors.JWTClaimValidationFailed)) return `is not signed by ${signer.name}`;
+    return error.claim === 'aud' ? 'was issued for another app' : `has a wrong "${error.claim}" claim`;
+  }
+
+  return async (token, noun) => {
+    try {
+      return (await jwtVerify(token, keyFor, { algorithms: ['RS256'], clockTolerance: 30, ...expected })).payload;
+    } catch (error) {
+      throw error instanceof Refusal ? error : new Refusal('unauthorized', `The ${noun} ${faultOf(error)}.`);
+    }
+  };
+}
