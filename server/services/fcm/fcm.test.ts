@@ -1,0 +1,103 @@
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { startFcmStandIn } from '../../local/standIns/fcm';
+import { startGoogleStandIn } from '../../local/standIns/google';
+import { createFcm } from './fcm';
+import type { Push } from './message';
+import { outcomeOfResponse } from './outcome';
+
+const PUSH: Push = {
+  token: 'phone',
+  title: 'Title',
+  body: 'Body',
+  data: { type: 'nudge', pollId: 'p1' },
+  ttlSeconds: 900,
+  collapseId: 'p1',
+};
+
+async function start() {
+  const google = await startGoogleStandIn();
+  const standIn = await startFcmStandIn({ google });
+  onTestFinished(async () => void (await Promise.all([standIn.close(), google.close()])));
+  return { google, standIn, fcm: createFcm(standIn.settings) };
+}
+
+test('a push carries its channel, time to live and collapse id for both platforms', async () => {
+  const { fcm, standIn } = await start();
+  const sentAt = Math.floor(Date.now() / 1000);
+  expect(await fcm.send(PUSH)).toEqual({ fate: 'accepted' });
+
+  expect(standIn.pushes()).toEqual([{ token: 'phone', title: 'Title', body: 'Body', data: PUSH.data }]);
+  const [{ android, apns }] = standIn.messages();
+  expect(android).toMatchObject({ ttl: '900s', notification: { channel_id: 'nudge', tag: 'p1' } });
+  expect(apns?.headers?.['apns-collapse-id']).toBe('p1');
+  expect(Number(apns?.headers?.['apns-expiration'])).toBeGreaterThanOrEqual(sentAt + 900);
+});
+
+test('simultaneous sends share one access token, which is replaced once FCM refuses it', async () => {
+  const { fcm, google } = await start();
+  await Promise.all(Array.from({ length: 10 }, () => fcm.send(PUSH)));
+  expect(google.tokensIssued()).toBe(1);
+
+  google.revokeTokens();
+  expect(await fcm.send(PUSH)).toMatchObject({ fate: 'notAccepted', reason: 'FCM answered 401 UNAUTHENTICATED' });
+  expect(await fcm.send(PUSH)).toEqual({ fate: 'accepted' });
+});
+
+describe('ruling 22: how a send ends', () => {
+  test('an unregistered token is rejected, but a bad message is not blamed on its token', async () => {
+    const { fcm, standIn } = await start();
+    expect(await fcm.send({ ...PUSH, body: 'x'.repeat(5000) })).toMatchObject({ fate: 'notAccepted' });
+    standIn.unregister('phone');
+    expect(await fcm.send(PUSH)).toEqual({ fate: 'tokenRejected' });
+  });
+
+  test('a 503, a refused connection and a missing access token are certainly not accepted', async () => {
+    const { fcm, standIn, google } = await start();
+    google.setOutage('unavailable');
+    expect(await fcm.send(PUSH)).toMatchObject({ fate: 'notAccepted', reason: expect.stringContaining('No access') });
+    google.setOutage(null);
+    standIn.setOutage('unavailable');
+    expect(await fcm.send(PUSH)).toMatchObject({ fate: 'notAccepted', reason: 'FCM answered 503 UNAVAILABLE' });
+
+    const gone = await startFcmStandIn({ google });
+    await gone.close();
+    expect(await createFcm(gone.settings).send(PUSH)).toMatchObject({ fate: 'notAccepted' });
+  });
+
+  test("another service account's key gets no access token", async () => {
+    const [{ standIn }, other] = await Promise.all([start(), start()]);
+    const account = { ...standIn.settings.account, privateKey: other.google.account.privateKey };
+    const outcome = await createFcm({ ...standIn.settings, account }).send(PUSH);
+    expect(outcome).toMatchObject({ fate: 'notAccepted', reason: expect.stringContaining('invalid_grant') });
+  });
+
+  test('a send without an answer has an unknown fate, and is made once', async () => {
+    const { standIn } = await start();
+    standIn.loseAnswers(true);
+    expect(await createFcm({ ...standIn.settings, timeoutMs: 2000 }).send(PUSH)).toMatchObject({ fate: 'unknown' });
+    await expect.poll(() => standIn.pushes().length).toBe(1);
+  });
+
+  const fcmError = (errorCode: string) => [
+    { '@type': 'type.googleapis.com/google.firebase.fcm.v1.FcmError', errorCode },
+  ];
+  const badField = (field: string) => [{ fieldViolations: [{ field }] }];
+  test.each([
+    [400, 'INVALID_ARGUMENT', 'The registration token is not a valid FCM registration token', [], 'tokenRejected'],
+    [400, 'INVALID_ARGUMENT', 'Invalid argument', badField('message.token'), 'tokenRejected'],
+    [400, 'INVALID_ARGUMENT', 'Invalid argument', badField('message.android.ttl'), 'notAccepted'],
+    [401, 'UNAUTHENTICATED', 'Auth error from APNS', fcmError('THIRD_PARTY_AUTH_ERROR'), 'notAccepted'],
+    [403, 'PERMISSION_DENIED', 'SenderId mismatch', fcmError('SENDER_ID_MISMATCH'), 'notAccepted'],
+    [404, 'NOT_FOUND', 'No such project', [], 'notAccepted'],
+    [429, 'RESOURCE_EXHAUSTED', 'Quota exceeded', fcmError('QUOTA_EXCEEDED'), 'notAccepted'],
+    [500, 'INTERNAL', 'Internal error', fcmError('INTERNAL'), 'unknown'],
+  ])('%i %s "%s"', async (code, status, message, details, fate) => {
+    const response = Response.json({ error: { code, status, message, details } }, { status: code });
+    expect(await outcomeOfResponse(response)).toMatchObject({ fate });
+  });
+
+  test("Retry-After is passed on, even from a proxy's page", async () => {
+    const response = new Response('<h1>Busy</h1>', { status: 503, headers: { 'retry-after': '120' } });
+    expect(await outcomeOfResponse(response)).toMatchObject({ fate: 'notAccepted', retryAfterSeconds: 120 });
+  });
+});
