@@ -1,0 +1,7 @@
+const MAX_LENGTH = 320;
+
+/** Address books hold anything in an e-mail field, and one over-long entry would fail the whole look-up. */
+export function distinctEmails(entries: string[]): string[] {
+  const emails = entries.map(entry => entry.trim().toLowerCase());
+  return [...new Set(emails.filter(email => email.includes('@') && email.length <= MAX_LENGTH))];
+}

@@ -1,0 +1,66 @@
+import type { Client } from '@bugsnag/js';
+import { scrub } from './scrub';
+import type { ErrorReports, ReportError } from './types';
+
+const MAX_WAITING = 10;
+
+let client: Client | undefined;
+let userId: string | undefined;
+/** Errors from before the server has named a key and Bugsnag has loaded. */
+const waiting: [error: Error, unhandled: boolean][] = [];
+
+function send(error: Error, unhandled: boolean): void {
+  if (!client) {
+    if (waiting.length < MAX_WAITING) waiting.push([error, unhandled]);
+    return;
+  }
+  client.notify(error, event => {
+    event.setUser(userId);
+    event.unhandled = unhandled;
+    if (unhandled) event.severity = 'error';
+    // The page's address names a poll or a person.
+    event.request = {};
+    event.context = undefined;
+    event.clearMetadata('script');
+  });
+}
+
+export const reportError: ReportError = thrown => {
+  console.error(thrown);
+  send(scrub(thrown), false);
+};
+
+export const errorReports: ErrorReports = {
+  start() {
+    window.addEventListener('error', ({ error }) => error && send(scrub(error), true));
+    window.addEventListener('unhandledrejection', ({ reason }) => send(scrub(reason), true));
+  },
+
+  configure(bugsnag) {
+    if (!bugsnag) return;
+    import('@bugsnag/js').then(
+      ({ default: Bugsnag }) => {
+        client ??= Bugsnag.createClient({
+          apiKey: bugsnag.apiKey,
+          endpoints: { notify: bugsnag.notifyUrl, sessions: bugsnag.sessionsUrl },
+          appType: 'browser',
+          autoDetectErrors: false,
+          autoTrackSessions: false,
+          // Breadcrumbs would hold URLs, console output and the words on whatever was tapped.
+          enabledBreadcrumbTypes: [],
+          collectUserIp: false,
+          generateAnonymousId: false,
+          trackInlineScripts: false,
+          logger: null,
+        });
+        for (const [error, unhandled] of waiting.splice(0)) send(error, unhandled);
+      },
+      // Offline, or stopped by a content blocker.
+      () => {},
+    );
+  },
+
+  setUser(id) {
+    userId = id ?? undefined;
+  },
+};

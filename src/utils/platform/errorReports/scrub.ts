@@ -1,0 +1,21 @@
+const MAX_MESSAGE_LENGTH = 300;
+
+/** Engines and libraries put the data that they choked on in quotes, URLs or long tokens. */
+const PRIVATE_PARTS: [RegExp, string][] = [
+  [/["“].*["”]/gs, '"…"'],
+  [/(^|\W)'(?![\w$.]{1,40}')(.*)'/gs, "$1'…'"],
+  [/\b[a-z]+:\/\/\S+|\bdata:\S+/gi, '[url]'],
+  [/\S+@\S+/g, '[email]'],
+  [/Bearer \S+|(?=[\w.-]*\d)[\w.-]{20,}|[\w-]{40,}/g, '[token]'],
+];
+
+/** A copy with the name, the stack and a cleaned message. Causes and other fields can hold anything, so they stay. */
+export function scrub(thrown: unknown): Error {
+  if (!(thrown instanceof Error)) return new Error(`A value of type ${typeof thrown} was thrown.`);
+  const firstPart = thrown.message.slice(0, 10 * MAX_MESSAGE_LENGTH);
+  const message = PRIVATE_PARTS.reduce((text, [part, mask]) => text.replace(part, mask), firstPart);
+  const copy = new Error(message.slice(0, MAX_MESSAGE_LENGTH));
+  copy.name = thrown.name;
+  copy.stack = thrown.stack?.replace(thrown.message, () => copy.message);
+  return copy;
+}

@@ -1,0 +1,12 @@
+import type { AppConfig } from '../../../../domain/wire/service';
+
+/** For errors that point to a bug. Being offline and a refusal from the server are not worth a report. */
+export type ReportError = (error: unknown) => void;
+
+export interface ErrorReports {
+  /** For the entry file: from here on, uncaught errors are reported. */
+  start(): void;
+  /** Gives the browser its key, which comes from the server. A phone's is built in. */
+  configure(bugsnag: AppConfig['bugsnag']): void;
+  setUser(userId: string | null): void;
+}

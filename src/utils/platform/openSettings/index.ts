@@ -1,0 +1,8 @@
+import { Linking } from 'react-native';
+import type { OpenSettings } from './types';
+
+export const openSettings: OpenSettings = () =>
+  Linking.openSettings().then(
+    () => true,
+    () => false,
+  );

@@ -1,0 +1,25 @@
+export type PhotoOrigin = 'camera' | 'library';
+
+/** A JPEG within the upload limits. Plain JSON, so a draft can keep it, and `uri` shows in an Image. */
+export interface PickedPhoto {
+  uri: string;
+  width: number;
+  height: number;
+}
+
+export type PickResult =
+  | { kind: 'picked'; photo: PickedPhoto }
+  | { kind: 'cancelled' }
+  | { kind: 'denied' }
+  | { kind: 'refused'; reason: 'tooLarge' | 'unreadable' | 'noCamera'; message: string };
+
+/** For `XMLHttpRequest.send`, with the Content-Type `image/jpeg`. React Native streams the file at `uri`. */
+export type PhotoBody = Blob | { uri: string };
+
+export interface Photos {
+  pick(origin: PhotoOrigin): Promise<PickResult>;
+  /** Null when the system has cleared the file away since it was picked. */
+  body(photo: PickedPhoto): Promise<PhotoBody | null>;
+  /** Removes the device's copy, once the photo is uploaded, replaced or no longer wanted. */
+  discard(photo: PickedPhoto): Promise<void>;
+}

@@ -1,0 +1,1 @@
+export { unsupportedPush as push } from './unsupportedPush';

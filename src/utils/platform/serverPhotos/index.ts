@@ -1,0 +1,17 @@
+import { useMemo } from 'react';
+import { Image } from 'react-native';
+import { photoRequest } from './photoRequest';
+import type { ServerPhotos, UseServerPhoto } from './types';
+
+export const useServerPhoto: UseServerPhoto = ({ photoPath, size, sessionToken }) =>
+  useMemo(() => photoRequest({ photoPath, size, sessionToken }), [photoPath, size, sessionToken]);
+
+export const serverPhotos: ServerPhotos = {
+  prefetch(photo) {
+    const { uri, headers } = photoRequest(photo);
+    // Image.prefetch cannot send headers. Measuring loads through the same cache.
+    Image.getSizeWithHeaders(uri, headers).catch(() => {});
+  },
+
+  forget() {},
+};

@@ -1,0 +1,21 @@
+import { browserStorage } from '../storage/browserStorage';
+import type { Session, SessionVault } from './types';
+
+const KEY = 'quickpoll.session';
+
+// Tabs that share a sign-in also share the cache, so none may carry on as the previous account.
+window.addEventListener('storage', event => {
+  if (event.key === KEY) window.location.reload();
+});
+
+export const sessionVault: SessionVault = {
+  async read() {
+    try {
+      return JSON.parse(browserStorage().getItem(KEY) ?? 'null') as Session | null;
+    } catch {
+      return null;
+    }
+  },
+  save: async ({ userId, sessionToken }) => browserStorage().setItem(KEY, JSON.stringify({ userId, sessionToken })),
+  clear: async () => browserStorage().removeItem(KEY),
+};

@@ -1,0 +1,16 @@
+import type { ShareLink } from './types';
+
+export const shareLink: ShareLink = async ({ message, url }) => {
+  try {
+    await navigator.share({ text: message, url });
+    return 'shared';
+  } catch (error) {
+    if (error instanceof DOMException && error.name === 'AbortError') return 'cancelled';
+  }
+  try {
+    await navigator.clipboard.writeText(url);
+    return 'copied';
+  } catch {
+    return 'failed';
+  }
+};
