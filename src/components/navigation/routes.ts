@@ -1,0 +1,39 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+import type { PaywallReason } from '../../utils/links/destination';
+
+export type LegalPage = 'terms' | 'privacy' | 'support';
+
+export type TabRoutes = {
+  Home: undefined;
+  QuickPick: undefined;
+  Create: undefined;
+  Profile: undefined;
+};
+
+export type Routes = {
+  SignIn: undefined;
+  ProfileSetup: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** `from` is the handle in an author's link to a friends-only poll. `prompt` says why sharing is offered. */
+  PollDetail: { id: string; from?: string; prompt?: 'posted' | 'nudge' };
+  Friends: undefined;
+  Invite: { handle: string };
+  EditProfile: undefined;
+  NotificationSettings: undefined;
+  Subscription: undefined;
+  Blocked: undefined;
+  DeleteAccount: undefined;
+  Paywall: { reason?: PaywallReason } | undefined;
+  Legal: { page: LegalPage };
+};
+
+export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation types useNavigation() from here.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends Routes {}
+  }
+}

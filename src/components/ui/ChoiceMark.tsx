@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Choice } from '../../../domain/poll';
+import { useColors } from '../../utils/theme';
+import { Text } from './Text';
+
+/** A is a light circle and B a dark square, so that neither rests on hue alone. */
+export function ChoiceMark({ choice, size = 28 }: { choice: Choice; size?: number }): ReactElement {
+  const { solid, onSolid } = useColors()[choice];
+  const borderRadius = size / (choice === 'A' ? 2 : 4);
+  return (
+    <View aria-hidden style={[styles.mark, { width: size, height: size, borderRadius, backgroundColor: solid }]}>
+      <Text variant="chip" allowFontScaling={false} style={{ color: onSolid, fontSize: size * 0.56, lineHeight: size }}>
+        {choice}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ mark: { alignItems: 'center', justifyContent: 'center' } });

@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../utils/theme';
+import { Pickle, type Mood } from './Pickle';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  message?: string;
+  mood?: Mood;
+  /** The button that says what to do next. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ title, message, mood = 'curious', children }: Props): ReactElement {
+  return (
+    <View style={styles.empty}>
+      <Pickle mood={mood} size={112} />
+      <Text variant="heading" role="heading" aria-level={2} center>
+        {title}
+      </Text>
+      {!!message && (
+        <Text color="muted" center>
+          {message}
+        </Text>
+      )}
+      {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.xs, padding: space.lg },
+  actions: { minWidth: 180, maxWidth: '100%', gap: space.sm, paddingTop: space.md },
+});

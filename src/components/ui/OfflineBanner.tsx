@@ -1,0 +1,35 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { observer } from 'mobx-react';
+import { View } from 'react-native';
+import { connection } from '../../utils/stores/connection';
+import { makeStyles, radius, space } from '../../utils/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** Draws nothing while the app is online. */
+export const OfflineBanner = observer(function OfflineBanner() {
+  const styles = useStyles();
+  if (!connection.offline) return null;
+  return (
+    <View role="alert" aria-live="polite" style={styles.banner}>
+      <Icon icon={WifiOff} color="ground" size={16} />
+      <Text variant="chip" color="ground">
+        Offline
+      </Text>
+    </View>
+  );
+});
+
+const useStyles = makeStyles(colors => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    marginHorizontal: space.lg,
+    marginBottom: space.sm,
+    padding: 6,
+    borderRadius: radius.sm,
+    backgroundColor: colors.muted,
+  },
+}));

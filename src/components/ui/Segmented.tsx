@@ -1,0 +1,65 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { makeStyles, radius, space, TOUCH, useLargeText } from '../../utils/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export interface Segment<Value> {
+  value: Value;
+  label: string;
+  icon?: LucideIcon;
+}
+
+interface Props<Value> {
+  label: string;
+  segments: readonly Segment<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function Segmented<Value extends string>({ label, segments, value, onChange }: Props<Value>): ReactElement {
+  const styles = useStyles();
+  const largeText = useLargeText();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {segments.map(segment => {
+        const selected = segment.value === value;
+        const color = selected ? 'ground' : 'muted';
+        return (
+          <Pressable
+            key={segment.value}
+            role="radio"
+            aria-label={segment.label}
+            aria-checked={selected}
+            onPress={() => onChange(segment.value)}
+            style={({ pressed }) => [styles.segment, pressed && styles.pressed, selected && styles.selected]}
+          >
+            {segment.icon && !largeText && <Icon icon={segment.icon} color={color} size={16} />}
+            <Text variant="chip" color={color}>
+              {segment.label}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  track: { flexDirection: 'row', backgroundColor: colors.sunken, borderRadius: radius.md },
+  segment: {
+    flexGrow: 1,
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: space.md,
+    borderRadius: radius.md,
+    borderWidth: 3,
+    borderColor: colors.sunken,
+  },
+  pressed: { backgroundColor: colors.line },
+  selected: { backgroundColor: colors.ink },
+}));

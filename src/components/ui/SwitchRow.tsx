@@ -1,0 +1,34 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { Switch } from 'react-native';
+import { PICKLE, useColors } from '../../utils/theme';
+import { ListRow } from './ListRow';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  icon?: LucideIcon;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+export function SwitchRow({ value, onChange, disabled, ...row }: Props): ReactElement {
+  const colors = useColors();
+  return (
+    <ListRow
+      {...row}
+      trailing={
+        <Switch
+          aria-label={row.title}
+          value={value}
+          onValueChange={onChange}
+          disabled={disabled}
+          thumbColor={PICKLE.white}
+          trackColor={{ false: colors.outline, true: PICKLE.shade }}
+          ios_backgroundColor={colors.outline}
+        />
+      }
+    />
+  );
+}

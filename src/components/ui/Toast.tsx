@@ -1,0 +1,62 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import { observer } from 'mobx-react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { notices, type Notice } from '../../utils/stores/notices';
+import { makeStyles, radius, space } from '../../utils/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+const ICONS = { info: Info, success: CircleCheck, error: CircleAlert };
+
+const DROP: CSSAnimationProperties = {
+  animationName: { from: { transform: [{ translateY: -24 }] }, to: { transform: [{ translateY: 0 }] } },
+  animationDuration: 160,
+  animationTimingFunction: 'ease-out',
+};
+
+/** Draws `notices.current` at the top, clear of the keyboard, the tab bar and the thumb. */
+export const Toast = observer(function Toast() {
+  const styles = useStyles();
+  const top = useSafeAreaInsets().top + space.sm;
+  const notice = notices.current;
+  return (
+    <View role="status" style={[styles.host, { top }]}>
+      {notice && <Message key={notice.id} {...notice} />}
+    </View>
+  );
+});
+
+function Message({ message, tone }: Notice): ReactElement {
+  const styles = useStyles();
+  const still = useReducedMotion();
+  useAnnouncement(message);
+  return (
+    <Animated.View style={[styles.toast, !still && DROP]}>
+      <Icon icon={ICONS[tone]} color="ground" />
+      <Text variant="strong" color="ground" style={styles.message}>
+        {message}
+      </Text>
+    </Animated.View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  host: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center', pointerEvents: 'none' },
+  toast: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.md,
+    backgroundColor: colors.ink,
+  },
+  message: { flexShrink: 1 },
+}));
