@@ -1,6 +1,6 @@
-import Fastify from 'fastify';
+import Bugsnag from '@bugsnag/js';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { addOutages } from '../../local/standIns/outages';
+import { serveOnLoopback } from '../../local/standIns/loopback';
 import { createErrorReports } from './bugsnag';
 
 const API_KEY = '0123456789abcdef0123456789abcdef';
@@ -9,13 +9,16 @@ const PRIVATE = ['tacos', 'or', 'ramen'].join('-');
 
 async function startBugsnag() {
   const received: { url: string; key: unknown; body: any }[] = [];
-  const app = Fastify({ forceCloseConnections: true });
-  const outages = addOutages(app);
-  app.post('/*', async ({ url, headers, body }) => void received.push({ url, key: headers['bugsnag-api-key'], body }));
-  const url = await app.listen({ host: '127.0.0.1', port: 0 });
-  onTestFinished(() => app.close());
+  const server = await serveOnLoopback(app => {
+    app.post(
+      '/*',
+      async ({ url, headers, body }) => void received.push({ url, key: headers['bugsnag-api-key'], body }),
+    );
+  });
+  onTestFinished(server.close);
+  const { url } = server;
   const reports = createErrorReports({ apiKey: API_KEY, notifyUrl: `${url}/notify`, sessionsUrl: `${url}/sessions` });
-  return { ...outages, received, reports };
+  return { ...server, received, reports };
 }
 
 test('an error reaches Bugsnag with its class, message and stack', async () => {
@@ -44,18 +47,17 @@ test("no report carries console output, an error's properties or cause, or a thr
 
 test('a storm of errors sends a bounded number, and a Bugsnag that hangs cannot hold up a stop', async () => {
   const bugsnag = await startBugsnag();
-  bugsnag.setOutage('hang');
+  bugsnag.setCondition('slow');
   for (let count = 0; count < 500; count++) bugsnag.reports.reportError(new Error('Again'));
   await bugsnag.reports.flush();
-  await expect.poll(bugsnag.turnedAway, { timeout: 20_000 }).toBe(20);
+  await expect.poll(bugsnag.held, { timeout: 20_000 }).toBe(20);
 
-  bugsnag.setOutage(null);
+  bugsnag.setCondition('up');
   bugsnag.reports.reportError(new Error('Later'));
-  await expect.poll(() => bugsnag.received.length, { timeout: 20_000 }).toBe(1);
+  await expect.poll(() => bugsnag.received.length, { timeout: 20_000 }).toBe(21);
 });
 
 test('without a key no client is made, and reporting still works', async () => {
-  const { default: Bugsnag } = await import('@bugsnag/js');
   const createClient = vi.spyOn(Bugsnag, 'createClient');
   const reports = createErrorReports(null);
   reports.reportError(new Error('Unheard'));

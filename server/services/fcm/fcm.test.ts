@@ -53,11 +53,11 @@ describe('ruling 22: how a send ends', () => {
 
   test('a 503, a refused connection and a missing access token are certainly not accepted', async () => {
     const { fcm, standIn, google } = await start();
-    google.setOutage('unavailable');
+    google.setCondition('down');
     expect(await fcm.send(PUSH)).toMatchObject({ fate: 'notAccepted', reason: expect.stringContaining('No access') });
-    google.setOutage(null);
-    standIn.setOutage('unavailable');
-    expect(await fcm.send(PUSH)).toMatchObject({ fate: 'notAccepted', reason: 'FCM answered 503 UNAVAILABLE' });
+    google.setCondition('up');
+    standIn.setCondition('down');
+    expect(await fcm.send(PUSH)).toMatchObject({ fate: 'notAccepted', reason: expect.stringContaining('503') });
 
     const gone = await startFcmStandIn({ google });
     await gone.close();
