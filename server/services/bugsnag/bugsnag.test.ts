@@ -47,14 +47,14 @@ test("no report carries console output, an error's properties or cause, or a thr
 
 test('a storm of errors sends a bounded number, and a Bugsnag that hangs cannot hold up a stop', async () => {
   const bugsnag = await startBugsnag();
-  bugsnag.setCondition('slow');
+  bugsnag.setOutage('hang');
   for (let count = 0; count < 500; count++) bugsnag.reports.reportError(new Error('Again'));
   await bugsnag.reports.flush();
-  await expect.poll(bugsnag.held, { timeout: 20_000 }).toBe(20);
+  await expect.poll(bugsnag.turnedAway, { timeout: 20_000 }).toBe(20);
 
-  bugsnag.setCondition('up');
+  bugsnag.setOutage(null);
   bugsnag.reports.reportError(new Error('Later'));
-  await expect.poll(() => bugsnag.received.length, { timeout: 20_000 }).toBe(21);
+  await expect.poll(() => bugsnag.received.length, { timeout: 20_000 }).toBe(1);
 });
 
 test('without a key no client is made, and reporting still works', async () => {

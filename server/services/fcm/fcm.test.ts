@@ -53,10 +53,10 @@ describe('ruling 22: how a send ends', () => {
 
   test('a 503, a refused connection and a missing access token are certainly not accepted', async () => {
     const { fcm, standIn, google } = await start();
-    google.setCondition('down');
+    google.setOutage('unavailable');
     expect(await fcm.send(PUSH)).toMatchObject({ fate: 'notAccepted', reason: expect.stringContaining('No access') });
-    google.setCondition('up');
-    standIn.setCondition('down');
+    google.setOutage(null);
+    standIn.setOutage('unavailable');
     expect(await fcm.send(PUSH)).toMatchObject({ fate: 'notAccepted', reason: expect.stringContaining('503') });
 
     const gone = await startFcmStandIn({ google });
