@@ -1,0 +1,60 @@
+/**
+ * Slurs and sexual abuse. Everyday swearing is left out on purpose, and obscenity's own list is not used because it
+ * refuses innocent words. Terms are in obscenity's pattern syntax: [x] is optional and | is the edge of a word.
+ */
+
+/** Long or odd enough to mean the same inside a run of letters, such as a handle. */
+const ANYWHERE = [
+  ...['nigger', 'nigga', 'niglet', 'jigaboo', 'porch[ ]monkey', 'jungle[ ]bunny', 'wetback', 'towel[ ]head|'],
+  ...['raghead', 'camel[ ]jockey', 'zipperhead', 'ching[ ]chong', 'heil[ ]hitler', 'sieg[ ]heil', 'gas[ ]the[ ]jews'],
+  ...['faggot', 'bull[ ]dyke', 'shemale', 'tranny', 'trannies', 'retarded', 'mongoloid'],
+  ...['cunt', 'whore', 'slut', 'cock[ ]suck', 'dick[ ]suck', 'cumshot', 'cum[ ]dump', 'blowjob', 'handjob', 'gangbang'],
+  ...[
+    'gang[ ]rape',
+    'child[ ]rapist',
+    'p[a]edophil',
+    'child[ ]molest',
+    'child[ ]porn',
+    'kiddie[ ]porn',
+    'revenge[ ]porn',
+  ],
+  ...['jailbait', 'lolicon', 'send[ ]nudes', 'suck[ ]my[ ]dick', 'suck[ ]my[ ]cock|'],
+];
+
+/** Short enough to sit inside innocent words, so they count only on their own. */
+const WHOLE_WORDS = [
+  ...['kike[s]', 'paki[s]', 'gook[s]', 'spic[s]', 'chink[s]', 'beaner[s]', 'darkie[s]', 'pikey[s]', 'coons', 'japs'],
+  ...['fag[s]', 'fagot[s]', 'homos', 'retard[s]', 'blow job[s]', 'dick[ ]pic[s]', 'p[a]edo[s]'],
+  ...['rape[s]', 'raped', 'raping', 'rapist[s]', 'molest[s]', 'molested', 'molester[s]', 'molesting', 'incest'],
+  'bestiality',
+];
+
+/** Also surnames or plain words, so they count only after an insult. */
+const TWO_FACED = ['coon', 'dyke[s]', 'negro[e][s]', 'homo', 'jap', 'wop[s]', 'queer[s]', 'kike', 'paki', 'gook'];
+const INSULTS = ['you', 'dirty', 'filthy', 'stupid', 'ugly', 'fat', 'damn', 'fucking', 'fuck', 'hate', 'kill all'];
+
+export const OFFENSIVE_PATTERNS = [
+  ...ANYWHERE,
+  ...WHOLE_WORDS.map(word => `|${word}|`),
+  ...INSULTS.flatMap(insult => TWO_FACED.map(word => `|${insult}[ ]${word}|`)),
+];
+
+/** First names, which pass when they are written with their capital. */
+export const GIVEN_NAMES = ['Kike', 'Paki', 'Gook'];
+
+export const INNOCENT_TERMS = [
+  ...[
+    'scunthorpe',
+    'snigger',
+    'niggard',
+    'slutsk',
+    'slutz',
+    'slutter',
+    'whorehound',
+    'spic and span',
+    'spic n span',
+    'doo wop',
+  ],
+  ...['chink in', 'chinks in', 'chink of', 'maine coons', 'jung gook', 'dong gook', 'fag end', 'que pedo', 'qué pedo'],
+  ...['râpé', 'râpe', 'rape seed', 'oilseed rape', 'broccoli rape', 'en retard', 'du retard', 'de retard'],
+];
