@@ -1,6 +1,7 @@
 /**
  * Slurs and sexual abuse. Everyday swearing is left out on purpose, and obscenity's own list is not used because it
  * refuses innocent words. Terms are in obscenity's pattern syntax: [x] is optional and | is the edge of a word.
+ * Repeated vowels other than o are read as one.
  */
 
 /** Long or odd enough to mean the same inside a run of letters, such as a handle. */
@@ -30,7 +31,7 @@ const WHOLE_WORDS = [
 ];
 
 /** Also surnames or plain words, so they count only after an insult. */
-const TWO_FACED = ['coon', 'dyke[s]', 'negro[e][s]', 'homo', 'jap', 'wop[s]', 'queer[s]', 'kike', 'paki', 'gook'];
+const TWO_FACED = ['coon', 'dyke[s]', 'negro[e][s]', 'homo', 'jap', 'wop[s]', 'que[e]r[s]', 'kike', 'paki', 'gook'];
 const INSULTS = ['you', 'dirty', 'filthy', 'stupid', 'ugly', 'fat', 'damn', 'fucking', 'fuck', 'hate', 'kill all'];
 
 export const OFFENSIVE_PATTERNS = [
