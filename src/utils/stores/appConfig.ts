@@ -1,0 +1,27 @@
+import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import type { AppConfig } from '../../../domain/wire/service';
+import { api } from '../api/client';
+import { errorReports } from '../platform/errorReports';
+
+class AppConfigStore {
+  value: AppConfig | null = null;
+
+  constructor() {
+    makeAutoObservable(this, { value: observableRef }, { autoBind: true });
+  }
+
+  /** Rejects when the server is out of reach. */
+  async require(): Promise<AppConfig> {
+    if (this.value) return this.value;
+    const config = await api('GET /config');
+    errorReports.configure(config.bugsnag);
+    return runInAction(() => (this.value = config));
+  }
+
+  /** Loads ahead of need. A failure shows later, when something requires the settings. */
+  async load(): Promise<void> {
+    await this.require().catch(() => {});
+  }
+}
+
+export const appConfig = new AppConfigStore();

@@ -1,0 +1,161 @@
+import { computedStruct, makeAutoObservable, observableRef, runInAction } from 'mobx';
+import type { Choice } from '../../../domain/poll';
+import { api } from '../api/client';
+import { messageOf } from '../api/errors';
+import { serverPhotos } from '../platform/serverPhotos';
+import { connection } from './connection';
+import { destinations } from './destinations';
+import { polls } from './polls';
+import { quotaOf } from './quota';
+import { session } from './session';
+import { castVote } from './vote';
+
+/** The next hand is fetched while this many cards remain, so that swiping never waits for it. */
+const LOW_WATER = 10;
+const PHOTOS_AHEAD = 6;
+
+/** The Quick Pick deck. */
+class QuickPick {
+  error: string | null = null;
+  /** The poll of the latest vote, whose result shows under the deck. */
+  lastVotedId: string | null = null;
+  private deck: string[] = [];
+  private skipped = new Set<string>();
+  /** Undefined before the first hand, and null after the last. */
+  private cursor: string | null | undefined = undefined;
+  private dealing = false;
+  private round = 0;
+
+  constructor() {
+    makeAutoObservable<this, 'deck' | 'skipped'>(
+      this,
+      { deck: observableRef, skipped: false, cards: computedStruct },
+      { autoBind: true },
+    );
+    polls.keep(() => [...this.deck, this.lastVotedId ?? '']);
+  }
+
+  /** Ids, top card first. A poll that closes, or is voted on elsewhere, drops out by itself. */
+  get cards(): string[] {
+    return this.deck.filter(id => {
+      const poll = polls.confirmed(id);
+      return poll?.status === 'open' && !poll.myVote && polls.isListed(id) && !polls.get(id)?.myVote;
+    });
+  }
+
+  get isExhausted(): boolean {
+    return this.cursor === null && this.cards.length === 0;
+  }
+
+  get needsCards(): boolean {
+    return this.cards.length < LOW_WATER && this.cursor !== null && !this.dealing && this.error === null;
+  }
+
+  /** Null is unlimited. */
+  get votesLeft(): number | null {
+    const remaining = quotaOf('quickPickVotes')?.remaining ?? null;
+    return remaining === null ? null : Math.max(0, remaining - polls.quickPickVotesOnTheirWay);
+  }
+
+  get canVote(): boolean {
+    return !connection.offline && this.votesLeft !== 0;
+  }
+
+  /** Tells at once whether the card was taken. The server's answer follows, and a refused card comes back. */
+  vote(id: string, choice: Choice): boolean {
+    if (!this.cards.includes(id) || connection.refuseIfOffline()) return false;
+    if (this.votesLeft === 0) {
+      this.showPaywall();
+      return false;
+    }
+    const voted = castVote(id, choice, 'quickpick');
+    this.take(id);
+    this.lastVotedId = id;
+    void voted.then(counted => this.settle(id, counted));
+    return true;
+  }
+
+  skip(id: string): void {
+    this.skipped.add(id);
+    this.take(id);
+  }
+
+  /** Brings skipped polls back, and looks for new ones. */
+  refresh(): void {
+    this.skipped.clear();
+    this.dealAgain();
+  }
+
+  dealAgain(): void {
+    this.deck = [];
+    this.lookAgain();
+  }
+
+  /** Looks for polls that were posted since the last hand, or retries one that failed. */
+  lookAgain(): void {
+    this.round++;
+    this.cursor = undefined;
+    this.dealing = false;
+    this.error = null;
+  }
+
+  async deal(): Promise<void> {
+    const { round } = this;
+    this.dealing = true;
+    try {
+      const page = await api('GET /quick-pick', { query: { cursor: this.cursor ?? undefined } });
+      if (round !== this.round) return;
+      runInAction(() => {
+        const dealt = polls.absorb(page.polls).filter(id => !this.skipped.has(id));
+        this.deck = [...new Set([...this.cards, ...dealt])];
+        this.cursor = page.nextCursor;
+        this.dealing = false;
+        this.preloadPhotos();
+      });
+    } catch (error) {
+      if (round !== this.round) return;
+      runInAction(() => {
+        this.error = messageOf(error);
+        this.dealing = false;
+      });
+    }
+  }
+
+  reset(): void {
+    this.lastVotedId = null;
+    this.refresh();
+  }
+
+  private take(id: string): void {
+    this.deck = this.deck.filter(card => card !== id);
+    this.preloadPhotos();
+  }
+
+  private settle(id: string, counted: boolean): void {
+    if (counted) {
+      if (this.votesLeft === 0 && polls.quickPickVotesOnTheirWay === 0) this.showPaywall();
+      return;
+    }
+    // Behind the top card, which may be under the user's finger.
+    const { cards } = this;
+    this.deck = [...new Set([...cards.slice(0, 1), id, ...cards.slice(1)])];
+    if (this.lastVotedId === id) this.lastVotedId = null;
+  }
+
+  private showPaywall(): void {
+    destinations.open({ screen: 'Paywall', reason: 'quickPickVotes' });
+  }
+
+  private preloadPhotos(): void {
+    const sessionToken = session.token;
+    for (const id of this.cards.slice(0, PHOTOS_AHEAD)) {
+      const poll = polls.confirmed(id);
+      for (const option of [poll?.optionA, poll?.optionB]) {
+        if (option?.kind !== 'photo' || !sessionToken) continue;
+        serverPhotos.prefetch({ photoPath: option.photoPath, size: 'card', sessionToken });
+      }
+    }
+  }
+}
+
+export const quickPick = new QuickPick();

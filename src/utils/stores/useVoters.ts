@@ -1,0 +1,39 @@
+import { reaction } from 'mobx';
+import { useEffect, useMemo } from 'react';
+import type { Voter } from '../../../domain/wire/polls';
+import { api } from '../api/client';
+import { hasCode } from '../api/errors';
+import { connection } from './connection';
+import { PagedList } from './PagedList';
+import { polls } from './polls';
+import { session } from './session';
+
+const RELOAD_AT_MOST_EVERY_MS = 1000;
+
+function votersOf(id: string): PagedList<Voter> {
+  return new PagedList(
+    async cursor => {
+      try {
+        const page = await api('GET /polls/:id/voters', { params: { id }, query: { cursor } });
+        return { items: page.voters, nextCursor: page.nextCursor };
+      } catch (error) {
+        if (hasCode(error, 'subscription')) await session.refresh();
+        throw error;
+      }
+    },
+    voter => voter.id,
+  );
+}
+
+/** Who voted on the user's own poll. It keeps up with the live count. */
+export function useVoters(pollId: string, enabled: boolean): PagedList<Voter> {
+  const voters = useMemo(() => votersOf(pollId), [pollId]);
+  useEffect(() => {
+    if (!enabled) return;
+    void voters.load();
+    return reaction(() => `${polls.confirmed(pollId)?.version} ${connection.offline}`, voters.load, {
+      delay: RELOAD_AT_MOST_EVERY_MS,
+    });
+  }, [voters, pollId, enabled]);
+  return voters;
+}
