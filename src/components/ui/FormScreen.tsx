@@ -1,7 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, useState, type ReactElement, type ReactNode } from 'react';
+import { use, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { EDGE, makeStyles, space } from '../../utils/theme';
 import { Screen, type ScreenFrameProps } from './Screen';
 import { useBottomInset } from './useBottomInset';
@@ -9,12 +13,13 @@ import { useBottomInset } from './useBottomInset';
 interface Props extends ScreenFrameProps {
   /** The form's main button. It stays in view, and rides on top of the keyboard. */
   footer: ReactNode;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** Leaves a focused field's error line in view too. */
 const ROOM_UNDER_FIELD = 48;
 
-export function FormScreen({ footer, children, ...frame }: Props): ReactElement {
+export function FormScreen({ footer, scrollRef, children, ...frame }: Props): ReactElement {
   const styles = useStyles();
   const inset = useBottomInset();
   const tabBar = use(BottomTabBarHeightContext) ?? 0;
@@ -22,6 +27,7 @@ export function FormScreen({ footer, children, ...frame }: Props): ReactElement 
   return (
     <Screen {...frame}>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight + ROOM_UNDER_FIELD}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

@@ -10,16 +10,20 @@ export interface HeaderProps {
   title: string;
   /** A pushed screen has a Back button and a smaller title. */
   back?: boolean;
+  /** Drawn in the title's place. */
+  heading?: ReactNode;
   actions?: ReactNode;
 }
 
-export function Header({ title, back, actions }: HeaderProps): ReactElement {
+export function Header({ title, back, heading, actions }: HeaderProps): ReactElement {
   return (
     <View style={styles.header}>
       {back && <BackButton />}
-      <Text variant={back ? 'heading' : 'title'} role="heading" numberOfLines={2} style={styles.title}>
-        {title}
-      </Text>
+      {heading ?? (
+        <Text variant={back ? 'heading' : 'title'} role="heading" numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+      )}
       {actions}
     </View>
   );

@@ -1,0 +1,88 @@
+import AtSign from 'lucide-react-native/icons/at-sign';
+import { observer } from 'mobx-react';
+import { useRef, type ComponentRef } from 'react';
+import type { TextInput } from 'react-native';
+import { HANDLE_MAX, HANDLE_MIN } from '../../../domain/handle';
+import { TEXT_RULES } from '../../../domain/text';
+import { session } from '../../utils/stores/session';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Field } from '../ui/Field';
+import { FormScreen } from '../ui/FormScreen';
+import type { HeaderProps } from '../ui/Header';
+import { Icon } from '../ui/Icon';
+import { Notice } from '../ui/Notice';
+import { SwitchRow } from '../ui/SwitchRow';
+import { DiscardGuard } from './DiscardGuard';
+import { ProfilePhotoField } from './ProfilePhotoField';
+import { useProfileForm } from './useProfileForm';
+
+interface Props extends HeaderProps {
+  submitLabel: string;
+  onSaved?: () => void;
+}
+
+/** The whole screen for both Profile Setup and Edit profile. */
+export const ProfileForm = observer(function ProfileForm({ submitLabel, onSaved, ...header }: Props) {
+  const { values, errors, isSaving, isChanged, edit, save } = useProfileForm();
+  const handleInput = useRef<ComponentRef<typeof TextInput>>(null);
+
+  async function submit(): Promise<void> {
+    if (await save()) onSaved?.();
+  }
+
+  return (
+    <FormScreen
+      {...header}
+      footer={
+        <>
+          {!!errors.form && <Notice tone="error" message={errors.form} />}
+          <Button label={submitLabel} busy={isSaving} onPress={submit} />
+        </>
+      }
+    >
+      <ProfilePhotoField
+        savedPath={session.me?.photoPath ?? null}
+        picked={values.photo}
+        onChange={photo => edit({ photo })}
+      />
+      <Field
+        label="Display name"
+        placeholder="What your friends call you"
+        value={values.displayName}
+        onChangeText={displayName => edit({ displayName })}
+        error={errors.displayName}
+        max={TEXT_RULES.displayName.max}
+        autoComplete="name"
+        autoCapitalize="words"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => handleInput.current?.focus()}
+      />
+      <Field
+        ref={handleInput}
+        label="Handle"
+        leading={<Icon icon={AtSign} color="muted" size={18} />}
+        value={values.handle}
+        onChangeText={handle => edit({ handle })}
+        error={errors.handle}
+        hint={`Friends find you by it. ${HANDLE_MIN}–${HANDLE_MAX} characters: a–z, 0–9 and _.`}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        keyboardType="ascii-capable"
+        returnKeyType="done"
+        onSubmitEditing={submit}
+      />
+      <Card flush>
+        <SwitchRow
+          title="Let contacts find me"
+          subtitle="People who have your Apple account's e-mail address can find you."
+          value={values.findableByContacts}
+          onChange={findableByContacts => edit({ findableByContacts })}
+        />
+      </Card>
+      {header.back && <DiscardGuard when={isChanged && !isSaving} />}
+    </FormScreen>
+  );
+});

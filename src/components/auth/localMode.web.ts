@@ -1,0 +1,1 @@
+export { TestAccountSheet } from './TestAccountSheet';

@@ -1,0 +1,62 @@
+import { observer } from 'mobx-react';
+import { StyleSheet, View } from 'react-native';
+import type { Choice } from '../../../domain/poll';
+import { TEXT_RULES } from '../../../domain/text';
+import { draft } from '../../utils/stores/draft';
+import { EDGE, radius, space, useColors } from '../../utils/theme';
+import { ChoiceMark } from '../ui/ChoiceMark';
+import { Field } from '../ui/Field';
+import { Segmented } from '../ui/Segmented';
+import { Text } from '../ui/Text';
+import { LAST_FIELD, NEXT_FIELD } from './returnKeys';
+import { PhotoSlot } from './PhotoSlot';
+
+const KINDS = [
+  { value: 'text', label: 'Text' },
+  { value: 'photo', label: 'Photo' },
+] as const;
+
+const EXAMPLES = { A: 'Tacos', B: 'Ramen' };
+
+export const OptionEditor = observer(function OptionEditor({ choice }: { choice: Choice }) {
+  const { soft, edge } = useColors()[choice];
+  const { kind, text } = draft.options[choice];
+  const { label, max } = TEXT_RULES[`option${choice}`];
+  return (
+    <View style={[styles.editor, { backgroundColor: soft, borderColor: edge }]}>
+      <View style={styles.header}>
+        <ChoiceMark choice={choice} />
+        <Text variant="button" aria-hidden style={styles.name}>
+          {label}
+        </Text>
+        <Segmented
+          label={`Kind of option ${choice}`}
+          segments={KINDS}
+          value={kind}
+          onChange={value => draft.editOption(choice, { kind: value })}
+        />
+      </View>
+      {kind === 'photo' ? (
+        <PhotoSlot choice={choice} />
+      ) : (
+        <Field
+          label={label}
+          hideLabel
+          variant="option"
+          placeholder={`e.g. ${EXAMPLES[choice]}`}
+          value={text}
+          onChangeText={typed => draft.editOption(choice, { text: typed })}
+          error={draft.errors[`option${choice}`]}
+          max={max}
+          {...(choice === 'A' ? NEXT_FIELD : LAST_FIELD)}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  editor: { gap: space.sm, padding: space.md, paddingBottom: 10, borderWidth: EDGE, borderRadius: radius.lg },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  name: { flexGrow: 1 },
+});

@@ -1,0 +1,32 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { observer } from 'mobx-react';
+import { useMemo } from 'react';
+import { session } from '../../utils/stores/session';
+import { useColors, useIsDark } from '../../utils/theme';
+import { Backdrop } from '../ui/Backdrop';
+import { Pickle } from '../ui/Pickle';
+import { MemberNavigation } from './MemberNavigation';
+import { WelcomeStack } from './WelcomeStack';
+
+export const Navigation = observer(function Navigation() {
+  const theme = useNavigationTheme();
+  if (session.status === 'starting') {
+    return (
+      <Backdrop>
+        <Pickle size={112} />
+      </Backdrop>
+    );
+  }
+  if (session.status === 'ready') return <MemberNavigation theme={theme} />;
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <WelcomeStack isSignedIn={session.status === 'setup'} />
+    </NavigationContainer>
+  );
+});
+
+function useNavigationTheme(): Theme {
+  const base = useIsDark() ? DarkTheme : DefaultTheme;
+  const { ground } = useColors();
+  return useMemo(() => ({ ...base, colors: { ...base.colors, background: ground } }), [base, ground]);
+}

@@ -1,0 +1,40 @@
+import type { NavigationContainerRef } from '@react-navigation/native';
+import { autorun } from 'mobx';
+import { useEffect } from 'react';
+import { destinations, type Destination } from '../../utils/stores/destinations';
+import type { Routes } from './routes';
+
+type Navigation = NavigationContainerRef<Routes>;
+
+/** Returns to a screen that is already open, instead of stacking a second copy. */
+const REUSE = { pop: true };
+
+function go(navigation: Navigation, to: Destination): void {
+  switch (to.screen) {
+    case 'Poll':
+      return navigation.navigate(
+        'PollDetail',
+        { id: to.pollId, from: to.from, prompt: to.offerShare ? 'nudge' : undefined },
+        REUSE,
+      );
+    case 'Invite':
+      return navigation.navigate('Invite', { handle: to.handle }, REUSE);
+    case 'Paywall':
+      return navigation.navigate('Paywall', { reason: to.reason }, REUSE);
+    case 'Home':
+      return navigation.navigate('Tabs', { screen: 'Home' }, REUSE);
+    default:
+      return navigation.navigate(to.screen, undefined, REUSE);
+  }
+}
+
+/** Opens what a link, a push or a refusal asked for, including one that waited through sign-in. */
+export function useDestinations(navigation: Navigation, isReady: boolean): void {
+  useEffect(() => {
+    if (!isReady) return;
+    return autorun(() => {
+      const destination = destinations.pending && destinations.take();
+      if (destination) go(navigation, destination);
+    });
+  }, [navigation, isReady]);
+}

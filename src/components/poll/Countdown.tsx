@@ -1,0 +1,62 @@
+import Timer from 'lucide-react-native/icons/timer';
+import { computed } from 'mobx';
+import { observer } from 'mobx-react';
+import { View } from 'react-native';
+import type { Poll } from '../../../domain/wire/polls';
+import { formatCountdown, spokenCountdown } from '../../utils/format/countdown';
+import { clock } from '../../utils/stores/clock';
+import { makeStyles, radius, space, type ColorName } from '../../utils/theme';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+const URGENT_MS = 5 * 60_000;
+
+interface Props {
+  poll: Pick<Poll, 'closesAt' | 'status'>;
+}
+
+export const Countdown = observer(function Countdown({ poll: { closesAt, status } }: Props) {
+  const styles = useStyles();
+  if (status !== 'open' || clock.hasPassed(closesAt)) {
+    return (
+      <View style={styles.pill}>
+        <Text variant="chip" color="muted">
+          {status === 'open' ? 'Closing…' : 'Closed'}
+        </Text>
+      </View>
+    );
+  }
+  const isUrgent = clock.hasPassed(new Date(Date.parse(closesAt) - URGENT_MS).toISOString());
+  const color = isUrgent ? 'danger' : 'accent';
+  return (
+    <View style={[styles.pill, isUrgent ? styles.urgent : styles.open]}>
+      <Icon icon={Timer} color={color} size={15} />
+      <TimeLeft closesAt={closesAt} color={color} />
+    </View>
+  );
+});
+
+/** The only part of a card that follows the ticker. It renders only when its words change. */
+const TimeLeft = observer(function TimeLeft({ closesAt, color }: { closesAt: string; color: ColorName }) {
+  const shown = computed(() => formatCountdown(clock.msUntil(closesAt))).get();
+  const spoken = computed(() => spokenCountdown(clock.msUntil(closesAt))).get();
+  return (
+    <Text variant="chip" color={color} role="timer" aria-label={`${spoken} left`}>
+      {shown}
+    </Text>
+  );
+});
+
+const useStyles = makeStyles(colors => ({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 10,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.sunken,
+  },
+  open: { backgroundColor: colors.accentSoft },
+  urgent: { backgroundColor: colors.dangerSoft },
+}));

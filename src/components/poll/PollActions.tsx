@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import Flag from 'lucide-react-native/icons/flag';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactElement } from 'react';
+import type { Poll } from '../../../domain/wire/polls';
+import { sharePoll } from '../../utils/links/shareLinks';
+import { PollSafetyMenu } from '../safety/PollSafetyMenu';
+import { IconButton } from '../ui/IconButton';
+import { DeletePollButton } from './DeletePollButton';
+
+/** The buttons in Poll Detail's header. */
+export function PollActions({ poll }: { poll: Poll }): ReactElement {
+  const navigation = useNavigation();
+  const [isReporting, setIsReporting] = useState(false);
+  return (
+    <>
+      {!poll.underReview && <IconButton icon={Share} label="Share" onPress={() => void sharePoll(poll)} />}
+      {poll.isMine ? (
+        <DeletePollButton pollId={poll.id} />
+      ) : (
+        <>
+          <IconButton icon={Flag} label="Report or block" onPress={() => setIsReporting(true)} />
+          <PollSafetyMenu
+            poll={poll}
+            visible={isReporting}
+            onClose={() => setIsReporting(false)}
+            onDone={() => navigation.goBack()}
+          />
+        </>
+      )}
+    </>
+  );
+}

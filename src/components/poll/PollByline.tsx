@@ -1,0 +1,64 @@
+import Sun from 'lucide-react-native/icons/sun';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Poll } from '../../../domain/wire/polls';
+import { PICKLE, space, useColors } from '../../utils/theme';
+import { Avatar } from '../ui/Avatar';
+import { CrinkleCoin } from '../ui/CrinkleCoin';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { CATEGORY_ICONS } from './categoryIcons';
+import { Countdown } from './Countdown';
+
+const MARK = 38;
+
+interface Props {
+  poll: Poll;
+  /** On the Daily Poll's dark green card. */
+  onBrine?: boolean;
+}
+
+/** Who asked, about what, and how long is left. */
+export function PollByline({ poll, onBrine }: Props): ReactElement {
+  const name = poll.isDaily ? 'Daily Poll' : (poll.author?.displayName ?? 'Anonymous');
+  return (
+    <View style={styles.byline}>
+      <View style={styles.asker}>
+        <AskerMark poll={poll} />
+        <View style={styles.words}>
+          <Text variant="chip" color={onBrine ? 'onBrine' : 'ink'} numberOfLines={1} style={styles.name}>
+            {name}
+          </Text>
+          <Text variant="caption" color={onBrine ? 'onBrineMuted' : 'muted'}>
+            {poll.isMine ? `${poll.category} · Yours` : poll.category}
+          </Text>
+        </View>
+      </View>
+      <Countdown poll={poll} />
+    </View>
+  );
+}
+
+function AskerMark({ poll: { author, isDaily, category } }: Pick<Props, 'poll'>): ReactElement {
+  const colors = useColors();
+  if (author) return <Avatar name={author.displayName} photoPath={author.photoPath} size={MARK} />;
+  if (isDaily) {
+    return (
+      <CrinkleCoin size={MARK} fill={PICKLE.flesh} edge={PICKLE.skin}>
+        <Icon icon={Sun} color="brine" size={19} />
+      </CrinkleCoin>
+    );
+  }
+  return (
+    <CrinkleCoin size={MARK} fill={colors.sunken} edge={colors.sunken}>
+      <Icon icon={CATEGORY_ICONS[category]} color="muted" size={18} />
+    </CrinkleCoin>
+  );
+}
+
+const styles = StyleSheet.create({
+  byline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  asker: { flexGrow: 1, flexBasis: 140, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  words: { flex: 1, alignItems: 'flex-start' },
+  name: { maxWidth: '100%' },
+});

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Poll } from '../../../domain/wire/polls';
+import { formatCount } from '../../utils/format/count';
+import { makeStyles, radius, space } from '../../utils/theme';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { PollByline } from './PollByline';
+import { PollOptions } from './PollOptions';
+
+const AUDIENCE = { friends: 'Friends only', public: 'Public' };
+
+/** Poll Detail's card: the question, the live bars and the total. */
+export function PollSummary({ poll }: { poll: Poll }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Card style={styles.card}>
+      <PollByline poll={poll} />
+      {!!poll.question && (
+        <Text variant="heading" role="heading" aria-level={2}>
+          {poll.question}
+        </Text>
+      )}
+      <PollOptions poll={poll} detailed />
+      <View style={styles.totals}>
+        {poll.status === 'open' && <View style={styles.live} />}
+        <Text variant="button" testID="total-votes" style={styles.total}>
+          {formatCount(poll.votesA + poll.votesB, 'vote')}
+        </Text>
+        <Text variant="caption" color="muted">
+          {AUDIENCE[poll.audience]}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  card: { padding: 14 },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, padding: space.xs },
+  live: { width: 9, height: 9, borderRadius: radius.pill, backgroundColor: colors.accent },
+  total: { flexGrow: 1 },
+}));

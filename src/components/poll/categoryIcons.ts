@@ -1,0 +1,21 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import Heart from 'lucide-react-native/icons/heart';
+import PartyPopper from 'lucide-react-native/icons/party-popper';
+import PiggyBank from 'lucide-react-native/icons/piggy-bank';
+import Pizza from 'lucide-react-native/icons/pizza';
+import Plane from 'lucide-react-native/icons/plane';
+import Shapes from 'lucide-react-native/icons/shapes';
+import Shirt from 'lucide-react-native/icons/shirt';
+import type { Category } from '../../../domain/poll';
+
+export const CATEGORY_ICONS: Record<Category, LucideIcon> = {
+  Fashion: Shirt,
+  Food: Pizza,
+  Travel: Plane,
+  Money: PiggyBank,
+  Relationships: Heart,
+  Work: Briefcase,
+  Fun: PartyPopper,
+  Other: Shapes,
+};

@@ -1,0 +1,54 @@
+@font-face {
+  font-family: Fredoka-SemiBold;
+  src: url('../assets/fonts/Fredoka-SemiBold.ttf');
+  font-display: swap;
+}
+
+/* These repeat src/utils/theme, because they are drawn before any script has loaded. */
+:root {
+  --ground: #fbf6ea;
+  --brine: #1d4520;
+  --focus: #22271a;
+}
+
+@media (prefers-color-scheme: dark) {
+  :root {
+    --ground: #16170f;
+    --focus: #f6f2e3;
+  }
+}
+
+html,
+body {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  overscroll-behavior: none;
+}
+
+body {
+  background: var(--brine);
+}
+
+#root {
+  display: flex;
+  height: 100%;
+  max-width: 480px;
+  margin: 0 auto;
+  overflow: hidden;
+  background: var(--ground);
+}
+
+#root:empty {
+  background: var(--ground) url('./icon.svg') center / 112px no-repeat;
+}
+
+:focus-visible {
+  outline: 2px solid var(--focus);
+  outline-offset: -2px;
+}
+
+/* A phone's multi-line field grows with its text. */
+textarea {
+  field-sizing: content;
+}
