@@ -1,6 +1,7 @@
 import { fakeAppleSheet, fakeAppleWebView } from './fakes/appleSignIn';
 import { fakeBugsnag } from './fakes/bugsnag';
 import { fakeContacts, fakeNetInfo, fakePhotoPicker } from './fakes/device';
+import { emitter } from './fakes/fake';
 import { fakeCrashlytics, fakeFirebaseApp, fakeMessaging } from './fakes/firebase';
 import { fakeNotifee } from './fakes/notifee';
 import { fakeAsyncStorage, fakeKeychain } from './fakes/storage';
@@ -12,6 +13,7 @@ type OS = 'ios' | 'android';
 function nativeModules(os: OS, hasFirebase: boolean) {
   return {
     BugsnagReactNative: fakeBugsnag(),
+    BugsnagReactNativeEmitter: emitter,
     Contacts: fakeContacts(),
     NativeRNFBTurboApp: fakeFirebaseApp(hasFirebase),
     NativeRNFBTurboCrashlytics: fakeCrashlytics(),

@@ -2,6 +2,7 @@ import Bugsnag from '@bugsnag/react-native';
 import { getCrashlytics, recordError, setUserId } from '@react-native-firebase/crashlytics';
 import { bugsnagApiKey } from '../../../../app.json';
 import { isFirebaseConfigured } from '../isFirebaseConfigured';
+import { markHandling } from './markHandling';
 import { scrub } from './scrub';
 import type { ErrorReports, ReportError } from './types';
 
@@ -9,12 +10,10 @@ declare const HermesInternal: {
   enablePromiseRejectionTracker(options: { allRejections: true; onUnhandled(id: number, error: unknown): void }): void;
 };
 
-function notifyBugsnag(error: Error, unhandled: boolean): void {
-  if (!Bugsnag.isStarted()) return;
-  Bugsnag.notify(error, event => {
-    event.unhandled = unhandled;
-    if (unhandled) event.severity = 'error';
-  });
+/** Calls `done` once the native side holds the report, which it keeps until the phone is online. */
+function notifyBugsnag(error: Error, unhandled: boolean, done = (): void => {}): void {
+  if (!Bugsnag.isStarted()) return done();
+  Bugsnag.notify(error, event => markHandling(event, unhandled), done);
 }
 
 export const reportError: ReportError = thrown => {
@@ -34,8 +33,7 @@ export const errorReports: ErrorReports = {
     const next = ErrorUtils.getGlobalHandler();
     ErrorUtils.setGlobalHandler((thrown, isFatal) => {
       const error = scrub(thrown);
-      notifyBugsnag(error, true);
-      next(__DEV__ ? thrown : error, isFatal);
+      notifyBugsnag(error, true, () => next(__DEV__ ? thrown : error, isFatal));
     });
 
     // Crashlytics watches a Promise polyfill that Hermes does not use. In debug builds React Native watches.

@@ -1,4 +1,5 @@
 import type { Client } from '@bugsnag/js';
+import { markHandling } from './markHandling';
 import { scrub } from './scrub';
 import type { ErrorReports, ReportError } from './types';
 
@@ -16,8 +17,7 @@ function send(error: Error, unhandled: boolean): void {
   }
   client.notify(error, event => {
     event.setUser(userId);
-    event.unhandled = unhandled;
-    if (unhandled) event.severity = 'error';
+    markHandling(event, unhandled);
     // The page's address names a poll or a person.
     event.request = {};
     event.context = undefined;

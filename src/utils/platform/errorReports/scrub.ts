@@ -1,15 +1,15 @@
 const MAX_MESSAGE_LENGTH = 300;
 
-/** Engines and libraries put the data that they choked on in quotes, URLs or long tokens. */
+/** Engines and libraries put the data that they choked on in quotes, URLs or long tokens. A quoted identifier stays. */
 const PRIVATE_PARTS: [RegExp, string][] = [
-  [/["“].*["”]/gs, '"…"'],
-  [/(^|\W)'(?![\w$.]{1,40}')(.*)'/gs, "$1'…'"],
+  [/["“].*/s, '"…"'],
+  [/(^|\W)'(?![\w$.]{1,40}'(?!\w)).*/s, "$1'…'"],
   [/\b[a-z]+:\/\/\S+|\bdata:\S+/gi, '[url]'],
   [/\S+@\S+/g, '[email]'],
   [/Bearer \S+|(?=[\w.-]*\d)[\w.-]{20,}|[\w-]{40,}/g, '[token]'],
 ];
 
-/** A copy with the name, the stack and a cleaned message. Causes and other fields can hold anything, so they stay. */
+/** A copy with the name, the stack and a cleaned message. Causes and other fields can hold anything, so they are left out. */
 export function scrub(thrown: unknown): Error {
   if (!(thrown instanceof Error)) return new Error(`A value of type ${typeof thrown} was thrown.`);
   const firstPart = thrown.message.slice(0, 10 * MAX_MESSAGE_LENGTH);

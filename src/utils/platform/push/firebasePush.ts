@@ -32,7 +32,7 @@ function show({ notification }: RemoteMessage, data: PushData): Promise<string> 
     title: notification?.title,
     body: notification?.body,
     data: { ...data },
-    android: { channelId: data.type, smallIcon: 'ic_notification', color: '#2E7D32', pressAction: { id: 'default' } },
+    android: { channelId: data.type, smallIcon: 'ic_notification', color: '#2B7429', pressAction: { id: 'default' } },
   });
 }
 

@@ -1,0 +1,60 @@
+import { Image } from 'react-native';
+import type { PickerErrorCode } from 'react-native-image-crop-picker';
+import { photos } from '.';
+import { PHOTO_MAX_BYTES } from '../../../../domain/limits';
+import { PICKED_IMAGE } from '../../../../jest/fakes/device';
+import { nativeError } from '../../../../jest/fakes/fake';
+import { phone } from '../../../../jest/phone';
+
+const { openCamera, openPicker, cleanSingle } = phone().RNCImageCropPicker;
+const photo = { uri: 'file:///tmp/picked.jpg', width: 1600, height: 1200 };
+
+test.each([
+  ['camera', openCamera],
+  ['library', openPicker],
+] as const)('the %s gives a re-encoded JPEG of at most 1600 px', async (origin, open) => {
+  expect(await photos.pick(origin)).toEqual({ kind: 'picked', photo });
+  expect(open).toHaveBeenCalledWith({
+    mediaType: 'photo',
+    forceJpg: true,
+    compressImageMaxWidth: 1600,
+    compressImageMaxHeight: 1600,
+    compressImageQuality: 0.8,
+  });
+});
+
+test("takes Android's file URL, and a photo of exactly 2 MB", async () => {
+  openPicker.mockResolvedValueOnce({ ...PICKED_IMAGE, path: photo.uri, size: PHOTO_MAX_BYTES });
+  expect(await photos.pick('library')).toEqual({ kind: 'picked', photo });
+});
+
+test('refuses a photo over 2 MB and removes its copy', async () => {
+  openPicker.mockResolvedValueOnce({ ...PICKED_IMAGE, size: PHOTO_MAX_BYTES + 1 });
+  expect(await photos.pick('library')).toMatchObject({ reason: 'tooLarge', message: expect.stringContaining('2 MB') });
+  expect(cleanSingle).toHaveBeenCalledWith('/tmp/picked.jpg');
+});
+
+test.each<[PickerErrorCode, object]>([
+  ['E_PICKER_CANCELLED', { kind: 'cancelled' }],
+  ['E_NO_LIBRARY_PERMISSION', { kind: 'denied' }],
+  ['E_NO_CAMERA_PERMISSION', { kind: 'denied' }],
+  ['E_PICKER_CANNOT_RUN_CAMERA_ON_SIMULATOR', { kind: 'refused', reason: 'noCamera' }],
+  ['E_CAMERA_IS_NOT_AVAILABLE', { kind: 'refused', reason: 'noCamera' }],
+  ['E_NO_IMAGE_DATA_FOUND', { kind: 'refused', reason: 'unreadable' }],
+])('%s is %j', async (code, result) => {
+  openCamera.mockRejectedValueOnce(nativeError(code));
+  expect(await photos.pick('camera')).toMatchObject(result);
+});
+
+test('uploads from the file, and notices when the system has cleared it away', async () => {
+  const getSize = jest.spyOn(Image, 'getSize') as jest.Mock;
+  getSize.mockResolvedValueOnce({ width: 1600, height: 1200 }).mockRejectedValueOnce(nativeError('E_GET_SIZE_FAILURE'));
+
+  expect(await photos.body(photo)).toEqual({ uri: photo.uri });
+  expect(await photos.body(photo)).toBeNull();
+});
+
+test('discarding a photo that is already gone is no error', async () => {
+  cleanSingle.mockRejectedValueOnce(nativeError('E_ERROR_WHILE_CLEANING_FILES'));
+  await expect(photos.discard(photo)).resolves.toBeUndefined();
+});
