@@ -1,0 +1,141 @@
+import type { App } from './support/App';
+import { drawPhoto } from './support/photos';
+import { expect, test } from './support/test';
+
+async function writePoll(app: App): Promise<void> {
+  await app.goTo('Create');
+  await app.field('Question (optional)').fill('Weekend?');
+  await app.field('Option A').fill('Beach');
+  await app.field('Option B').fill('Hills');
+}
+
+async function addPhotoA(app: App, photo: Buffer, name?: string): Promise<void> {
+  await app.radio('Photo').first().tap();
+  await app.pickPhoto('Add photo for option A', photo, name);
+}
+
+test('a posted poll opens in Poll Detail, offers its link and leads the feed', async ({ openApp, people }) => {
+  const ada = await people.add('Ada');
+  const app = await openApp(ada, { permissions: ['clipboard-read', 'clipboard-write'] });
+  await writePoll(app);
+  await app.radio('Travel').tap();
+  await app.radio('24 h').tap();
+  await app.button('Post').tap();
+
+  await expect(app.heading('Weekend?')).toBeVisible();
+  const [poll] = (await ada.api('GET /me/polls', { query: { status: 'open' } })).polls;
+  expect(poll).toMatchObject({ audience: 'public', category: 'Travel', durationMinutes: 1440 });
+  await app.button('Share link').tap();
+  await expect.poll(() => app.page.evaluate(() => navigator.clipboard.readText())).toContain(`/p/${poll!.id}`);
+
+  await app.button('Back').tap();
+  await expect(app.field('Option A')).toHaveValue('');
+  await expect(app.text('2 text polls left today')).toBeVisible();
+  await app.goTo('Home');
+  await expect(app.card(poll!)).toContainText('Beach');
+});
+
+test('acceptance check 2: free text quota', async ({ openApp, people }) => {
+  const ada = await people.add('Ada');
+  for (let count = 0; count < 3; count++) await ada.post();
+  const app = await openApp(ada);
+  await app.goTo('Create');
+  await expect(app.text(/^No text polls left today\. Resets tomorrow at 12:00\sAM\.$/)).toBeVisible();
+  await expect(app.button('Post')).toHaveCount(0);
+  await app.button('Subscribe to post more').tap();
+  await expect(app.button('Subscribe')).toBeVisible();
+});
+
+test('ruling 15: the draft survives the paywall, a purchase and a restart', async ({ openApp, people }) => {
+  const app = await openApp(await people.add('Ada'));
+  await writePoll(app);
+  await app.radio('Photo').first().tap();
+  await expect(app.button('Add photo for option A')).toContainText('1 photo poll left this week');
+  await app.pickPhoto('Add photo for option A', await drawPhoto());
+
+  await app.button('5 min, locked').tap();
+  await app.button('Subscribe').tap();
+  await app.radio('5 min').tap();
+  await app.page.reload();
+  await app.goTo('Create');
+  await expect(app.field('Question (optional)')).toHaveValue('Weekend?');
+  await expect(app.button('Change photo for option A')).toBeVisible();
+  await expect(app.field('Option B')).toHaveValue('Hills');
+  await expect(app.radio('5 min')).toBeChecked();
+});
+
+test('ruling 15: a subscriber out of photo polls sees the reset time and no paywall', async ({ openApp, people }) => {
+  const ada = await people.add('Ada');
+  await ada.subscribe();
+  for (let count = 0; count < 3; count++) await ada.post({ optionA: await ada.upload() });
+  const app = await openApp(ada);
+  await app.goTo('Create');
+  await expect(app.button('Post')).toBeVisible();
+  await app.radio('Photo').first().tap();
+  await expect(app.text(/^No photo polls left this week\. Resets (Monday|tomorrow) at/).last()).toBeVisible();
+  await expect(app.button(/^(Post|Subscribe.*)$/)).toHaveCount(0);
+});
+
+test('ruling 20: with no friends, Create starts on Public and warns about Friends', async ({ openApp, people }) => {
+  const app = await openApp(await people.add('Ada'));
+  await app.goTo('Create');
+  await expect(app.radio('Public')).toBeChecked();
+  await app.radio('Friends').tap();
+  await expect(app.text(/nobody would see this poll/)).toBeVisible();
+});
+
+test('ruling 18: bad input is named beside its field, and the draft stays', async ({ openApp, people }) => {
+  const families = '👨‍👩‍👧‍👦'.repeat(80);
+  const app = await openApp(await people.add('Ada'));
+  await writePoll(app);
+  await app.field('Option A').fill(' \u200b ');
+  await app.field('Option B').fill(`${families}!`);
+  await app.button('Post').tap();
+  await expect(app.page.getByRole('alert')).toHaveText([
+    "Option A can't be empty.",
+    'Option B can be at most 80 characters.',
+  ]);
+  await expect(app.text('81/80')).toBeVisible();
+  await expect(app.field('Question (optional)')).toHaveValue('Weekend?');
+
+  await app.field('Option A').fill('<b>Beach</b>');
+  await app.field('Option B').fill(families);
+  await app.button('Post').tap();
+  await expect(app.option('A')).toContainText('<b>Beach</b>');
+  await expect(app.option('B')).toContainText(families);
+});
+
+test('a mixed poll takes a 12-megapixel PNG, and its photo opens full screen', async ({ openApp, people }) => {
+  const app = await openApp(await people.add('Ada'));
+  await writePoll(app);
+  await addPhotoA(app, await drawPhoto('orange', 'png', 4000), 'screenshot.png');
+  await expect(app.button('Change photo for option A')).toBeVisible();
+  await app.button('Post').tap();
+  await expect(app.option('B')).toContainText('Hills');
+
+  await app.button('Enlarge photo A').tap();
+  await expect(app.page.getByRole('dialog').locator('img')).toHaveJSProperty('naturalWidth', 1600);
+  await app.button('Close').tap();
+  await app.button('Back').tap();
+  await app.radio('Photo').first().tap();
+  await expect(app.button('Subscribe to post more')).toBeVisible();
+});
+
+test('a file that is no photo, or a failed upload, makes no poll and keeps the draft', async ({ openApp, people }) => {
+  const ada = await people.add('Ada');
+  const app = await openApp(ada);
+  await writePoll(app);
+  await addPhotoA(app, Buffer.from('not a photo'));
+  await expect(app.page.getByRole('alert')).toContainText(/photo/);
+
+  await app.pickPhoto('Add photo for option A', await drawPhoto());
+  await expect(app.button('Change photo for option A')).toBeVisible();
+  const json = { error: 'unavailable', message: 'Photos cannot be stored right now.' };
+  await app.page.route('**/media', route => route.fulfill({ status: 503, json }), { times: 1 });
+  await app.button('Post').tap();
+  await expect(app.page.getByRole('alert')).toHaveText(json.message);
+  expect((await ada.api('GET /me')).quota.photoPolls.remaining).toBe(1);
+
+  await app.button('Post').tap();
+  await expect(app.heading('Weekend?')).toBeVisible();
+});
