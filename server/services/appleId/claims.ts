@@ -54,7 +54,7 @@ export function readIdentity(claims: JWTPayload, rawNonce: string): AppleIdentit
 }
 
 export function readAccountEvent({ events }: JWTPayload): AppleAccountEvent {
-  // Apple's documentation shows an object and seconds, while its servers send a JSON string and milliseconds.
+  // Accounts of this claim differ: a JSON string or an object, with its time in milliseconds or in seconds.
   const { data } = event.safeParse(typeof events === 'string' ? JSON.parse(events) : events);
   if (!data) throw new Refusal('invalid', 'The notification holds no account event.');
   const milliseconds = data.event_time < 1e11 ? data.event_time * SECOND : data.event_time;
