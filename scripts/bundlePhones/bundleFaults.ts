@@ -1,0 +1,38 @@
+const MAX_BYTECODE_BYTES = 6_000_000;
+
+/** Node and browsers have these, so the other tests pass, and the type checker lets some of them through. */
+const NOT_IN_HERMES = new RegExp(
+  [
+    /\bIntl\.(?!Collator|DateTimeFormat|NumberFormat|getCanonicalLocales)\w+/,
+    /\.(formatRange|formatToParts|toSorted)\(/,
+    /\bnotation: *'compact'/,
+    /\b(Buffer|crypto|document|localStorage|sessionStorage)\.\w+/,
+    /\b(structuredClone|TextDecoder)\(/,
+  ]
+    .map(pattern => pattern.source)
+    .join('|'),
+  'g',
+);
+
+interface Bundle {
+  script: string;
+  bytecodeBytes: number;
+  /** From the source map. */
+  sources: string[];
+  sourcesContent: string[];
+}
+
+export function bundleFaults({ script, bytecodeBytes, sources, sourcesContent }: Bundle): string[] {
+  const faults: string[] = [];
+  if (bytecodeBytes > MAX_BYTECODE_BYTES) faults.push(`the bytecode is over ${MAX_BYTECODE_BYTES / 1e6} MB`);
+  for (const [route] of script.matchAll(/(?<=["'`\s}])\/local\/[\w-]*/g)) {
+    faults.push(`${route} belongs to local mode: load its code with require(), behind __DEV__`);
+  }
+  for (const [index, source] of sources.entries()) {
+    if (source.includes('node_modules')) continue;
+    for (const [feature] of sourcesContent[index]?.matchAll(NOT_IN_HERMES) ?? []) {
+      faults.push(`${source} uses ${feature}, which Hermes lacks on one phone or both`);
+    }
+  }
+  return faults;
+}
