@@ -7,7 +7,7 @@ import { scrub } from './scrub';
 import type { ErrorReports, ReportError } from './types';
 
 declare const HermesInternal: {
-  enablePromiseRejectionTracker(options: { allRejections: true; onUnhandled(id: number, error: unknown): void }): void;
+  enablePromiseRejectionTracker?(options: { allRejections: true; onUnhandled(id: number, error: unknown): void }): void;
 };
 
 /** Calls `done` once the native side holds the report, which it keeps until the phone is online. */
@@ -38,7 +38,7 @@ export const errorReports: ErrorReports = {
 
     // Crashlytics watches a Promise polyfill that Hermes does not use. In debug builds React Native watches.
     if (!__DEV__) {
-      HermesInternal.enablePromiseRejectionTracker({
+      HermesInternal.enablePromiseRejectionTracker?.({
         allRejections: true,
         onUnhandled: (_id, error) => reportError(error),
       });
