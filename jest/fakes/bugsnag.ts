@@ -1,18 +1,16 @@
-import type { Spec } from '../../node_modules/@bugsnag/react-native/src/NativeBugsnag';
-import { fake } from './fake';
-
+/** Untyped, because Bugsnag's spec imports paths that this React Native no longer publishes types for. */
 export function fakeBugsnag() {
-  return fake<Spec>()({
+  return {
     // As the native projects start it.
-    configure: () => ({
+    configure: jest.fn(() => ({
       apiKey: '0123456789abcdef0123456789abcdef',
       autoDetectErrors: false,
       autoTrackSessions: false,
       enabledBreadcrumbTypes: [],
-    }),
-    getPayloadInfo: () => ({ app: {}, device: {}, threads: [], breadcrumbs: [] }),
-    dispatch: () => true,
-    leaveBreadcrumb() {},
-    updateUser() {},
-  });
+    })),
+    getPayloadInfo: jest.fn(() => ({ app: {}, device: {}, threads: [], breadcrumbs: [] })),
+    dispatch: jest.fn(),
+    leaveBreadcrumb: jest.fn(),
+    updateUser: jest.fn(),
+  };
 }

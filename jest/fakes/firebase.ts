@@ -3,7 +3,10 @@ import type { Spec as CrashlyticsSpec } from '../../node_modules/@react-native-f
 import type { Spec as MessagingSpec } from '../../node_modules/@react-native-firebase/messaging/specs/NativeRNFBTurboMessaging';
 import { emitter, fake } from './fake';
 
-const DEFAULT_APP = { appConfig: { name: '[DEFAULT]' }, options: { messagingSenderId: '1234' } };
+const DEFAULT_APP = {
+  appConfig: { name: '[DEFAULT]' },
+  options: { apiKey: 'key', appId: 'app', projectId: 'quick-poll', messagingSenderId: '1234' },
+};
 
 export function fakeFirebaseApp(isConfigured: boolean) {
   return fake<AppSpec>()({

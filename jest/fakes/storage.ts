@@ -18,7 +18,7 @@ export function fakeAsyncStorage() {
 
 export function fakeKeychain() {
   const entries = new Map<string, { service: string; storage: string; username: string; password: string }>();
-  const serviceIn = (options: object | undefined) => (options as { service: string }).service;
+  const serviceIn = (options: unknown) => (options as { service: string }).service;
   return fake<KeychainSpec>()({
     async setGenericPasswordForOptions(options, username, password) {
       const place = { service: serviceIn(options), storage: 'keychain' };

@@ -10,7 +10,13 @@ const offer = (offerTokenAndroid: string, prices: string[]) => ({
 });
 
 function product(platform: 'ios' | 'android'): NitroProduct {
-  const common = { id: PRODUCT_ID, type: 'subs', platform, description: 'See who voted.' } as const;
+  const common = {
+    id: PRODUCT_ID,
+    type: 'subs',
+    platform,
+    description: 'See who voted.',
+    introductoryPricePaymentModeIOS: 'empty',
+  } as const;
   if (platform === 'ios')
     return { ...common, title: 'Quick Poll Pro', displayName: 'Quick Poll Pro', displayPrice: '$2.99' };
   return {

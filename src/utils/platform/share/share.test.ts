@@ -13,7 +13,7 @@ test.each([
   ['android', { message: 'Help me pick https://quickpoll.example/p/1' }],
 ] as const)('the sheet on %s gets the link once', async (os, content) => {
   const { sheet, shareLink } = start(os);
-  sheet.mockResolvedValue({ action: 'sharedAction', activityType: null });
+  sheet.mockResolvedValue({ action: 'sharedAction', activityType: undefined });
 
   expect(await shareLink(link)).toBe('shared');
   expect(sheet).toHaveBeenCalledWith(content);
@@ -22,7 +22,7 @@ test.each([
 test('tells a closed sheet from one that failed', async () => {
   jest.spyOn(console, 'warn').mockImplementation();
   const { sheet, shareLink } = start('ios');
-  sheet.mockResolvedValueOnce({ action: 'dismissedAction', activityType: null });
+  sheet.mockResolvedValueOnce({ action: 'dismissedAction', activityType: undefined });
   sheet.mockRejectedValueOnce(new Error('No window'));
 
   expect([await shareLink(link), await shareLink(link)]).toEqual(['cancelled', 'failed']);
