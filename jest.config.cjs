@@ -18,7 +18,7 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   transformIgnorePatterns: [`node_modules/(?!${COMPILED.join('|')})`],
   moduleNameMapper: {
-    // Firebase's export map names its browser fallback here, whatever the platform.
+    // Unlike Metro, Jest would follow Firebase's export map to its browser fallback.
     '^@react-native-firebase/app/dist/module/internal/nativeModule$': '$0.ios',
     '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },

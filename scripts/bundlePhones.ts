@@ -15,8 +15,8 @@ for (const platform of ['ios', 'android'] as const) {
   const bytecodeBytes = statSync(bytecode).size;
   console.log(`${platform}: ${kilobytes(bytecodeBytes)} of Hermes bytecode`);
 
-  const { sources, sourcesContent } = JSON.parse(readFileSync(sourceMap, 'utf8'));
-  for (const fault of bundleFaults({ script: readFileSync(script, 'utf8'), bytecodeBytes, sources, sourcesContent })) {
+  const { sections } = JSON.parse(readFileSync(sourceMap, 'utf8'));
+  for (const fault of bundleFaults({ script: readFileSync(script, 'utf8'), bytecodeBytes, sections })) {
     console.error(`${platform}: ${fault}`);
     process.exitCode = 1;
   }

@@ -17,20 +17,20 @@ const NOT_IN_HERMES = new RegExp(
 interface Bundle {
   script: string;
   bytecodeBytes: number;
-  /** From the source map. */
-  sources: string[];
-  sourcesContent: string[];
+  /** Metro's source map has one for each module. */
+  sections: { map: { sources: string[]; sourcesContent?: string[] } }[];
 }
 
-export function bundleFaults({ script, bytecodeBytes, sources, sourcesContent }: Bundle): string[] {
+export function bundleFaults({ script, bytecodeBytes, sections }: Bundle): string[] {
   const faults: string[] = [];
   if (bytecodeBytes > MAX_BYTECODE_BYTES) faults.push(`the bytecode is over ${MAX_BYTECODE_BYTES / 1e6} MB`);
   for (const [route] of script.matchAll(/(?<=["'`\s}])\/local\/[\w-]*/g)) {
     faults.push(`${route} belongs to local mode: load its code with require(), behind __DEV__`);
   }
-  for (const [index, source] of sources.entries()) {
-    if (source.includes('node_modules')) continue;
-    for (const [feature] of sourcesContent[index]?.matchAll(NOT_IN_HERMES) ?? []) {
+  for (const { map } of sections) {
+    const [source] = map.sources;
+    if (source?.includes('node_modules')) continue;
+    for (const [feature] of map.sourcesContent?.[0]?.matchAll(NOT_IN_HERMES) ?? []) {
       faults.push(`${source} uses ${feature}, which Hermes lacks on one phone or both`);
     }
   }
