@@ -50,9 +50,11 @@ class Friends {
     await this.change(person, () => api('DELETE /friend-requests/:id', { params: { id } }));
   }
 
-  async remove(person: Person): Promise<void> {
-    const removed = await this.change(person, () => api('DELETE /friends/:id', { params: { id: person.id } }));
-    if (removed) polls.forgetFriendsOnlyBy(person.handle);
+  /** Rejects with the server's reason, for the sheet that asked to show. */
+  async remove({ id, handle }: Person): Promise<void> {
+    await api('DELETE /friends/:id', { params: { id } });
+    polls.forgetFriendsOnlyBy(handle);
+    await this.reload();
   }
 
   reset(): void {

@@ -48,7 +48,8 @@ class QuickPick {
   }
 
   get needsCards(): boolean {
-    return this.cards.length < LOW_WATER && this.cursor !== null && !this.dealing && this.error === null;
+    if (this.dealing || this.error !== null || this.cursor === null) return false;
+    return this.cursor === undefined || this.cards.length < LOW_WATER;
   }
 
   /** Null is unlimited. */
@@ -107,7 +108,9 @@ class QuickPick {
       if (round !== this.round) return;
       runInAction(() => {
         const dealt = polls.absorb(page.polls).filter(id => !this.skipped.has(id));
-        this.deck = [...new Set([...this.cards, ...dealt])];
+        // A first hand may bring friends' new polls, which go ahead of all but the card on show.
+        const ahead = this.cursor === undefined ? this.cards.slice(0, 1) : this.cards;
+        this.deck = [...new Set([...ahead, ...dealt])];
         this.cursor = page.nextCursor;
         this.dealing = false;
         this.preloadPhotos();
@@ -128,6 +131,7 @@ class QuickPick {
 
   private take(id: string): void {
     this.deck = this.deck.filter(card => card !== id);
+    this.error = null;
     this.preloadPhotos();
   }
 

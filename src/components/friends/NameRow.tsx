@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { space, useLargeText } from '../../utils/theme';
+import { Text } from '../ui/Text';
+
+interface Props {
+  picture: ReactNode;
+  name: string;
+  detail: string;
+  action?: ReactNode;
+  /** Gives the action a line of its own, as a narrow screen or large text does too. */
+  stacked?: boolean;
+  menu?: ReactNode;
+}
+
+const NARROW = 360;
+
+export function NameRow({ picture, name, detail, action, stacked, menu }: Props): ReactElement {
+  const isLargeText = useLargeText();
+  const isStacked = useWindowDimensions().width < NARROW || isLargeText || stacked;
+  return (
+    <View style={styles.row}>
+      <View style={styles.line}>
+        {picture}
+        <View style={styles.words}>
+          <Text variant="strong" style={styles.text}>
+            {name}
+          </Text>
+          <Text variant="caption" color="muted" style={styles.text}>
+            {detail}
+          </Text>
+        </View>
+        {!isStacked && action}
+        {menu && <View style={styles.menu}>{menu}</View>}
+      </View>
+      {isStacked && action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1, alignItems: 'flex-start' },
+  text: { maxWidth: '100%' },
+  menu: { marginLeft: -space.md, marginRight: -space.sm },
+});

@@ -1,0 +1,40 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { observer } from 'mobx-react';
+import type { Person } from '../../../domain/wire/friends';
+import { friends } from '../../utils/stores/friends';
+import { Avatar } from '../ui/Avatar';
+import { IconButton } from '../ui/IconButton';
+import { NameRow } from './NameRow';
+import { RelationButtons } from './RelationButtons';
+
+const STANDING = { none: '', friend: ' · Friends', incoming: '', outgoing: ' · Requested' };
+
+interface Props {
+  person: Person;
+  /** In search results, where no heading says how the user stands with this person. */
+  showStanding: boolean;
+  onMenu: (person: Person) => void;
+}
+
+export const PersonRow = observer(function PersonRow({ person, showStanding, onMenu }: Props) {
+  const { displayName, handle, photoPath } = person;
+  const { kind } = friends.relationTo(person);
+  return (
+    <NameRow
+      picture={<Avatar name={displayName} photoPath={photoPath} size={44} />}
+      name={displayName}
+      detail={`@${handle}${showStanding ? STANDING[kind] : ''}`}
+      action={<RelationButtons person={person} small />}
+      stacked={kind === 'incoming'}
+      menu={
+        <IconButton
+          icon={EllipsisVertical}
+          label={`More for ${displayName}`}
+          plain
+          color="muted"
+          onPress={() => onMenu(person)}
+        />
+      }
+    />
+  );
+});

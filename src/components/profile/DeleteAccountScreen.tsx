@@ -1,0 +1,63 @@
+import ChartBar from 'lucide-react-native/icons/chart-bar';
+import UserRound from 'lucide-react-native/icons/user-round';
+import Users from 'lucide-react-native/icons/users';
+import { observer } from 'mobx-react';
+import { useState } from 'react';
+import { notices } from '../../utils/stores/notices';
+import { session } from '../../utils/stores/session';
+import { useAction } from '../../utils/stores/useAction';
+import { ManageSubscriptionButton } from '../subscription/ManageSubscriptionButton';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Field } from '../ui/Field';
+import { FormScreen } from '../ui/FormScreen';
+import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
+import { OfflineBanner } from '../ui/OfflineBanner';
+import { Text } from '../ui/Text';
+
+const CONFIRMATION = 'DELETE';
+
+async function deleteAccount(): Promise<void> {
+  await session.deleteAccount();
+  notices.show('Your account was deleted.', 'success');
+}
+
+export const DeleteAccountScreen = observer(function DeleteAccountScreen() {
+  const [typed, setTyped] = useState('');
+  const { busy, error, run } = useAction();
+  const { me } = session;
+  const footer = (
+    <>
+      {!!error && <Notice tone="error" message={error} />}
+      <Button
+        label="Delete my account"
+        variant="danger"
+        disabled={typed.trim() !== CONFIRMATION}
+        busy={busy}
+        onPress={() => run(deleteAccount)}
+      />
+    </>
+  );
+  return (
+    <FormScreen title="Delete account" back banner={<OfflineBanner />} footer={footer}>
+      <Text>{`This erases @${me?.handle} for good. It can't be undone.`}</Text>
+      <Card flush>
+        <ListRow icon={UserRound} title="Your profile" subtitle="Name, handle, photo and title" />
+        <ListRow icon={ChartBar} title="Your polls and votes" subtitle="With every photo that you posted" />
+        <ListRow icon={Users} title="Your friendships" subtitle="And any waiting requests" />
+      </Card>
+      <Notice message="Deleting your account doesn't cancel a subscription. Cancel it in the App Store or Google Play, or the store will keep charging you.">
+        {me?.isPro && me.subscription && <ManageSubscriptionButton platform={me.subscription.platform} />}
+      </Notice>
+      <Field
+        label={`Type ${CONFIRMATION} to confirm`}
+        value={typed}
+        onChangeText={setTyped}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoComplete="off"
+      />
+    </FormScreen>
+  );
+});

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
+import FileText from 'lucide-react-native/icons/file-text';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Settings from 'lucide-react-native/icons/settings';
+import Shield from 'lucide-react-native/icons/shield';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { session } from '../../utils/stores/session';
+import { ActionMenu } from '../ui/ActionMenu';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { IconButton } from '../ui/IconButton';
+
+/** Behind a button, since the list of polls under the profile has no end to put it at. */
+export function SettingsMenu(): ReactElement {
+  const { navigate } = useNavigation();
+  const [shown, setShown] = useState<'menu' | 'signOut' | null>(null);
+  const close = (): void => setShown(null);
+  return (
+    <>
+      <IconButton icon={Settings} label="Settings" onPress={() => setShown('menu')} />
+      <ActionMenu
+        title="Settings"
+        visible={shown === 'menu'}
+        onClose={close}
+        actions={[
+          { label: 'Subscription', icon: Sparkles, onPress: () => navigate('Subscription') },
+          { label: 'Notifications', icon: Bell, onPress: () => navigate('NotificationSettings') },
+          { label: 'Blocked', icon: Ban, onPress: () => navigate('Blocked') },
+          { label: 'Support', icon: LifeBuoy, onPress: () => navigate('Legal', { page: 'support' }) },
+          { label: 'Terms', icon: FileText, onPress: () => navigate('Legal', { page: 'terms' }) },
+          { label: 'Privacy', icon: Shield, onPress: () => navigate('Legal', { page: 'privacy' }) },
+          { label: 'Sign out', icon: LogOut, onPress: () => setShown('signOut') },
+          { label: 'Delete account', icon: Trash, danger: true, onPress: () => navigate('DeleteAccount') },
+        ]}
+      />
+      <ConfirmDialog
+        visible={shown === 'signOut'}
+        title="Sign out?"
+        message="Your polls and votes stay in your account. A poll that you haven't posted yet is removed from this device."
+        confirmLabel="Sign out"
+        onConfirm={session.signOut}
+        onClose={close}
+      />
+    </>
+  );
+}

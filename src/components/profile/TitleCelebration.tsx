@@ -1,0 +1,44 @@
+import { observer } from 'mobx-react';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { TITLE_NAMES } from '../../../domain/titles';
+import { haptics } from '../../utils/platform/haptics';
+import { earnedTitle } from '../../utils/stores/earnedTitle';
+import { makeStyles, radius, space } from '../../utils/theme';
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { Confetti } from './Confetti';
+import { TitleBadge } from './TitleBadge';
+import { TITLE_MOTTOS } from './titleMottos';
+
+export const TitleCelebration = observer(function TitleCelebration() {
+  const styles = useStyles();
+  const { title, dismiss } = earnedTitle;
+  useEffect(() => {
+    if (title) haptics.celebrate();
+  }, [title]);
+  if (!title) return null;
+  return (
+    <Sheet visible title="You earned a new title" onClose={dismiss}>
+      <View style={styles.stage}>
+        <View style={styles.badge}>
+          <Confetti />
+          <TitleBadge title={title} size={132} />
+        </View>
+        <Text variant="hero" color="onBrine" center>
+          {TITLE_NAMES[title]}
+        </Text>
+        <Text color="onBrineMuted" center>
+          {TITLE_MOTTOS[title]}
+        </Text>
+      </View>
+      <Button label="Keep going" onPress={dismiss} />
+    </Sheet>
+  );
+});
+
+const useStyles = makeStyles(colors => ({
+  stage: { padding: space.lg, paddingBottom: space.xl, borderRadius: radius.lg, backgroundColor: colors.brine },
+  badge: { height: 220, alignItems: 'center', justifyContent: 'center' },
+}));

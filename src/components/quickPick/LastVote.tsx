@@ -1,0 +1,75 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { observer } from 'mobx-react';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
+import { percentages } from '../../../domain/poll';
+import type { Poll } from '../../../domain/wire/polls';
+import { polls } from '../../utils/stores/polls';
+import { quickPick } from '../../utils/stores/quickPick';
+import { session } from '../../utils/stores/session';
+import { useWatchedPoll } from '../../utils/stores/useWatchedPoll';
+import { space, TOUCH, useLargeText } from '../../utils/theme';
+import { FollowButton } from '../poll/FollowButton';
+import { optionName } from '../poll/optionView';
+import { VoterNotice } from '../poll/VoterNotice';
+import { ChoiceMark } from '../ui/ChoiceMark';
+import { Text } from '../ui/Text';
+
+function agreementOn(poll: Poll | undefined): string | null {
+  if (!poll?.myVote) return null;
+  return poll.votesA + poll.votesB === 1 ? 'First vote!' : `${percentages(poll)?.[poll.myVote]}% agree`;
+}
+
+/** A strip under the deck that always keeps its height: the last vote's result, or how to begin. */
+export const LastVote = observer(function LastVote() {
+  const { lastVotedId } = quickPick;
+  return <View style={styles.strip}>{lastVotedId ? <Result pollId={lastVotedId} /> : <Hint />}</View>;
+});
+
+const Hint = observer(function Hint() {
+  const isLargeText = useLargeText();
+  if (quickPick.cards.length === 0) return null;
+  if (session.me?.votesCast === 0) return <VoterNotice />;
+  return (
+    <Text variant="caption" color="muted" center>
+      {isLargeText ? 'Swipe or tap to vote' : 'Swipe left for A, right for B, up to skip'}
+    </Text>
+  );
+});
+
+const Result = observer(function Result({ pollId }: { pollId: string }) {
+  const navigation = useNavigation();
+  const poll = useWatchedPoll(pollId, useIsFocused());
+  // Said once for each vote, and not again as the counts move.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(agreementOn(polls.get(pollId)) ?? ''), [pollId]);
+  if (!poll?.myVote) return null;
+  const pick = optionName(poll[`option${poll.myVote}`]);
+  return (
+    <View style={styles.result}>
+      <Pressable
+        role="button"
+        aria-label={`You picked ${poll.myVote}: ${pick}, ${agreementOn(poll)}. Open poll`}
+        onPress={() => navigation.navigate('PollDetail', { id: pollId })}
+        style={({ pressed }) => [styles.pick, pressed && styles.pressed]}
+      >
+        <ChoiceMark choice={poll.myVote} size={32} />
+        <View style={styles.words}>
+          <Text variant="chip">{agreementOn(poll)}</Text>
+          <Text variant="caption" color="muted" numberOfLines={1} style={styles.option}>
+            {pick}
+          </Text>
+        </View>
+      </Pressable>
+      {poll.status === 'open' && <FollowButton key={pollId} poll={poll} small />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  strip: { minHeight: 64, justifyContent: 'center', paddingHorizontal: space.lg, paddingVertical: space.sm },
+  result: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  pick: { flexGrow: 1, flexBasis: 120, minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  pressed: { opacity: 0.6 },
+  words: { flex: 1, alignItems: 'flex-start' },
+  option: { maxWidth: '100%' },
+});

@@ -1,0 +1,68 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { observer } from 'mobx-react';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import type { Choice } from '../../../domain/poll';
+import { polls } from '../../utils/stores/polls';
+import { quickPick } from '../../utils/stores/quickPick';
+import { EDGE, LIP, radius, space, useColors, useLargeText } from '../../utils/theme';
+import { optionName } from '../poll/optionView';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+import type { Play } from './usePlay';
+
+/** The buttons that do what the swipes do. Their arrows teach the swipes. */
+export const MoveButtons = observer(function MoveButtons({ play }: Pick<Play, 'play'>) {
+  const isLargeText = useLargeText();
+  const poll = polls.confirmed(quickPick.cards[0] ?? '');
+  if (!poll) return null;
+  return (
+    <View style={styles.row}>
+      <VoteKey choice="A" name={optionName(poll.optionA)} onPress={() => play(poll.id, 'A')} />
+      <Button
+        label="Skip"
+        icon={isLargeText ? undefined : ArrowUp}
+        variant="secondary"
+        onPress={() => play(poll.id, 'skip')}
+      />
+      <VoteKey choice="B" name={optionName(poll.optionB)} onPress={() => play(poll.id, 'B')} />
+    </View>
+  );
+});
+
+function VoteKey({ choice, name, onPress }: { choice: Choice; name: string; onPress: () => void }): ReactElement {
+  const { solid, onSolid } = useColors()[choice];
+  const Arrow = choice === 'A' ? ArrowLeft : ArrowRight;
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Vote ${choice}: ${name}`}
+      onPress={onPress}
+      style={({ pressed }) => [styles.key, styles[choice], { backgroundColor: solid }, pressed && styles.sunk]}
+    >
+      <Arrow color={onSolid} size={22} strokeWidth={2.75} aria-hidden />
+      <Text variant="heading" style={{ color: onSolid }}>
+        {choice}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg },
+  key: {
+    flex: 1,
+    minHeight: 54,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    borderColor: 'rgba(0, 0, 0, 0.22)',
+    borderWidth: EDGE,
+    borderBottomWidth: LIP,
+  },
+  A: { flexDirection: 'row', borderRadius: radius.pill },
+  B: { flexDirection: 'row-reverse', borderRadius: radius.md },
+  sunk: { transform: [{ translateY: 2 }], opacity: 0.9 },
+});

@@ -1,0 +1,35 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { observer } from 'mobx-react';
+import { StyleSheet } from 'react-native';
+import { quickPick } from '../../utils/stores/quickPick';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { ErrorState } from '../ui/ErrorState';
+import { Bone, Skeleton } from '../ui/Skeleton';
+
+export const NoCards = observer(function NoCards() {
+  if (quickPick.error) return <ErrorState message={quickPick.error} onRetry={quickPick.lookAgain} />;
+  if (quickPick.isExhausted) {
+    return (
+      <EmptyState
+        mood="sleepy"
+        title="You've voted on everything"
+        message="Refresh for new pickles, and any that you skipped."
+      >
+        <Button label="Refresh" icon={RotateCw} onPress={quickPick.refresh} />
+      </EmptyState>
+    );
+  }
+  return (
+    <Card style={styles.card}>
+      <Skeleton label="Dealing polls">
+        <Bone height={38} width="55%" round />
+        <Bone height={24} />
+        <Bone height={120} />
+      </Skeleton>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({ card: { flexGrow: 1 } });

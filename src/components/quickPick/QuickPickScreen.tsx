@@ -1,0 +1,40 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { reaction } from 'mobx';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { quickPick } from '../../utils/stores/quickPick';
+import { session } from '../../utils/stores/session';
+import { OfflineBanner } from '../ui/OfflineBanner';
+import { Screen } from '../ui/Screen';
+import { Deck } from './Deck';
+import { LastVote } from './LastVote';
+import { MoveButtons } from './MoveButtons';
+import { usePlay } from './usePlay';
+import { VotesLeft } from './VotesLeft';
+
+function keepDealing(): () => void {
+  quickPick.lookAgain();
+  void session.refresh();
+  return reaction(
+    () => quickPick.needsCards,
+    needsCards => needsCards && void quickPick.deal(),
+    { fireImmediately: true },
+  );
+}
+
+export function QuickPickScreen(): ReactElement {
+  const { flying, play } = usePlay();
+  useFocusEffect(keepDealing);
+  return (
+    <View style={styles.clip}>
+      <Screen title="Quick Pick" actions={<VotesLeft />} banner={<OfflineBanner />}>
+        <Deck flying={flying} play={play} />
+        <MoveButtons play={play} />
+        <LastVote />
+      </Screen>
+    </View>
+  );
+}
+
+// A card that flies off must not widen a browser's page.
+const styles = StyleSheet.create({ clip: { flex: 1, overflow: 'hidden' } });

@@ -1,0 +1,98 @@
+import { memo, useCallback, useEffect } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { CardFace } from './CardFace';
+import { moveOnRelease, type Move } from './moves';
+import { Stamps } from './Stamps';
+
+export const FLIGHT_MS = 240;
+const SETTLE = { duration: 300, dampingRatio: 0.75 };
+const DEGREES_PER_POINT = 1 / 22;
+
+interface Props {
+  pollId: string;
+  /** 0 is the top card. */
+  depth: number;
+  /** Set once the card has been played, while it flies away. */
+  exit?: Move;
+  canVote: boolean;
+  /** When the page has to scroll, a vertical drag is left to it. */
+  sidewaysOnly: boolean;
+  /** Tells whether the move was accepted. */
+  onMove: (pollId: string, move: Move) => boolean;
+}
+
+/** Follows the finger on the UI thread. Reanimated skips each flight and spring under reduced motion. */
+export const SwipeCard = memo(function SwipeCard({ pollId, depth, exit, canVote, sidewaysOnly, onMove }: Props) {
+  const { width, height } = useWindowDimensions();
+  const x = useSharedValue(0);
+  const y = useSharedValue(0);
+  const sunk = useSharedValue(depth);
+  const isTop = depth === 0 && !exit;
+
+  const send = useCallback(
+    (move: Move | null | undefined) => {
+      'worklet';
+      const flight = { duration: FLIGHT_MS };
+      if (!move) {
+        x.set(withSpring(0, SETTLE));
+        y.set(withSpring(0, SETTLE));
+      } else if (move === 'skip') y.set(withTiming(-height, flight));
+      else x.set(withTiming((move === 'A' ? -1.4 : 1.4) * width, flight));
+    },
+    [x, y, width, height],
+  );
+  useEffect(() => send(exit), [send, exit]);
+  useEffect(() => sunk.set(withTiming(depth, { duration: 160 })), [sunk, depth]);
+
+  const play = (move: Move): void => {
+    if (!onMove(pollId, move)) send(null);
+  };
+  const pan = usePanGesture({
+    testID: `swipe-${pollId}`,
+    enabled: isTop,
+    activeOffsetX: sidewaysOnly ? [-12, 12] : undefined,
+    onUpdate: ({ translationX, translationY }) => {
+      'worklet';
+      x.set(translationX);
+      y.set(sidewaysOnly ? 0 : translationY);
+    },
+    onDeactivate: ({ canceled, velocityX, velocityY }) => {
+      'worklet';
+      const move = canceled ? null : moveOnRelease(x.get(), y.get(), velocityX, velocityY);
+      send(move === 'skip' || canVote ? move : null);
+      if (move) scheduleOnRN(play, move);
+    },
+  });
+
+  const position = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: x.get() },
+      { translateY: y.get() + sunk.get() * 9 },
+      { rotate: `${x.get() * DEGREES_PER_POINT}deg` },
+      { scale: 1 - sunk.get() * 0.05 },
+    ],
+  }));
+
+  return (
+    <GestureDetector gesture={pan} touchAction={sidewaysOnly ? 'pan-y' : 'none'}>
+      <Animated.View
+        aria-hidden={!isTop}
+        testID={isTop ? 'top-card' : undefined}
+        style={[styles.card, isTop ? styles.top : styles.other, { zIndex: exit ? 4 : 3 - depth }, position]}
+      >
+        <CardFace pollId={pollId} />
+        <Stamps pollId={pollId} x={x} y={y} />
+      </Animated.View>
+    </GestureDetector>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { transformOrigin: 'center bottom' },
+  // The top card sets the deck's height, so that long text makes the page scroll and is never cut.
+  top: { flexGrow: 1 },
+  other: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+});

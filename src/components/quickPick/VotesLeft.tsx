@@ -1,0 +1,24 @@
+import Zap from 'lucide-react-native/icons/zap';
+import { observer } from 'mobx-react';
+import { formatCount } from '../../utils/format/count';
+import { destinations } from '../../utils/stores/destinations';
+import { quickPick } from '../../utils/stores/quickPick';
+import { useLargeText } from '../../utils/theme';
+import { Chip } from '../ui/Chip';
+
+/** A free user's counter. */
+export const VotesLeft = observer(function VotesLeft() {
+  const isLargeText = useLargeText();
+  const { votesLeft } = quickPick;
+  if (votesLeft === null) return null;
+  return (
+    <Chip
+      role="button"
+      label={`${formatCount(votesLeft, 'vote')} left today`}
+      title={isLargeText ? `${votesLeft} left` : `${votesLeft} left today`}
+      icon={isLargeText ? undefined : Zap}
+      selected={false}
+      onPress={() => destinations.open({ screen: 'Paywall', reason: 'quickPickVotes' })}
+    />
+  );
+});

@@ -1,0 +1,27 @@
+import { action, observable } from 'mobx';
+import { useState } from 'react';
+import { quickPick } from '../../utils/stores/quickPick';
+import type { Move } from './moves';
+import { FLIGHT_MS } from './SwipeCard';
+
+export interface Play {
+  /** Cards that have left the deck but not yet the screen. */
+  flying: ReadonlyMap<string, Move>;
+  /** A swipe and a button both come here. Tells whether the move was accepted. */
+  play: (pollId: string, move: Move) => boolean;
+}
+
+export function usePlay(): Play {
+  return useState((): Play => {
+    const flying = observable.map<string, Move>();
+    const land = action((pollId: string) => flying.delete(pollId));
+    const play = action((pollId: string, move: Move) => {
+      if (move === 'skip') quickPick.skip(pollId);
+      else if (!quickPick.vote(pollId, move)) return false;
+      flying.set(pollId, move);
+      setTimeout(land, FLIGHT_MS, pollId);
+      return true;
+    });
+    return { flying, play };
+  })[0];
+}

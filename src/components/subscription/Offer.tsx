@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { observer } from 'mobx-react';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { PaywallReason } from '../../utils/links/destination';
+import { subscription } from '../../utils/stores/subscription';
+import { space } from '../../utils/theme';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { Bone, Skeleton } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
+import { Benefits } from './Benefits';
+import { pitchFor } from './pitch';
+import { ProBanner } from './ProBanner';
+
+/** What Pro gives and costs, with all that the stores want a paywall to say. */
+export const Offer = observer(function Offer({ reason }: { reason?: PaywallReason }) {
+  const navigation = useNavigation();
+  const { product, busy, outcome } = subscription;
+  useEffect(() => void subscription.loadProduct(), []);
+  const hasStore = product?.kind !== 'unsupported';
+  return (
+    <>
+      <ProBanner {...pitchFor(reason)} />
+      <Benefits highlight={reason} compare />
+      {!product && (
+        <Skeleton label="Loading the price">
+          <Bone height={45} />
+        </Skeleton>
+      )}
+      {product?.kind === 'found' && (
+        <View>
+          <Text variant="heading" center>{`${product.price} a month`}</Text>
+          <Text variant="caption" color="muted" center>
+            {product.name}
+          </Text>
+        </View>
+      )}
+      {outcome && (
+        <Notice {...outcome}>
+          {product?.kind === 'unreachable' && (
+            <Button label="Retry" variant="secondary" small onPress={subscription.loadProduct} />
+          )}
+        </Notice>
+      )}
+      {hasStore && (
+        <Button
+          label="Subscribe"
+          busy={busy === 'subscribing'}
+          disabled={product?.kind !== 'found' || busy === 'restoring'}
+          onPress={subscription.subscribe}
+        />
+      )}
+      <View style={styles.links}>
+        {hasStore && (
+          <Button label="Restore" variant="quiet" small busy={busy === 'restoring'} onPress={subscription.restore} />
+        )}
+        <Button label="Terms" variant="quiet" small onPress={() => navigation.navigate('Legal', { page: 'terms' })} />
+        <Button
+          label="Privacy"
+          variant="quiet"
+          small
+          onPress={() => navigation.navigate('Legal', { page: 'privacy' })}
+        />
+      </View>
+      {hasStore && (
+        <Text variant="caption" color="muted" center>
+          Billed to your store account. It renews every month until you cancel in the store, at least 24 hours before it
+          renews.
+        </Text>
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginVertical: -space.sm },
+});

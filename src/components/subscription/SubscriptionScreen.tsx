@@ -1,0 +1,36 @@
+import { observer } from 'mobx-react';
+import { useState } from 'react';
+import type { Me } from '../../../domain/wire/accounts';
+import { formatDate } from '../../utils/format/date';
+import { session } from '../../utils/stores/session';
+import { OfflineBanner } from '../ui/OfflineBanner';
+import { ScrollScreen } from '../ui/Screen';
+import { Benefits } from './Benefits';
+import { ManageSubscriptionButton } from './ManageSubscriptionButton';
+import { Offer } from './Offer';
+import { ProBanner } from './ProBanner';
+import { useLeaveOnceSubscribed } from './useLeaveOnceSubscribed';
+
+function renewalOf({ proExpiresAt, subscription }: Me): string {
+  if (!proExpiresAt) return 'Your subscription is active.';
+  return `${subscription?.willRenew ? 'Renews' : 'Ends'} on ${formatDate(proExpiresAt)}.`;
+}
+
+export const SubscriptionScreen = observer(function SubscriptionScreen() {
+  const { me } = session;
+  const [cameAsPro] = useState(session.isPro);
+  useLeaveOnceSubscribed(!cameAsPro);
+  return (
+    <ScrollScreen title="Subscription" back banner={<OfflineBanner />}>
+      {me?.isPro ? (
+        <>
+          <ProBanner title="You have Quick Poll Pro" detail={renewalOf(me)} />
+          <Benefits />
+          {me.subscription && <ManageSubscriptionButton platform={me.subscription.platform} />}
+        </>
+      ) : (
+        <Offer />
+      )}
+    </ScrollScreen>
+  );
+});
