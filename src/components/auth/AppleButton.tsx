@@ -23,7 +23,7 @@ export function AppleButton({ busy, onPress }: { busy: boolean; onPress: () => v
       {busy ? (
         <ActivityIndicator color={color} aria-hidden />
       ) : (
-        <Svg width={20} height={20} viewBox="0 0 24 24" style={styles.logo} aria-hidden>
+        <Svg width={20} height={20} viewBox="0 0 24 24" style={[styles.logo]} aria-hidden>
           <Path d={LOGO} fill={color} />
         </Svg>
       )}

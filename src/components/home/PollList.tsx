@@ -53,7 +53,7 @@ export const PollList = observer(function PollList({ list, header, pinnedId, emp
       keyExtractor={id => id}
       renderItem={renderCard}
       viewabilityConfig={IN_VIEW}
-      onViewableItemsChanged={useWatchesOnScreen()}
+      onViewableItemsChanged={useWatchesOnScreen(data)}
       onEndReached={list.loadMore}
       onEndReachedThreshold={2}
       refreshControl={

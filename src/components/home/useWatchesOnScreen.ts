@@ -1,33 +1,39 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { observable, reaction, runInAction } from 'mobx';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { watchPoll } from '../../utils/stores/live';
 
-type OnViewableItemsChanged = (change: { viewableItems: { item: string }[] }) => void;
+type OnViewableItemsChanged = (change: { viewableItems: { index: number | null }[] }) => void;
 
-/** Watches the polls in view while their screen has the focus. Scrolling renders nothing through this. */
-export function useWatchesOnScreen(): OnViewableItemsChanged {
-  const [inView] = useState(() => observable.box<string[]>([], { deep: false }));
+/**
+ * Watches the polls in view while their screen has the focus, without rendering anything.
+ * It keeps rows and not ids, because FlashList says nothing when other polls move into the same rows.
+ */
+export function useWatchesOnScreen(ids: string[]): OnViewableItemsChanged {
+  const [list] = useState(() => observable({ ids, rowsInView: [] as number[] }, {}, { deep: false }));
+  useEffect(() => void runInAction(() => (list.ids = ids)), [list, ids]);
 
   useFocusEffect(
     useCallback(() => {
       let releases: (() => void)[] = [];
       // Watches are counted, so taking the new ones first leaves a poll that stays in view undisturbed.
-      const watch = (ids: string[]): void => {
+      const watch = (inView: string[]): void => {
         const before = releases;
-        releases = ids.map(id => watchPoll(id));
+        releases = inView.map(id => watchPoll(id));
         for (const release of before) release();
       };
-      const stop = reaction(() => inView.get(), watch, { fireImmediately: true });
+      const stop = reaction(() => list.rowsInView.flatMap(row => list.ids[row] ?? []), watch, {
+        fireImmediately: true,
+      });
       return () => {
         stop();
         watch([]);
       };
-    }, [inView]),
+    }, [list]),
   );
 
   return useCallback(
-    ({ viewableItems }) => runInAction(() => inView.set(viewableItems.map(({ item }) => item))),
-    [inView],
+    ({ viewableItems }) => runInAction(() => (list.rowsInView = viewableItems.flatMap(({ index }) => index ?? []))),
+    [list],
   );
 }

@@ -1,5 +1,5 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
-import { autorun } from 'mobx';
+import { reaction } from 'mobx';
 import { useEffect } from 'react';
 import { destinations, type Destination } from '../../utils/stores/destinations';
 import type { Routes } from './routes';
@@ -32,9 +32,10 @@ function go(navigation: Navigation, to: Destination): void {
 export function useDestinations(navigation: Navigation, isReady: boolean): void {
   useEffect(() => {
     if (!isReady) return;
-    return autorun(() => {
-      const destination = destinations.pending && destinations.take();
+    const open = (): void => {
+      const destination = destinations.take();
       if (destination) go(navigation, destination);
-    });
+    };
+    return reaction(() => destinations.pending, open, { fireImmediately: true });
   }, [navigation, isReady]);
 }

@@ -20,7 +20,7 @@ export function ResultBar({ choice, percent }: { choice: Choice; percent: number
   return (
     <Animated.View style={[styles.bar, { width: `${percent}%`, backgroundColor: fill }, !still && SLIDE]}>
       {percent > 0 && percent < 100 && (
-        <Svg width={8} height="100%" viewBox="0 0 8 80" preserveAspectRatio="none" style={styles.edge} aria-hidden>
+        <Svg width={8} height="100%" viewBox="0 0 8 80" preserveAspectRatio="none" style={[styles.edge]} aria-hidden>
           <Path d={CRINKLE} fill={soft} />
         </Svg>
       )}

@@ -23,7 +23,7 @@ interface Props {
 export function CrinkleCoin({ size, fill, edge, children }: Props): ReactElement {
   return (
     <View style={[styles.coin, { width: size, height: size }]}>
-      <Svg width={size} height={size} viewBox="0 0 100 100" style={StyleSheet.absoluteFill} aria-hidden>
+      <Svg width={size} height={size} viewBox="0 0 100 100" style={[StyleSheet.absoluteFill]} aria-hidden>
         <Path d={OUTLINE} fill={fill} stroke={edge} strokeWidth={6} strokeLinejoin="round" />
       </Svg>
       <View>{children}</View>

@@ -1,0 +1,70 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { network, type Handler } from './network';
+
+import { act, cleanup, render, screen, userEvent } from '@testing-library/react-native';
+import type { Me } from '../../domain/wire/accounts';
+import type { Poll } from '../../domain/wire/polls';
+import { App } from '../../src/components/App';
+import { sessionVault } from '../../src/utils/platform/sessionVault';
+import { destinations } from '../../src/utils/stores/destinations';
+import { notices } from '../../src/utils/stores/notices';
+import { session } from '../../src/utils/stores/session';
+import { aMember } from './samples';
+
+interface Launch {
+  /** Null is signed out. */
+  me?: Me | null;
+  /** The feed, which can also be read by id. */
+  polls?: Poll[];
+  routes?: Record<string, Handler>;
+}
+
+const CONFIG = {
+  mode: 'production',
+  publicUrl: 'https://quickpoll.example',
+  apple: { servicesId: 'app.quickpoll.web', redirectUri: 'https://quickpoll.example/app/' },
+  bugsnag: null,
+};
+
+beforeEach(() => jest.useFakeTimers());
+
+/** Moves the fake clock, and lets whatever that starts finish. */
+export const wait = (ms = 500) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export async function press(name: string | RegExp, role = 'button') {
+  await userEvent.press(screen.getByRole(role, { name }));
+  await wait();
+}
+
+let isRunning = false;
+
+/** Renders the whole app, as a phone would, against the fake network. */
+export async function launchApp({ me = aMember(), polls = [], routes }: Launch = {}) {
+  network.requests = [];
+  network.routes = {
+    'GET /config': () => CONFIG,
+    'GET /me': () => me,
+    'PATCH /me': ({ body }) => (me = { ...me!, ...body }),
+    'GET /feed': () => ({ daily: null, polls, nextCursor: null }),
+    'GET /polls/:id': ({ params }) =>
+      polls.find(poll => poll.id === params[0]) ?? { error: 'not_found', message: 'No such poll.' },
+    ...routes,
+  };
+  if (me) await sessionVault.save({ userId: me.id, sessionToken: 'token' });
+  await render(<App />);
+  isRunning = true;
+  await wait();
+  await wait();
+}
+
+// The stores are singletons, and signing out empties them only while the app is still mounted.
+afterEach(async () => {
+  if (!isRunning) return;
+  isRunning = false;
+  await act(() => session.signOut());
+  await wait();
+  await cleanup();
+  notices.dismiss();
+  destinations.take();
+  jest.clearAllMocks();
+});
