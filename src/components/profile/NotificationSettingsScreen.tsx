@@ -50,7 +50,7 @@ export const NotificationSettingsScreen = observer(function NotificationSettings
       )}
       <Card flush>
         {SETTINGS.map(({ name, ...row }) => (
-          <SwitchRow key={name} {...row} value={prefs.isOn(name)} onChange={isOn => prefs.set(name, isOn)} />
+          <SwitchRow key={name} {...row} value={prefs.isOn(name)} onChange={isOn => void prefs.set(name, isOn)} />
         ))}
       </Card>
     </ScrollScreen>

@@ -9,8 +9,10 @@ const FLICK_SECONDS = 0.12;
 /** A twitch is not a flick, however fast: a vote cannot be taken back. */
 const LEAST_TRAVEL = 30;
 
-export function leaning(x: number, y: number): Move {
+/** Downwards is no move. */
+export function leaning(x: number, y: number): Move | null {
   'worklet';
+  if (y > Math.abs(x)) return null;
   if (-y > Math.abs(x)) return 'skip';
   return x < 0 ? 'A' : 'B';
 }
@@ -25,6 +27,7 @@ export function travel(move: Move, x: number, y: number): number {
 export function moveOnRelease(x: number, y: number, velocityX: number, velocityY: number): Move | null {
   'worklet';
   const move = leaning(x, y);
+  if (!move) return null;
   const reached = travel(move, x + velocityX * FLICK_SECONDS, y + velocityY * FLICK_SECONDS);
   return travel(move, x, y) >= LEAST_TRAVEL && reached >= REACH ? move : null;
 }

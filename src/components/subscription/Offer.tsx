@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PaywallReason } from '../../utils/links/destination';
 import { subscription } from '../../utils/stores/subscription';
 import { space } from '../../utils/theme';
+import { LegalLinks } from '../auth/LegalLinks';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Bone, Skeleton } from '../ui/Skeleton';
@@ -15,7 +15,6 @@ import { ProBanner } from './ProBanner';
 
 /** What Pro gives and costs, with all that the stores want a paywall to say. */
 export const Offer = observer(function Offer({ reason }: { reason?: PaywallReason }) {
-  const navigation = useNavigation();
   const { product, busy, outcome } = subscription;
   useEffect(() => void subscription.loadProduct(), []);
   const hasStore = product?.kind !== 'unsupported';
@@ -55,13 +54,7 @@ export const Offer = observer(function Offer({ reason }: { reason?: PaywallReaso
         {hasStore && (
           <Button label="Restore" variant="quiet" small busy={busy === 'restoring'} onPress={subscription.restore} />
         )}
-        <Button label="Terms" variant="quiet" small onPress={() => navigation.navigate('Legal', { page: 'terms' })} />
-        <Button
-          label="Privacy"
-          variant="quiet"
-          small
-          onPress={() => navigation.navigate('Legal', { page: 'privacy' })}
-        />
+        <LegalLinks />
       </View>
       {hasStore && (
         <Text variant="caption" color="muted" center>

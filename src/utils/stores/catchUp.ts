@@ -7,7 +7,6 @@ import { reloadMyPolls } from './myPolls';
 import { pushes } from './pushes';
 import { quickPick } from './quickPick';
 import { session } from './session';
-import { subscription } from './subscription';
 
 /** Tells the server about this device, and reads the profile. What fails here is tried again at the next catch-up. */
 export function checkIn(): void {
@@ -27,5 +26,4 @@ export function catchUp(): void {
   void feeds.current.load();
   if (friends.circle.value || friends.circle.error) void friends.circle.load();
   quickPick.lookAgain();
-  subscription.retryUnconfirmed();
 }

@@ -48,7 +48,7 @@ class QuickPick {
   }
 
   get needsCards(): boolean {
-    if (this.dealing || this.error !== null || this.cursor === null) return false;
+    if (!session.token || this.dealing || this.error !== null || this.cursor === null) return false;
     return this.cursor === undefined || this.cards.length < LOW_WATER;
   }
 

@@ -13,6 +13,8 @@ export interface Outcome {
   tone: 'info' | 'error';
 }
 
+const RETRY_MS = 30_000;
+
 const OUTCOMES = {
   pending: { tone: 'info', message: 'Your purchase is waiting for approval. Pro starts as soon as it goes through.' },
   unconfirmed: {
@@ -37,12 +39,12 @@ class Subscription {
   busy: 'subscribing' | 'restoring' | null = null;
   /** Why the last try did not end in a subscription. */
   outcome: Outcome | null = null;
-  private unconfirmed: StorePurchase[] = [];
+  private readonly retries = new Map<string, ReturnType<typeof setTimeout>>();
 
   constructor() {
-    makeAutoObservable<this, 'unconfirmed'>(
+    makeAutoObservable<this, 'retries'>(
       this,
-      { product: observableRef, outcome: observableRef, unconfirmed: false },
+      { product: observableRef, outcome: observableRef, retries: false },
       { autoBind: true },
     );
   }
@@ -75,24 +77,22 @@ class Subscription {
   /** Verifies, then finishes. Until it is finished the store keeps offering the purchase, so none is lost. */
   async verify(purchase: StorePurchase): Promise<Outcome | null> {
     const { platform, receipt } = purchase;
+    clearTimeout(this.retries.get(receipt));
     try {
       session.acceptWrite(await api('POST /subscription/verify', { body: { platform, receipt } }));
     } catch (error) {
       if (!isTransient(error)) return { tone: 'error', message: messageOf(error) };
-      this.unconfirmed.push(purchase);
+      this.retries.set(receipt, setTimeout(this.verify, RETRY_MS, purchase));
       return OUTCOMES.unconfirmed;
     }
     await purchase.finish().catch(reportError);
     return session.isPro ? null : OUTCOMES.nothing;
   }
 
-  retryUnconfirmed(): void {
-    for (const purchase of this.unconfirmed.splice(0)) void this.verify(purchase);
-  }
-
   reset(): void {
     this.busy = this.outcome = null;
-    this.unconfirmed = [];
+    this.retries.forEach(timer => clearTimeout(timer));
+    this.retries.clear();
   }
 
   private async restoreFromStore(): Promise<Outcome | null> {

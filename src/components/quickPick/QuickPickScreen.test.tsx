@@ -1,0 +1,144 @@
+import { launchApp, press, wait } from '../../../jest/app/launchApp';
+
+import { act, screen } from '@testing-library/react-native';
+import { createGestureController } from 'react-native-gesture-handler/jest-utils';
+import { network, type Handler } from '../../../jest/app/network';
+import { aMember, aPoll, inMinutes } from '../../../jest/app/samples';
+import { phone, setOnline } from '../../../jest/phone';
+
+const VOTES = 'POST /polls/:id/votes';
+
+async function openDeck(ids: string[], remaining = 30, routes: Record<string, Handler> = {}) {
+  const me = aMember();
+  me.quota.quickPickVotes.remaining = remaining;
+  const polls = ids.map(id => aPoll(id));
+  let votesCast = 0;
+  await launchApp({
+    me,
+    polls: [],
+    routes: {
+      'GET /quick-pick': () => ({ polls, nextCursor: null }),
+      'GET /polls/:id': ({ params }) => aPoll(params[0]!),
+      [VOTES]: ({ body }) => ({
+        ...{ votesA: 3, votesB: 1, version: 4, myVote: body.choice, votesCast: ++votesCast, title: 'Cucumber' },
+        quickPickVotes: { remaining: remaining - votesCast, resetsAt: inMinutes(600) },
+      }),
+      ...routes,
+    },
+  });
+  await press('Quick Pick', 'tab');
+}
+
+async function drag(id: string, translationX: number, translationY = 0) {
+  const pan = createGestureController(`swipe-${id}`);
+  await act(() => {
+    pan.begin();
+    pan.activate();
+    pan.update({ translationX, translationY });
+  });
+  await wait(50);
+  return pan;
+}
+
+async function swipe(id: string, x: number, y = 0, velocityX = 0) {
+  const pan = await drag(id, x, y);
+  await act(() => pan.end({ velocityX, velocityY: 0 }));
+  await wait();
+}
+
+const expectOnTop = (id: string) => expect(screen.getByTestId('top-card')).toHaveTextContent(new RegExp(`Tacos ${id}`));
+
+test('left votes A, right votes B and up skips, with a tick for each vote', async () => {
+  await openDeck(['one', 'two', 'three', 'four']);
+  expect(screen.getByText('The asker may be able to see your name and pick.')).toBeOnTheScreen();
+  await swipe('one', -120);
+  expect(screen.getByText('75% agree')).toBeOnTheScreen();
+  await swipe('two', 40, 0, 900);
+  await swipe('three', 10, -150);
+  expect(network.bodiesSentTo(VOTES)).toEqual([
+    { choice: 'A', via: 'quickpick' },
+    { choice: 'B', via: 'quickpick' },
+  ]);
+  expect(phone().RNHapticFeedback.trigger).toHaveBeenCalledTimes(2);
+  expect(screen.getByRole('button', { name: '28 votes left today' })).toBeOnTheScreen();
+  expectOnTop('four');
+});
+
+test('a short, downward, reversed or interrupted drag does nothing', async () => {
+  await openDeck(['one']);
+  await swipe('one', -50);
+  await swipe('one', 100, 300);
+  await swipe('one', 100, 0, -900);
+  const pan = await drag('one', 200);
+  await act(() => pan.cancel());
+  await wait();
+  expect(network.bodiesSentTo(VOTES)).toEqual([]);
+  expectOnTop('one');
+});
+
+test('ruling 12: buttons do what swipes do, and a skip lasts until Refresh', async () => {
+  await openDeck(['one', 'two']);
+  await press('Skip');
+  await press('Vote B: Ramen two');
+  await press('Home', 'tab');
+  await press('Quick Pick', 'tab');
+  expect(screen.getByText("You've voted on everything")).toBeOnTheScreen();
+  await press('Refresh');
+  expectOnTop('one');
+  expect(screen.getByRole('button', { name: '29 votes left today' })).toBeOnTheScreen();
+  await press('Skip');
+  expect(screen.getByText("You've voted on everything")).toBeOnTheScreen();
+});
+
+test('the deck never waits for the network, and votes on their way count against the limit', async () => {
+  await openDeck(['one', 'two', 'three'], 2, { [VOTES]: () => new Promise(() => {}) });
+  for (const id of ['one', 'two', 'three']) await swipe(id, 120);
+  expect(network.bodiesSentTo(VOTES)).toHaveLength(2);
+  expect(screen.getByRole('heading', { name: 'Quick Poll Pro' })).toBeOnTheScreen();
+  await press('Close');
+  expectOnTop('three');
+});
+
+test('the next hand is fetched before the deck runs out', async () => {
+  const hand = (from: number) => Array.from({ length: 10 }, (_, index) => aPoll(`p${from + index}`));
+  await openDeck([], 30, {
+    'GET /quick-pick': ({ query }) =>
+      query.get('cursor') ? { polls: hand(10), nextCursor: null } : { polls: hand(0), nextCursor: 'next' },
+  });
+  expect(network.bodiesSentTo('GET /quick-pick')).toHaveLength(1);
+  await press('Skip');
+  expect(network.bodiesSentTo('GET /quick-pick')).toHaveLength(2);
+});
+
+test('a refused vote is explained and costs nothing, and its card comes back', async () => {
+  await openDeck(['one', 'two'], 30, { [VOTES]: () => ({ error: 'unavailable', message: 'Too busy just now.' }) });
+  await swipe('one', -120);
+  expect(screen.getByText('Too busy just now.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: '30 votes left today' })).toBeOnTheScreen();
+  await press('Skip');
+  expectOnTop('one');
+});
+
+test('ruling 12: a card leaves when its poll closes', async () => {
+  await openDeck(['one', 'two']);
+  await act(() => network.socket.receive('poll:closed', { pollId: 'one', winner: 'tie' }));
+  expectOnTop('two');
+});
+
+test('ruling 24: Follow result is offered beside the deck, which stays ready', async () => {
+  await openDeck(['one', 'two'], 30, { 'PUT /polls/:id/follow': () => ({}) });
+  await swipe('one', -120);
+  await press('Follow result');
+  expect(screen.getByRole('button', { name: 'Following' })).toBeOnTheScreen();
+  expectOnTop('two');
+});
+
+test('offline, a swipe says to reconnect and the card stays', async () => {
+  await openDeck(['one']);
+  await act(() => setOnline(false));
+  await swipe('one', 120);
+  expect(screen.getByText('Reconnect to vote')).toBeOnTheScreen();
+  expectOnTop('one');
+  await act(() => setOnline(true));
+  expect(network.bodiesSentTo(VOTES)).toEqual([]);
+});

@@ -1,0 +1,65 @@
+import { launchStores, pass, refusal } from '../../../jest/app/launchStores';
+
+import { network } from '../../../jest/app/network';
+import { aPoll } from '../../../jest/app/samples';
+
+const result = { status: 'closed', winner: 'B', votesB: 2, version: 2 } as const;
+
+test('a poll is watched until its last viewer leaves', async () => {
+  const { watchPoll } = await launchStores({ polls: [aPoll('one')] });
+  const [leaveCard, leaveDetail] = [watchPoll('one'), watchPoll('one')];
+  leaveCard();
+  expect([...network.socket.watched]).toEqual(['one']);
+  leaveDetail();
+  expect([...network.socket.watched]).toEqual([]);
+});
+
+test('a lost socket means offline; a reconnect watches again and finds the missed close', async () => {
+  const { watchPoll, polls, connection } = await launchStores({ polls: [aPoll('one', { votesB: 1, version: 1 })] });
+  watchPoll('one');
+  network.socket.watched.clear();
+  network.socket.receive('disconnect');
+  expect([connection.offline, polls.get('one').votesB]).toEqual([true, 1]);
+
+  network.routes['GET /polls/:id'] = () => aPoll('one', result);
+  network.socket.receive('connect');
+  await pass();
+  expect(connection.offline).toBe(false);
+  expect([...network.socket.watched]).toEqual(['one']);
+  expect(polls.get('one')).toMatchObject(result);
+});
+
+test('a return from the background catches up without showing the banner', async () => {
+  const { watchPoll, polls, connection } = await launchStores({ polls: [aPoll('one')] });
+  const [, onChange] = require('react-native').AppState.addEventListener.mock.lastCall;
+  watchPoll('one');
+  onChange('background');
+  expect(network.socket.watched.size).toBe(0);
+
+  network.routes['GET /polls/:id'] = () => aPoll('one', result);
+  onChange('inactive');
+  onChange('active');
+  expect(connection.offline).toBe(false);
+  network.socket.receive('connect');
+  await pass();
+  expect(polls.get('one')).toMatchObject(result);
+});
+
+test('ruling 11: a deleted poll stays on screen as removed, and one out of sight leaves', async () => {
+  const { polls, feeds } = await launchStores({ polls: [aPoll('deleted'), aPoll('private')] });
+  network.routes['GET /polls/:id'] = ({ params }) =>
+    params[0] === 'deleted' ? aPoll('deleted', { status: 'deleted', optionA: null }) : refusal('not_found');
+  for (const pollId of ['deleted', 'private']) network.socket.receive('poll:removed', { pollId });
+  await pass();
+  expect(feeds.current.ids).toEqual(['deleted']);
+  expect(polls.get('deleted').status).toBe('deleted');
+});
+
+test('a socket that the server ends leads to Sign-in when the sign-in has ended', async () => {
+  const { session } = await launchStores();
+  network.routes['GET /me'] = () => refusal('unauthorized');
+  network.socket.active = false;
+  network.socket.receive('disconnect');
+  await pass();
+  expect([session.status, session.expired]).toEqual(['signedOut', true]);
+});

@@ -1,0 +1,85 @@
+import { launchStores, pass } from '../../../jest/app/launchStores';
+
+import fc from 'fast-check';
+import { aPoll } from '../../../jest/app/samples';
+
+const choice = fc.constantFrom('A', 'B');
+const arrival = fc.record({ by: fc.constantFrom('socket', 'feed', 'receipt'), moment: fc.nat() });
+
+test('ruling 8: whatever the order of arrival, counts never fall and the own vote shows exactly once', async () => {
+  const { polls } = await launchStores();
+  const property = fc.property(
+    fc.array(choice),
+    choice,
+    fc.array(choice),
+    fc.array(arrival),
+    (before, mine, after, arrivals) => {
+      const votes = [...before, mine, ...after];
+      const stateAt = (version: number) => {
+        const votesA = votes.slice(0, version).filter(vote => vote === 'A').length;
+        return aPoll('one', {
+          votesA,
+          votesB: version - votesA,
+          version,
+          myVote: version > before.length ? mine : null,
+        });
+      };
+      const truth = stateAt(votes.length);
+      polls.reset();
+      polls.absorb([stateAt(0)]);
+      polls.beginVote(polls.get('one'), mine, 'feed');
+
+      let shown = polls.get('one');
+      expect(shown.votesA + shown.votesB).toBe(1);
+      for (const { by, moment } of arrivals) {
+        const state = stateAt(moment % (votes.length + 1));
+        if (by === 'socket') polls.setCounts('one', state);
+        if (by === 'feed') polls.absorb([state]);
+        if (by === 'receipt') polls.confirmVote('one', stateAt(before.length + 1));
+        const next = polls.get('one');
+        expect(next.myVote).toBe(mine);
+        for (const side of ['votesA', 'votesB'] as const) {
+          expect(next[side]).toBeGreaterThanOrEqual(shown[side]);
+          expect(next[side]).toBeLessThanOrEqual(truth[side]);
+        }
+        shown = next;
+      }
+      polls.setCounts('one', truth);
+      expect(polls.get('one')).toMatchObject({ votesA: truth.votesA, votesB: truth.votesB });
+    },
+  );
+  fc.assert(property, { seed: 8, numRuns: 300 });
+});
+
+test('a recount after an account is deleted lowers the count, since it is newer', async () => {
+  const { polls } = await launchStores({ polls: [aPoll('one', { votesA: 5, version: 5 })] });
+  polls.setCounts('one', { votesA: 4, votesB: 0, version: 6 });
+  expect(polls.get('one').votesA).toBe(4);
+});
+
+test('a slow answer neither reopens a closed poll nor brings back a removed one', async () => {
+  const stale = [aPoll('closed'), aPoll('removed')];
+  const { polls } = await launchStores({ polls: stale });
+  polls.close('closed', 'tie');
+  polls.showRemoved('removed');
+  polls.absorb(stale);
+  expect(polls.get('closed')).toMatchObject({ status: 'closed', winner: 'tie' });
+  expect(polls.get('removed')).toMatchObject({ status: 'deleted', optionA: null });
+});
+
+test('memory is bounded: the top of the feed and watched polls stay, and a dropped poll is read again', async () => {
+  const { polls, watchPoll, MAX_POLLS } = await launchStores({
+    polls: [aPoll('top')],
+    routes: { 'GET /polls/:id': ({ params }) => aPoll(params[0]!) },
+  });
+  const ids = Array.from({ length: 2000 }, (_, index) => `poll${index}`);
+  watchPoll('poll1');
+  while (ids.length > 0) polls.absorb(ids.splice(0, 20).map(id => aPoll(id)));
+
+  const kept = Array.from({ length: 2000 }, (_, index) => polls.get(`poll${index}`)).filter(Boolean);
+  expect(kept.length).toBeLessThanOrEqual(MAX_POLLS);
+  expect([polls.get('top')?.id, polls.get('poll1')?.id, polls.get('poll2')]).toEqual(['top', 'poll1', undefined]);
+  watchPoll('poll2');
+  await pass();
+  expect(polls.get('poll2').id).toBe('poll2');
+});

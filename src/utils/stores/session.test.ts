@@ -1,0 +1,91 @@
+import { dropped, held, launchStores, never, pass, refusal } from '../../../jest/app/launchStores';
+
+import { network } from '../../../jest/app/network';
+import { aMember, aPoll } from '../../../jest/app/samples';
+
+async function cachedKeys(): Promise<string[]> {
+  const { deviceCache } = require('../platform/deviceCache');
+  const keys = ['account', 'feeds', 'draft'];
+  const values = await Promise.all(keys.map(key => deviceCache.get(key)));
+  return keys.filter((_, index) => values[index]);
+}
+
+test.each(['signOut', 'deleteAccount'])('ruling 27: %s wipes the device', async leave => {
+  const routes = { 'POST /auth/sign-out': dropped, 'DELETE /me': () => ({}) };
+  const { session, draft, polls, phone } = await launchStores({ polls: [aPoll('one')], routes, hasFirebase: true });
+  draft.edit({ question: 'Secret?' });
+  await pass(1000);
+  expect(await cachedKeys()).toEqual(['account', 'feeds', 'draft']);
+
+  polls.setCounts('one', { votesA: 1, votesB: 0, version: 1 });
+  await session[leave]();
+  await pass(2000);
+  expect(await cachedKeys()).toEqual([]);
+  expect([polls.get('one'), draft.question]).toEqual([undefined, '']);
+  expect(phone.NativeRNFBTurboMessaging.deleteToken).toHaveBeenCalled();
+  expect((await launchStores({ sameAs: phone })).session.status).toBe('signedOut');
+});
+
+test('a deletion whose answer is overtaken by a 401 still wipes the draft', async () => {
+  const { session, draft } = await launchStores({ routes: { 'DELETE /me': never } });
+  draft.edit({ question: 'Secret?' });
+  void session.deleteAccount();
+  network.routes['GET /me'] = () => refusal('unauthorized');
+  void session.refresh();
+  await pass();
+  expect([session.status, session.expired, draft.question]).toEqual(['signedOut', false, '']);
+});
+
+test.each([
+  ['sam-id', 'Dinner?'],
+  ['someone-else', ''],
+])('after an expired sign-in, %s finds the draft "%s"', async (id, question) => {
+  const { session, draft } = await launchStores();
+  draft.edit({ question: 'Dinner?' });
+  network.routes['GET /me'] = () => refusal('unauthorized');
+  void session.refresh();
+  await pass();
+  expect([session.status, session.expired]).toEqual(['signedOut', true]);
+
+  network.routes['GET /me'] = never;
+  session.begin('new-token', aMember({ id }));
+  expect(draft.question).toBe(question);
+});
+
+test('late answers for the previous account reach nobody, and its 401 signs nobody out', async () => {
+  const slow = held();
+  const { session, feeds, polls } = await launchStores({
+    routes: { 'GET /feed': slow.handler, 'GET /polls/:id': slow.handler },
+  });
+  void polls.load('private');
+  session.signOut();
+  network.routes['GET /me'] = never;
+  session.begin('other-token', aMember({ id: 'other' }));
+  await slow.answer({ daily: null, polls: [aPoll('private')], nextCursor: null });
+  await slow.answer(refusal('unauthorized'));
+  expect([feeds.current.ids, polls.get('private'), session.me.id]).toEqual([[], undefined, 'other']);
+});
+
+test("the device's time zone is reported when the server has another", async () => {
+  await launchStores({ me: aMember({ timeZone: 'Pacific/Kiritimati' }) });
+  expect(network.bodiesSentTo('PATCH /me')).toEqual([{ timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone }]);
+});
+
+test('a profile read before a vote does not give its quota back', async () => {
+  const me = aMember();
+  const { session } = await launchStores({ me });
+  session.countVote({ votesCast: 1, title: 'Cucumber', quickPickVotes: { ...me.quota.quickPickVotes, remaining: 29 } });
+  await session.refresh();
+  expect([session.me.votesCast, session.me.quota.quickPickVotes.remaining]).toEqual([1, 29]);
+});
+
+test.each([
+  ['Cucumber', 'Pickle', 'Pickle'],
+  ['SourPower', 'TheDecider', 'TheDecider'],
+  ['TheDecider', 'Pickle', null],
+] as const)('going from %s to %s celebrates %s', async (from, to, celebrated) => {
+  const { session, earnedTitle } = await launchStores({ me: aMember({ title: from }) });
+  expect(earnedTitle.title).toBeNull();
+  session.countVote({ votesCast: 1, title: to });
+  expect(earnedTitle.title).toBe(celebrated);
+});

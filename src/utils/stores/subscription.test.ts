@@ -1,0 +1,75 @@
+import { held, launchStores, pass, refusal } from '../../../jest/app/launchStores';
+
+import { network } from '../../../jest/app/network';
+import { aMember, inMinutes } from '../../../jest/app/samples';
+import { storePurchase } from '../../../jest/fakes/store';
+
+const VERIFY = 'POST /subscription/verify';
+const pro = () => aMember({ isPro: true, proExpiresAt: inMinutes(600) });
+
+async function buy({ subscription, phone }: any, changes = {}) {
+  void subscription.subscribe();
+  await pass();
+  phone.RnIap.addPurchaseUpdatedListener.mock.lastCall[0](storePurchase('ios', changes));
+  await pass();
+}
+
+test('a purchase is finished only after the server has verified it', async () => {
+  const verify = held();
+  const stores = await launchStores({ routes: { [VERIFY]: verify.handler } });
+  await buy(stores);
+  expect(network.bodiesSentTo(VERIFY)).toEqual([{ platform: 'ios', receipt: 'receipt' }]);
+  expect(stores.phone.RnIap.finishTransaction).not.toHaveBeenCalled();
+  await verify.answer(pro());
+  expect(stores.session.isPro).toBe(true);
+  expect(stores.phone.RnIap.finishTransaction).toHaveBeenCalledTimes(1);
+});
+
+test('a purchase made while the server is down is verified once it is back', async () => {
+  const stores = await launchStores({ routes: { [VERIFY]: () => refusal('unavailable') } });
+  await buy(stores);
+  expect(stores.subscription.outcome.message).toMatch(/purchase is safe/);
+  expect(stores.phone.RnIap.finishTransaction).not.toHaveBeenCalled();
+
+  network.routes[VERIFY] = network.routes['GET /me'] = pro;
+  await pass(30_000);
+  expect(stores.session.isPro).toBe(true);
+  expect(stores.phone.RnIap.finishTransaction).toHaveBeenCalledTimes(1);
+});
+
+test('an unfinished purchase is replayed at launch', async () => {
+  const { session, phone } = await launchStores({
+    routes: { [VERIFY]: pro },
+    prepare: ({ RnIap }) => RnIap.getPendingTransactionsIOS.mockResolvedValue([storePurchase('ios')]),
+  });
+  expect(session.isPro).toBe(true);
+  expect(phone.RnIap.finishTransaction).toHaveBeenCalledTimes(1);
+});
+
+test('a pending purchase waits, and counts when it goes through', async () => {
+  const stores = await launchStores({ routes: { [VERIFY]: pro } });
+  await buy(stores, { purchaseState: 'pending' });
+  expect([stores.subscription.outcome.message, stores.session.isPro]).toEqual([
+    expect.stringMatching(/waiting/),
+    false,
+  ]);
+  stores.phone.RnIap.addPurchaseUpdatedListener.mock.lastCall[0](storePurchase('ios', { id: '2', transactionId: '2' }));
+  await pass();
+  expect(stores.session.isPro).toBe(true);
+});
+
+test('Restore tells of no subscription, of one that another account has, and of success', async () => {
+  const { subscription, session, phone } = await launchStores({
+    routes: { [VERIFY]: () => refusal('receipt_in_use') },
+  });
+  await subscription.restore();
+  expect(subscription.outcome.message).toMatch(/No active subscription/);
+
+  phone.RnIap.getAvailablePurchases.mockResolvedValue([storePurchase('ios')]);
+  await subscription.restore();
+  expect(subscription.outcome).toEqual({ tone: 'error', message: 'Refused: receipt_in_use.' });
+
+  network.routes[VERIFY] = pro;
+  await subscription.restore();
+  expect([subscription.outcome, session.isPro]).toEqual([null, true]);
+});
