@@ -10,14 +10,11 @@ export interface AppleIdentity {
   clientId: string;
   /** Only an address that Apple has verified. */
   email: string | null;
-  /** By Apple's clock, in whole seconds. */
-  issuedAt: Date;
 }
 
 export interface AppleAccountEvent {
   type: string;
   sub: string;
-  /** By Apple's clock. */
   happenedAt: Date;
 }
 
@@ -26,7 +23,6 @@ const sub = z.string().regex(/^[^\0]{1,255}$/);
 const identityClaims = z.object({
   sub,
   aud: z.string(),
-  iat: z.number(),
   exp: z.number(),
   nonce: z.string(),
   email: z.string().optional(),
@@ -49,7 +45,6 @@ export function readIdentity(claims: JWTPayload, rawNonce: string): AppleIdentit
     sub: data.sub,
     clientId: data.aud,
     email: data.email_verified ? (data.email ?? null) : null,
-    issuedAt: new Date(data.iat * SECOND),
   };
 }
 
