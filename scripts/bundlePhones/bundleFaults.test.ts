@@ -6,10 +6,13 @@ const section = (source: string, content: string) => ({ map: { sources: [source]
 const sound = {
   script: 'fetch(origin + "/polls/"); // see /usr/local/lib',
   bytecodeBytes: 6_000_000,
-  sections: [section('src/date.ts', 'new Intl.DateTimeFormat()'), section('node_modules/a/index.js', 'Intl.Segmenter')],
+  sections: [
+    section('src/date.ts', '/** No Intl.PluralRules. */ new Intl.DateTimeFormat() // Nor Intl.Locale'),
+    section('node_modules/a/index.js', 'Intl.Segmenter'),
+  ],
 };
 
-test('passes a sound bundle, and leaves libraries to their own feature checks', () => {
+test('passes a sound bundle, whatever its comments and libraries mention', () => {
   expect(bundleFaults(sound)).toEqual([]);
 });
 

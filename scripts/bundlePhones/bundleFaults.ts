@@ -14,6 +14,8 @@ const NOT_IN_HERMES = new RegExp(
   'g',
 );
 
+const COMMENTS = /(^|\s)(\/\*[^]*?\*\/|\/\/.*)/g;
+
 interface Bundle {
   script: string;
   bytecodeBytes: number;
@@ -30,7 +32,7 @@ export function bundleFaults({ script, bytecodeBytes, sections }: Bundle): strin
   for (const { map } of sections) {
     const [source] = map.sources;
     if (source?.includes('node_modules')) continue;
-    for (const [feature] of map.sourcesContent?.[0]?.matchAll(NOT_IN_HERMES) ?? []) {
+    for (const [feature] of map.sourcesContent?.[0]?.replace(COMMENTS, '').matchAll(NOT_IN_HERMES) ?? []) {
       faults.push(`${source} uses ${feature}, which Hermes lacks on one phone or both`);
     }
   }

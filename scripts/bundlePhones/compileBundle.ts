@@ -28,6 +28,7 @@ export function compileBundle(platform: 'ios' | 'android', outDir: string): Comp
     '--dev=false',
     '--minify=false',
     `--bundle-output=${script}`,
+    `--assets-dest=${join(outDir, platform)}`,
     `--sourcemap-output=${sourceMap}`,
   ]);
   const hermesc = join('node_modules/hermes-compiler/hermesc', HERMESC[process.platform] ?? 'linux64-bin/hermesc');
