@@ -6,7 +6,7 @@ import { clock } from '../stores/clock';
 import { ApiError } from './errors';
 import { send, type HttpAnswer } from './transport';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 const UPLOAD_TIMEOUT_MS = 90_000;
 
 /** Set by the session store. */

@@ -1,11 +1,9 @@
-import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { action, makeAutoObservable, observableRef, runInAction } from 'mobx';
 import { nanoid } from 'nanoid/non-secure';
 import { planFor, quotaForPoll } from '../../../domain/plans';
-import { CHOICES, type Audience, type Category, type Choice, type Duration } from '../../../domain/poll';
-import type { Option, Poll } from '../../../domain/wire/polls';
-import { api } from '../api/client';
-import { ApiError, hasCode } from '../api/errors';
-import { uploadPhoto } from '../api/uploadPhoto';
+import type { Audience, Category, Choice, Duration } from '../../../domain/poll';
+import type { Poll } from '../../../domain/wire/polls';
+import { hasCode } from '../api/errors';
 import { photos } from '../platform/photos';
 import { connection } from './connection';
 import { destinations } from './destinations';
@@ -17,17 +15,12 @@ import {
   type DraftErrors,
   type DraftOption,
 } from './draftRules';
+import { submit, type Submission } from './draftSubmission';
 import { feeds } from './feeds';
 import { reloadMyPolls } from './myPolls';
 import { polls } from './polls';
 import { pushes } from './pushes';
 import { session } from './session';
-
-/** One try at posting. Sent again unchanged, after a time-out or a restart, it makes the same poll. */
-interface Submission {
-  key: string;
-  uploaded: Partial<Record<Choice, string>>;
-}
 
 export interface SavedDraft {
   ownerId: string | null;
@@ -137,35 +130,18 @@ class Draft {
     this.restore({ ...this.saved, ownerId });
   }
 
-  private async send(): Promise<Poll> {
-    const { question, audience, category, durationMinutes } = this;
+  private send(): Promise<Poll> {
+    const { question, audience, category, durationMinutes, options } = this;
     const submission = this.saved.submission ?? { key: nanoid(), uploaded: {} };
+    // The default audience follows the friend count, and must not change under a retry.
     this.saved = { ...this.saved, content: { ...this.saved.content, audience }, submission };
-    const optionA = await this.finishedOption('A');
-    const optionB = await this.finishedOption('B');
-    return api('POST /polls', {
-      headers: { 'idempotency-key': submission.key },
-      body: { question, optionA, optionB, audience, category, durationMinutes },
+    return submit({
+      poll: { question, audience, category, durationMinutes },
+      options,
+      submission,
+      onUploaded: action(further => (this.saved = { ...this.saved, submission: further })),
+      onProgress: action(fraction => (this.progress = fraction)),
     });
-  }
-
-  private async finishedOption(side: Choice): Promise<Option> {
-    const { kind, text, photo } = this.options[side];
-    const { submission } = this.saved;
-    if (kind === 'text' || !photo || !submission) return { kind: 'text', text };
-    const sides = CHOICES.filter(each => this.options[each].kind === 'photo');
-    const show = (fraction: number): unknown =>
-      runInAction(() => (this.progress = (sides.indexOf(side) + fraction) / sides.length));
-    show(0);
-    const photoPath =
-      submission.uploaded[side] ??
-      (await uploadPhoto(photo, show).catch((error: unknown) => {
-        if (!hasCode(error, 'invalid', 'too_large')) throw error;
-        throw new ApiError({ error: error.code, message: error.message, field: `option${side}` });
-      }));
-    const uploaded = { ...submission.uploaded, [side]: photoPath };
-    runInAction(() => (this.saved = { ...this.saved, submission: { ...submission, uploaded } }));
-    return { kind: 'photo', photoPath };
   }
 
   private fail(error: unknown): void {
