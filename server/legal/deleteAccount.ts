@@ -1,0 +1,25 @@
+import { html } from 'ghtml';
+import { mailLink, type Operator } from './operator';
+
+/** Shared with the Privacy page, so that the two cannot disagree. */
+export const WHAT_DELETION_DOES = html`<p>
+    Deleting your account erases your profile, polls, photos, votes, friendships, blocks and reports, signs you out
+    everywhere, and ends Quick Poll's link to your Apple Account. It starts at once and cannot be undone.
+  </p>
+  <p>Only these stay, with no link to your profile:</p>
+  <ul>
+    <li>the announced totals of closed polls that you voted on</li>
+    <li>the state of any purchase, so that it can be restored and a refund holds</li>
+    <li>if you were banned, a keyed hash of your Apple sign-in, so that the ban holds</li>
+  </ul>`;
+
+export function deleteAccount(operator: Operator): string {
+  return html`!${WHAT_DELETION_DOES}
+    <p class="note">
+      A subscription is not cancelled with the account. Cancel it in the App Store or Google Play first.
+    </p>
+    <h2>How to delete it</h2>
+    <p>In the app, open Profile and choose Delete account. Or do it here, with no app: sign in, then type DELETE.</p>
+    <a class="button" href="/app/delete-account" target="_top">Sign in to delete your account</a>
+    <p class="quiet">If you can't sign in, write to ${operator.name} at !${mailLink(operator)}.</p>`;
+}

@@ -1,0 +1,77 @@
+import { html } from 'ghtml';
+import { WHAT_DELETION_DOES } from './deleteAccount';
+import { mailLink, type Operator } from './operator';
+
+export function privacy(operator: Operator): string {
+  return html`<p class="note">
+      Quick Poll shows no ads, sells no data and does not track you across other apps. ${operator.name} runs it and is
+      responsible for your data.
+    </p>
+
+    <h2>What we keep, and why</h2>
+    <ul>
+      <li>
+        <b>Your sign-in:</b> the identifier that Apple gives us, and an encrypted token with which we end that link when
+        you leave. Of your e-mail address we keep only a keyed hash, which cannot be used to write to you.
+      </li>
+      <li><b>Your profile:</b> name, handle, photo, settings, and your time zone, for daily limits and reminders.</li>
+      <li><b>What you do:</b> polls, votes, followed results, friends, requests, blocks and reports.</li>
+      <li>
+        <b>Photos:</b> with their location and all other metadata removed. An unused upload is erased after a day.
+      </li>
+      <li><b>A push token</b> for each signed-in phone, until you sign out there.</li>
+      <li><b>Your subscription:</b> the store's purchase identifier, state and dates. We never see payment details.</li>
+    </ul>
+    <p>
+      Your network address is used briefly to limit abuse, and is not stored with your account. Your device keeps your
+      sign-in, your draft and a copy of your feeds until you sign out. We set no cookies.
+    </p>
+
+    <h2>Who sees what</h2>
+    <ul>
+      <li><b>Public polls</b> can be seen by anyone with the link. Other users are never told who asked.</li>
+      <li><b>Friends-only polls</b> are shown to your friends, with your name.</li>
+      <li>
+        <b>Your vote is not secret from the asker.</b> If they subscribe, they see your name and pick, on public polls
+        too.
+      </li>
+      <li><b>Your name, handle and photo</b> can be found by anyone who is signed in.</li>
+      <li><b>We</b> can see who wrote a poll, and look when it is reported. Its author is not told who reported it.</li>
+    </ul>
+
+    <h2>Contacts</h2>
+    <p>
+      Only when you choose Find from contacts does the app send your contacts' e-mail addresses to our server. They are
+      compared and not kept. Others find you this way only if you turn on "Let contacts find me".
+    </p>
+
+    <h2>Companies that help</h2>
+    <ul>
+      <li>
+        <b>Apple</b> signs you in. <b>Apple or Google</b> bills a subscription, and gets your user id with the purchase.
+      </li>
+      <li>
+        <b>Google's Firebase Cloud Messaging</b>, and Apple on an iPhone, deliver notifications. These can hold a poll's
+        question, its winning option or a friend's name.
+      </li>
+      <li>
+        <b>Firebase Crashlytics and Bugsnag</b> receive error reports: what failed, the device and app version, and your
+        user id. Reports hold no poll's words and no contacts.
+      </li>
+    </ul>
+
+    <h2>Deleting</h2>
+    <p>
+      Deleting a poll erases its words and photos. Copies that others have made, such as a link preview in a chat, are
+      out of our reach.
+    </p>
+    !${WHAT_DELETION_DOES}
+    <p>Erased data can remain in backups until they are replaced.</p>
+
+    <h2>Your rights</h2>
+    <p>
+      You can edit your profile or <a href="/delete-account">delete your account</a> yourself. For a copy of your data,
+      to object to its use, or to tell us that a child under 13 has an account, write to !${mailLink(operator)}. You can
+      also complain to your data protection authority.
+    </p>`;
+}

@@ -1,0 +1,45 @@
+/** The colours of LOOK.md that pages and link previews use. */
+export const LIGHT = {
+  ground: '#FBF6EA',
+  surface: '#FFFFFF',
+  line: '#E4DAC2',
+  ink: '#22271A',
+  muted: '#625F4E',
+  accent: '#2B7429',
+  accentLip: '#1B4E1A',
+  accentSoft: '#E6F2D3',
+  onAccent: '#FFFFFF',
+  brine: '#1D4520',
+  aSolid: '#F5B71F',
+  aOnSolid: '#2E2200',
+  aSoft: '#FFF4D4',
+  aFill: '#FFD666',
+  aEdge: '#E0A716',
+  bSolid: '#8E2F7E',
+  bOnSolid: '#FFFFFF',
+  bSoft: '#FAE9F6',
+  bFill: '#EBB2DF',
+  bEdge: '#B565A6',
+};
+
+export type Palette = typeof LIGHT;
+
+export const DARK: Palette = {
+  ...LIGHT,
+  ground: '#16170F',
+  surface: '#23251A',
+  line: '#3D412E',
+  ink: '#F6F2E3',
+  muted: '#B9B7A3',
+  accent: '#9BD65B',
+  accentLip: '#5E9430',
+  accentSoft: '#2A3A1B',
+  onAccent: '#14230A',
+  aSoft: '#383016',
+  aFill: '#70560F',
+  aEdge: '#A87E14',
+  bSolid: '#AD449B',
+  bSoft: '#372232',
+  bFill: '#742B67',
+  bEdge: '#9C478D',
+};
