@@ -1,4 +1,5 @@
 CREATE TYPE "public"."request_status" AS ENUM('pending', 'declined', 'accepted', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."push_lane" AS ENUM('prompt', 'crowd', 'daily');--> statement-breakpoint
 CREATE TYPE "public"."push_type" AS ENUM('friendPost', 'result', 'nudge', 'request', 'daily');--> statement-breakpoint
 CREATE TYPE "public"."audience" AS ENUM('friends', 'public');--> statement-breakpoint
 CREATE TYPE "public"."category" AS ENUM('Fashion', 'Food', 'Travel', 'Money', 'Relationships', 'Work', 'Fun', 'Other');--> statement-breakpoint
@@ -133,12 +134,34 @@ CREATE TABLE "reports" (
 	CONSTRAINT "reports_one_subject" CHECK (num_nonnulls("reports"."poll_id", "reports"."user_id") = 1)
 );
 --> statement-breakpoint
-CREATE TABLE "outbox" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+CREATE TABLE "daily_pushes" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"poll_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "deliveries" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "deliveries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"type" "push_type" NOT NULL,
+	"lane" "push_lane" NOT NULL,
 	"poll_id" uuid,
 	"request_id" uuid,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"stale_at" timestamp (3) with time zone,
+	"session_hash" text COLLATE "C" NOT NULL,
+	"claimed" boolean DEFAULT false NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "outbox" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "outbox_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"type" "push_type" NOT NULL,
+	"lane" "push_lane" NOT NULL,
+	"poll_id" uuid,
+	"request_id" uuid,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"stale_at" timestamp (3) with time zone,
+	"time_zone" text,
+	"after_user_id" uuid
 );
 --> statement-breakpoint
 CREATE TABLE "follows" (
@@ -213,6 +236,10 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_poll_id_polls_id_fk" FOREIGN KEY ("p
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_poll_id_polls_id_fk" FOREIGN KEY ("poll_id") REFERENCES "public"."polls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "daily_pushes" ADD CONSTRAINT "daily_pushes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_poll_id_polls_id_fk" FOREIGN KEY ("poll_id") REFERENCES "public"."polls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_request_id_friend_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."friend_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_session_hash_sessions_token_hash_fk" FOREIGN KEY ("session_hash") REFERENCES "public"."sessions"("token_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outbox" ADD CONSTRAINT "outbox_poll_id_polls_id_fk" FOREIGN KEY ("poll_id") REFERENCES "public"."polls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outbox" ADD CONSTRAINT "outbox_request_id_friend_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."friend_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_poll_id_polls_id_fk" FOREIGN KEY ("poll_id") REFERENCES "public"."polls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -242,6 +269,11 @@ CREATE INDEX "blocks_by_blocker" ON "blocks" USING btree ("blocker_id","author_i
 CREATE INDEX "blocks_by_author" ON "blocks" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "blocks_by_poll" ON "blocks" USING btree ("poll_id");--> statement-breakpoint
 CREATE INDEX "reports_by_reporter" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "deliveries_due" ON "deliveries" USING btree ("lane","due_at");--> statement-breakpoint
+CREATE INDEX "deliveries_by_session" ON "deliveries" USING btree ("session_hash");--> statement-breakpoint
+CREATE INDEX "deliveries_by_poll" ON "deliveries" USING btree ("poll_id");--> statement-breakpoint
+CREATE INDEX "deliveries_by_request" ON "deliveries" USING btree ("request_id");--> statement-breakpoint
+CREATE INDEX "outbox_due" ON "outbox" USING btree ("lane","due_at");--> statement-breakpoint
 CREATE INDEX "outbox_by_poll" ON "outbox" USING btree ("poll_id");--> statement-breakpoint
 CREATE INDEX "outbox_by_request" ON "outbox" USING btree ("request_id");--> statement-breakpoint
 CREATE INDEX "follows_by_user" ON "follows" USING btree ("user_id");--> statement-breakpoint
