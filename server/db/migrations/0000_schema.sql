@@ -256,6 +256,7 @@ CREATE INDEX "nonces_by_expiry" ON "nonces" USING btree ("expires_at");--> state
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_expiry" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "sessions_push_token" ON "sessions" USING btree ("push_token");--> statement-breakpoint
+CREATE INDEX "users_by_zone" ON "users" USING btree ("time_zone","id");--> statement-breakpoint
 CREATE INDEX "users_findable" ON "users" USING btree ("email_hash") WHERE "users"."findable_by_contacts";--> statement-breakpoint
 CREATE INDEX "users_being_erased" ON "users" USING btree ("deleted_at") WHERE "users"."deleted_at" is not null;--> statement-breakpoint
 CREATE INDEX "subscriptions_by_user" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
