@@ -21,3 +21,7 @@ export class Refusal extends Error {
 export function notFound(): Refusal {
   return new Refusal('not_found', "That doesn't exist, or isn't yours to see.");
 }
+
+export function unavailable(cause: string): Refusal {
+  return new Refusal('unavailable', `${cause} Try again in a moment.`);
+}

@@ -1,0 +1,35 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+
+interface DriverError {
+  code?: string;
+  severity?: string;
+  constraint?: string;
+}
+
+function driverError(error: unknown): DriverError | undefined {
+  return error instanceof DrizzleQueryError ? (error.cause as DriverError) : undefined;
+}
+
+export function violates(error: unknown, constraint: string): boolean {
+  return driverError(error)?.constraint === constraint;
+}
+
+export function isDeadlock(error: unknown): boolean {
+  return driverError(error)?.code === '40P01';
+}
+
+/** No connection, a lost one, exhausted resources, a time-out or a shutdown: nothing wrong with the request. */
+export function isOutage(error: unknown): boolean {
+  const cause = driverError(error);
+  if (!cause) return false;
+  return cause.severity === undefined || /^(08|53|55P03|57|25P03|25006)/.test(cause.code ?? '');
+}
+
+/** Drizzle's messages quote a query's parameters, which are users' words. This keeps only the SQL and its code. */
+export function withoutParameters(error: unknown): Error {
+  if (!(error instanceof DrizzleQueryError))
+    return error instanceof Error ? error : new Error('A non-error was thrown');
+  const safe = new Error(`SQL failed with ${driverError(error)?.code ?? 'no answer'}: ${error.query}`);
+  safe.stack = `Error: ${safe.message}${error.stack?.split(error.message)[1] ?? ''}`;
+  return safe;
+}

@@ -1,0 +1,38 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { and, eq, isNull } from 'drizzle-orm';
+import { endSessions } from '../accounts/sessions';
+import { users } from '../accounts/tables';
+import { subscriptions } from '../billing/tables';
+import { SECOND } from '../clock';
+import type { Db } from '../db/database';
+import { leaveEveryone } from '../friends/friendships';
+import { restAfter } from '../jobs/jobs';
+import { discardPhotos } from '../media/photos';
+import { photos } from '../media/tables';
+import { eraseChunk } from './erasing';
+
+/** Most accounts are gone before the answer. The job finishes a larger one, or one cut short by a crash. */
+const TIME_TO_FINISH_AT_ONCE = 2 * SECOND;
+
+/** From this commit on, nobody can sign in as the user, find them or see their name. */
+async function closeAccount(tx: Db, userId: string, now: Date): Promise<void> {
+  const identity = { appleSub: null, handle: null, displayName: null, photoPath: null, emailHash: null };
+  await tx
+    .update(users)
+    .set({ ...identity, deletedAt: now })
+    .where(and(eq(users.id, userId), isNull(users.deletedAt)));
+  await discardPhotos(tx, and(eq(photos.uploaderId, userId), eq(photos.profileOf, userId)), now);
+  await leaveEveryone(tx, userId);
+  await tx.update(subscriptions).set({ userId: null }).where(eq(subscriptions.userId, userId));
+  await endSessions(tx, userId);
+}
+
+export async function deleteAccount(db: Db, userId: string, now: Date): Promise<void> {
+  await db.transaction(tx => closeAccount(tx, userId, now));
+  const deadline = performance.now() + TIME_TO_FINISH_AT_ONCE;
+  for (let began = performance.now(); began < deadline; began = performance.now()) {
+    // The account is closed whatever happens here, and the job reports a failure that lasts.
+    if (!(await db.transaction(tx => eraseChunk(tx, userId, now)).catch(() => false))) return;
+    await sleep(restAfter(began));
+  }
+}

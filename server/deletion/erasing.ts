@@ -1,0 +1,83 @@
+import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { users } from '../accounts/tables';
+import type { Clock } from '../clock';
+import type { Db } from '../db/database';
+import type { Job } from '../jobs/jobs';
+import { discardPhotos } from '../media/photos';
+import { photos } from '../media/tables';
+import { removePolls } from '../polls/removePolls';
+import { follows, IS_OPEN, polls } from '../polls/tables';
+import { settleChunk } from '../votes/settling';
+import { votes } from '../votes/tables';
+
+const POLLS_PER_CHUNK = 50;
+const ROWS_PER_CHUNK = 1000;
+
+/** Open polls are recounted. A closed poll keeps the totals that it announced. */
+async function withdrawVotes(tx: Db, userId: string): Promise<boolean> {
+  const cast = await tx
+    .select({ pollId: votes.pollId })
+    .from(votes)
+    .where(eq(votes.voterId, userId))
+    .limit(POLLS_PER_CHUNK);
+  if (cast.length === 0) return false;
+  const ids = cast.map(vote => vote.pollId);
+  await tx.select({ id: polls.id }).from(polls).where(inArray(polls.id, ids)).orderBy(polls.id).for('no key update');
+  await tx.execute(sql`
+    with withdrawn as (
+      delete from ${votes} where ${and(eq(votes.voterId, userId), inArray(votes.pollId, ids))} returning poll_id, choice)
+    update ${polls}
+    set votes_a = votes_a - (choice = 'A')::int, votes_b = votes_b - (choice = 'B')::int, version = version + 1
+    from withdrawn where id = poll_id and ${IS_OPEN}`);
+  return true;
+}
+
+/** Returns whether anything of the user's polls was left. Votes go only once they count in their voters' records. */
+async function erasePolls(tx: Db, userId: string): Promise<boolean> {
+  const own = await tx
+    .select({ id: polls.id, settleAfter: polls.settleAfter })
+    .from(polls)
+    .where(eq(polls.authorId, userId))
+    .orderBy(polls.id)
+    .limit(POLLS_PER_CHUNK)
+    .for('update');
+  if (own.length === 0) return false;
+  const ids = own.map(poll => poll.id);
+  if (own.some(poll => poll.settleAfter !== null)) return settleChunk(tx, inArray(polls.id, ids));
+
+  for (const table of [votes, follows]) {
+    const { rows } = await tx.execute(sql`
+      delete from ${table}
+      where ctid = any(array(select ctid from ${table} where ${inArray(table.pollId, ids)} limit ${ROWS_PER_CHUNK}))
+      returning 1`);
+    if (rows.length === ROWS_PER_CHUNK) return true;
+  }
+  await tx.delete(polls).where(inArray(polls.id, ids));
+  return true;
+}
+
+/** One small step of erasing a closed account. Returns false once the user's row is gone. */
+export async function eraseChunk(tx: Db, userId: string, now: Date): Promise<boolean> {
+  if ((await removePolls(tx, eq(polls.authorId, userId), now, POLLS_PER_CHUNK)) > 0) return true;
+  if ((await withdrawVotes(tx, userId)) || (await erasePolls(tx, userId))) return true;
+  await discardPhotos(tx, eq(photos.uploaderId, userId), now);
+  await tx.delete(users).where(eq(users.id, userId));
+  return false;
+}
+
+export function erasingJob(db: Db, clock: Clock): Job {
+  return {
+    name: 'erase deleted accounts',
+    bulk: true,
+    async run() {
+      const [user] = await db
+        .select({ id: users.id })
+        .from(users)
+        .where(isNotNull(users.deletedAt))
+        .orderBy(users.deletedAt)
+        .limit(1);
+      if (user) await db.transaction(tx => eraseChunk(tx, user.id, clock.now()));
+      return user !== undefined;
+    },
+  };
+}

@@ -1,0 +1,52 @@
+import { lockUsers, lockViewer } from '../accounts/people';
+import type { Clock } from '../clock';
+import type { Db } from '../db/database';
+import type { Route } from '../http/api';
+import { spendDailyCap } from '../quotas/allowances';
+import type { Keys } from '../secrets';
+import { readCircle } from './circle';
+import { emailHash } from './emailHash';
+import { matchContacts, searchHandles } from './finding';
+import { areFriends, partWays } from './friendships';
+import { acceptRequest, cancelRequest, declineRequest, sendRequest } from './requests';
+
+const CONTACTS_BODY_BYTES = 256 * 1024;
+
+export function friendRoutes(route: Route, { db, clock, keys }: { db: Db; clock: Clock; keys: Keys }): void {
+  const commit = async (work: (tx: Db) => Promise<void>): Promise<Record<string, never>> => {
+    await db.transaction(work);
+    return {};
+  };
+
+  route('GET /users', async ({ viewer, query }) => ({ users: await searchHandles(db, viewer.id, query.handle) }));
+
+  route(
+    'POST /contacts/matches',
+    async ({ viewer, body }) => {
+      await commit(async tx => spendDailyCap(tx, await lockViewer(tx, viewer.id), 'contactLookups', clock.now()));
+      const hashes = body.emails.map(email => emailHash(keys.contacts, email));
+      return { users: await matchContacts(db, viewer.id, hashes) };
+    },
+    { bodyLimit: CONTACTS_BODY_BYTES },
+  );
+
+  route('GET /friends', ({ viewer }) => readCircle(db, viewer.id));
+
+  route('DELETE /friends/:id', ({ viewer, params }) =>
+    commit(async tx => {
+      await lockUsers(tx, [viewer.id, params.id]);
+      if (await areFriends(tx, viewer.id, params.id)) await partWays(tx, viewer.id, params.id);
+    }),
+  );
+
+  route('POST /friend-requests', ({ viewer, body }) =>
+    db.transaction(tx => sendRequest(tx, viewer.id, body.userId, clock.now())),
+  );
+  route('POST /friend-requests/:id/accept', ({ viewer, params }) =>
+    commit(tx => acceptRequest(tx, params.id, viewer.id)),
+  );
+  route('POST /friend-requests/:id/decline', ({ viewer, params }) =>
+    commit(tx => declineRequest(tx, params.id, viewer.id)),
+  );
+  route('DELETE /friend-requests/:id', ({ viewer, params }) => commit(tx => cancelRequest(tx, params.id, viewer.id)));
+}

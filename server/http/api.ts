@@ -1,0 +1,70 @@
+import type { FastifyInstance, FastifyReply, FastifyRequest, HTTPMethods, RouteShorthandOptions } from 'fastify';
+import { errorBody } from '../../domain/wire/common';
+import {
+  ROUTES,
+  type Access,
+  type Answer,
+  type Parsed,
+  type RouteContract,
+  type RouteName,
+} from '../../domain/wire/routes';
+import type { Sessions, Viewer } from '../accounts/sessions';
+import type { Bearer } from '../accounts/tokens';
+import { accessHooks, type RateLimits } from './access';
+import type { Rate } from './limits';
+
+interface Callers {
+  member: { viewer: Viewer };
+  account: { viewer: Viewer };
+  voter: { bearer: Bearer };
+  optional: { viewer: Viewer | null };
+  anyone: unknown;
+  probe: unknown;
+}
+
+export type ApiRequest<R extends RouteName> = FastifyRequest<{
+  Params: Parsed<R, 'params'>;
+  Querystring: Parsed<R, 'query'>;
+  Headers: Parsed<R, 'headers'>;
+  Body: Parsed<R, 'body'>;
+}> &
+  Callers[(typeof ROUTES)[R]['access']];
+
+interface RouteOptions extends Pick<RouteShorthandOptions, 'bodyLimit' | 'preParsing'> {
+  /** A per-user rate of the route's own, in place of the shared one. */
+  rate?: Rate;
+}
+
+/** Serves the routes of domain/wire, each with its contract's access, validation and serialisation. */
+export type Route = <R extends RouteName>(
+  name: R,
+  handler: (request: ApiRequest<R>, reply: FastifyReply) => Promise<Answer<R>>,
+  options?: RouteOptions,
+) => void;
+
+const SECURITY: Partial<Record<Access, Record<string, string[]>[]>> = {
+  anyone: [],
+  probe: [],
+  optional: [{}, { session: [] }],
+};
+
+export function routesOn(app: FastifyInstance, sessions: Sessions, limits: RateLimits): Route {
+  return (name, handler, { rate, ...options } = {}) => {
+    const [method, url] = name.split(' ') as [HTTPMethods, string];
+    const { summary, access, query, answer, ...parts }: RouteContract = ROUTES[name];
+    app.route({
+      ...options,
+      method,
+      url,
+      schema: {
+        ...parts,
+        ...(query && { querystring: query }),
+        summary,
+        security: SECURITY[access] ?? [{ session: [] }],
+        response: { ...(answer && { 200: answer }), '4xx': errorBody, '5xx': errorBody },
+      },
+      onRequest: accessHooks(access, sessions, limits, rate),
+      handler: handler as (request: unknown, reply: FastifyReply) => Promise<unknown>,
+    });
+  };
+}

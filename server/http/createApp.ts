@@ -1,0 +1,80 @@
+import swagger from '@fastify/swagger';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import {
+  jsonSchemaTransform,
+  jsonSchemaTransformObject,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import type { ServerTimeHeader } from '../../domain/wire/common';
+import type { Clock } from '../clock';
+import type { Database } from '../db/database';
+import type { OnFault } from '../jobs/jobs';
+import { VERSION } from '../packageFiles';
+import { answerErrors } from './errorAnswers';
+import { parseJsonBodies } from './jsonBody';
+import { LIMITS } from './limits';
+import { notFound, unavailable } from './refusal';
+
+const SERVER_TIME: ServerTimeHeader = 'x-server-time';
+
+interface AppOptions {
+  clock: Clock;
+  database: Database;
+  log: FastifyBaseLogger;
+  onFault: OnFault;
+  /** The addresses of the proxies whose X-Forwarded-For is believed. */
+  trustedProxies: string[];
+}
+
+/** Fastify with what every route shares: limits, errors, logs and the OpenAPI document. */
+export async function createApp({
+  clock,
+  database,
+  log,
+  onFault,
+  trustedProxies,
+}: AppOptions): Promise<FastifyInstance> {
+  const answerError = answerErrors(onFault);
+  const app = Fastify({
+    loggerInstance: log,
+    // Fastify's request lines carry the URL, and so what people search for.
+    logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: logger => logger,
+    bodyLimit: LIMITS.bodyBytes,
+    requestTimeout: LIMITS.requestMs,
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    frameworkErrors: answerError,
+    return503OnClosing: false,
+  });
+  app.server.maxConnections = LIMITS.connections;
+  app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler).setErrorHandler(answerError);
+  app.setNotFoundHandler(() => {
+    throw notFound();
+  });
+  app.decorateRequest('bearer', null).decorateRequest('viewer', null);
+  parseJsonBodies(app);
+
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header(SERVER_TIME, clock.now().getTime()).header('cache-control', 'no-store');
+    const overloaded = database.backlog() > LIMITS.waitingQueries && request.routeOptions.url !== '/health';
+    done(overloaded ? unavailable('The server is overloaded.') : undefined);
+  });
+  if (log.level === 'debug') {
+    app.addHook('onResponse', async ({ method, routeOptions }, { statusCode, elapsedTime }) => {
+      log.debug({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) }, 'request');
+    });
+  }
+
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Quick Poll', version: VERSION },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: route =>
+      route.schema?.summary ? jsonSchemaTransform(route) : { url: route.url, schema: { hide: true } },
+    transformObject: jsonSchemaTransformObject,
+  });
+  return app;
+}

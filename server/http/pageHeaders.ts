@@ -1,0 +1,28 @@
+import helmet from '@fastify/helmet';
+import type { FastifyInstance } from 'fastify';
+import type { AppConfig } from '../../domain/wire/service';
+
+const APPLE_SIGN_IN = ['https://appleid.cdn-apple.com', 'https://appleid.apple.com'];
+
+/** Browser protections for every page in `scope`. JSON answers need none of them. */
+export async function protectPages(scope: FastifyInstance, { mode, bugsnag }: AppConfig): Promise<void> {
+  const errorReports = bugsnag ? [bugsnag.notifyUrl, bugsnag.sessionsUrl].map(url => new URL(url).origin) : [];
+  await scope.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        scriptSrc: ["'self'", ...APPLE_SIGN_IN],
+        frameSrc: ["'self'", ...APPLE_SIGN_IN],
+        connectSrc: ["'self'", 'blob:', 'data:', ...APPLE_SIGN_IN, ...errorReports],
+        imgSrc: ["'self'", 'blob:', 'data:'],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        upgradeInsecureRequests: null,
+      },
+    },
+    // Apple's sign-in window reports back to the page that opened it.
+    crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
+    // Other sites show a poll's preview image.
+    crossOriginResourcePolicy: false,
+    referrerPolicy: { policy: 'same-origin' },
+    strictTransportSecurity: mode === 'production' && { includeSubDomains: false },
+  });
+}

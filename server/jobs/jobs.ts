@@ -1,0 +1,84 @@
+import { setMaxListeners } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import pLimit from 'p-limit';
+import { SECOND } from '../clock';
+
+/** Due work that is found from rows, so it survives restarts and can be shared by several processes. */
+export interface Job {
+  name: string;
+  /** Does one small piece of the work that is due, and says whether there was any. */
+  run(): Promise<boolean>;
+  /** How long to wait after finding nothing to do. */
+  idleMs?: number;
+  /** Work that competes with votes for rows. It rests between pieces. */
+  bulk?: boolean;
+}
+
+export interface Jobs {
+  start(): void;
+  /** Resolves once no job has anything due. */
+  drain(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+export type OnFault = (error: unknown, during: string) => void;
+
+const IDLE_MS = 250;
+const REST_PER_WORK = 3;
+
+/** How long bulk work that began at this `performance.now()` should now rest, in milliseconds. */
+export function restAfter(began: number): number {
+  return (performance.now() - began) * REST_PER_WORK;
+}
+
+/** Each job has its own loop, so a slow one delays no other. */
+export function createJobs(jobs: Job[], onFault: OnFault): Jobs {
+  const stopping = new AbortController();
+  setMaxListeners(jobs.length, stopping.signal);
+  const rest = (ms: number): Promise<void> => sleep(ms, undefined, { signal: stopping.signal }).catch(() => {});
+
+  const workers = jobs.map(job => {
+    const inTurn = pLimit(1);
+    let failing = false;
+
+    async function attempt(): Promise<boolean> {
+      if (stopping.signal.aborted) return false;
+      try {
+        const worked = await job.run();
+        failing = false;
+        return worked;
+      } catch (error) {
+        // An outage is one report, however many tries it lasts.
+        if (!failing) onFault(error, job.name);
+        failing = true;
+        return false;
+      }
+    }
+
+    const step = (): Promise<boolean> => inTurn(attempt);
+
+    async function loop(): Promise<void> {
+      while (!stopping.signal.aborted) {
+        const began = performance.now();
+        if (await step()) await rest(job.bulk ? restAfter(began) : 0);
+        else await rest(failing ? SECOND : (job.idleMs ?? IDLE_MS));
+      }
+    }
+
+    return { step, loop };
+  });
+
+  return {
+    start: () => workers.forEach(worker => void worker.loop()),
+    async drain() {
+      for (let busy = true; busy;) {
+        busy = false;
+        for (const worker of workers) while (await worker.step()) busy = true;
+      }
+    },
+    async stop() {
+      stopping.abort();
+      await Promise.all(workers.map(worker => worker.step()));
+    },
+  };
+}

@@ -1,0 +1,15 @@
+import type { IncomingMessage } from 'node:http';
+
+const LOOPBACK = /^(localhost|127(\.\d{1,3}){3}|\[::1\])(:\d+)?$/i;
+
+/**
+ * Local mode lets anyone be anyone. So it refuses a name that was rebound to loopback, and
+ * whatever another site's page sends, short of a link that the person follows.
+ */
+export function isFromOwnPage({ method, headers }: IncomingMessage): boolean {
+  if (!LOOPBACK.test(headers.host ?? '')) return false;
+  if (headers.origin !== undefined) return headers.origin === `http://${headers.host}`;
+  const site = headers['sec-fetch-site'];
+  if (site === undefined || site === 'same-origin' || site === 'none') return true;
+  return method === 'GET' && headers['sec-fetch-dest'] === 'document';
+}

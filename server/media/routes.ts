@@ -1,0 +1,68 @@
+import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
+import pLimit from 'p-limit';
+import { PHOTO_MAX_BYTES } from '../../domain/limits';
+import type { Viewer } from '../accounts/sessions';
+import type { Clock } from '../clock';
+import type { Db } from '../db/database';
+import type { Route } from '../http/api';
+import { LIMITS } from '../http/limits';
+import { notFound, unavailable } from '../http/refusal';
+import { polls } from '../polls/tables';
+import { canSee } from '../polls/visibility';
+import type { PhotoStore } from './photoStore';
+import { preparePhoto } from './prepare';
+import { photos } from './tables';
+import { keepUpload, refuseHoarding } from './upload';
+
+async function mayView(db: Db, viewer: Viewer | null, path: string): Promise<boolean> {
+  const memberId = viewer?.isSetUp ? viewer.id : null;
+  const inVisiblePoll = sql`exists (
+    select from ${polls} where ${polls.id} = coalesce(${photos.optionAOf}, ${photos.optionBOf}) and ${canSee(memberId)})`;
+  const allowed = or(
+    inVisiblePoll,
+    viewer ? eq(photos.uploaderId, viewer.id) : undefined,
+    memberId ? isNotNull(photos.profileOf) : undefined,
+  );
+  return (await db.$count(photos, and(eq(photos.path, path), allowed))) > 0;
+}
+
+export function mediaRoutes(
+  route: Route,
+  { db, clock, photoStore }: { db: Db; clock: Clock; photoStore: PhotoStore },
+): void {
+  // A 50-megapixel photo can take hundreds of megabytes to decode.
+  const decodeInTurn = pLimit(2);
+  let uploading = 0;
+
+  route(
+    'POST /media',
+    async ({ viewer, body }) => {
+      await refuseHoarding(db, viewer.id);
+      const files = await decodeInTurn(preparePhoto, body);
+      return { photoPath: await keepUpload(db, photoStore, viewer.id, files, clock.now()) };
+    },
+    {
+      bodyLimit: PHOTO_MAX_BYTES,
+      rate: LIMITS.uploadsPerUser,
+      async preParsing(_request, reply) {
+        if (uploading >= LIMITS.uploadsAtOnce) throw unavailable('Too many photos are being uploaded.');
+        if (reply.raw.closed) return;
+        uploading++;
+        reply.raw.once('close', () => uploading--);
+      },
+    },
+  );
+
+  route('GET /media/:photoPath', async ({ viewer, params: { photoPath }, query }, reply) => {
+    if (!(await mayView(db, viewer, photoPath))) throw notFound();
+    const jpeg = await photoStore.read(photoPath, query.size ?? 'full');
+    reply
+      .type('image/jpeg')
+      .headers({
+        'cache-control': 'private, max-age=86400',
+        vary: 'authorization',
+        'x-content-type-options': 'nosniff',
+      });
+    return jpeg;
+  });
+}

@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import pg from 'pg';
+import { pino } from 'pino';
+import { afterAll, beforeAll, expect } from 'vitest';
+import { startLocal, type LocalServer } from '../local/startLocal';
+import { Client, finishSetup, signIn } from './client';
+
+/** A PostgreSQL server on which tests may make databases. Without it they run on the embedded one. */
+export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
+
+async function administer(serverUrl: string, command: string) {
+  const client = new pg.Client(serverUrl);
+  await client.connect();
+  await client.query(command).finally(() => client.end());
+}
+
+export async function createDatabase(serverUrl: string) {
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  await administer(serverUrl, `create database ${name}`);
+  const url = new URL(serverUrl);
+  url.pathname = name;
+  return { url: url.href, drop: () => administer(serverUrl, `drop database ${name} with (force)`) };
+}
+
+/**
+ * One local-mode server for a test file, on a free port and a database of its own. Its clock starts
+ * at 00:10 UTC on a Monday. Any unexpected error that the server logs fails the file.
+ */
+export function useServer() {
+  const logs: any[] = [];
+  let database: Awaited<ReturnType<typeof createDatabase>> | undefined;
+  let port = 0;
+
+  const tools = {
+    logs,
+    dataDir: '',
+    databaseUrl: undefined as string | undefined,
+    visitor: undefined as unknown as Client,
+    /** An account that has not finished setup. */
+    signIn: (identity?: { sub?: string; email?: string }) =>
+      signIn(server.url, server.standIns.appleId.signIn, identity),
+    signUp: async ({ sub, email, ...profile }: Record<string, any> = {}) =>
+      finishSetup(await tools.signIn({ sub, email }), profile),
+    signUpMany: (count: number) => Promise.all(Array.from({ length: count }, () => tools.signUp())),
+    /** Moves the clock, and waits for all due work. */
+    advance: (advanceSeconds = 0) => tools.visitor.ok('POST', '/local/clock', { advanceSeconds }),
+    advanceTo: (time: string | Date) => tools.advance(Math.max(0, (+new Date(time) - +server.clock.now()) / 1000)),
+    async start() {
+      const log = pino({ level: 'debug' }, { write: line => void logs.push(JSON.parse(line)) });
+      const { dataDir, databaseUrl } = tools;
+      Object.assign(server, await startLocal({ port, dataDir, databaseUrl, webDir: join(dataDir, 'web'), log }));
+      port = Number(new URL(server.url).port);
+      tools.visitor = new Client(server.url);
+    },
+    async restart() {
+      await server.close();
+      await tools.start();
+    },
+  };
+  const server = tools as typeof tools & LocalServer;
+
+  beforeAll(async () => {
+    tools.dataDir = mkdtempSync(join(tmpdir(), 'quick-poll-'));
+    database = POSTGRES_URL ? await createDatabase(POSTGRES_URL) : undefined;
+    tools.databaseUrl = database?.url;
+    await tools.start();
+    const monday = new Date();
+    monday.setUTCDate(monday.getUTCDate() + 7 - ((monday.getUTCDay() + 6) % 7));
+    monday.setUTCHours(0, 10, 0, 0);
+    await tools.advanceTo(monday);
+  });
+
+  afterAll(async () => {
+    await server.close?.();
+    await database?.drop();
+    rmSync(tools.dataDir, { recursive: true, force: true });
+    expect(logs.filter(line => line.level >= 50)).toEqual([]);
+  });
+
+  return server;
+}
