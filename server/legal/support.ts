@@ -23,7 +23,7 @@ export function support(operator: Operator): string {
     </p>
 
     <h2>My poll says "Under review"</h2>
-    <p>${REPORTS_THAT_HIDE} people reported it, so only you can see it until we restore or remove it.</p>
+    <p>It was reported by ${REPORTS_THAT_HIDE} people, so only you can see it until we restore or remove it.</p>
 
     <h2>Why can't I post or swipe?</h2>
     <p>

@@ -7,9 +7,9 @@
 /** Long or odd enough to mean the same inside a run of letters, such as a handle. */
 const ANYWHERE = [
   ...['nigger', 'nigga', 'niglet', 'jigaboo', 'porch[ ]monkey', 'jungle[ ]bunny', 'wetback', 'towel[ ]head|'],
-  ...['raghead', 'camel[ ]jockey', 'zipperhead', 'ching[ ]chong', 'heil[ ]hitler', 'sieg[ ]heil', 'gas[ ]the[ ]jews'],
+  ...['|raghead', 'camel[ ]jockey', 'zipperhead', '|ching[ ]chong', 'heil[ ]hitler', 'sieg[ ]heil', 'gas[ ]the[ ]jews'],
   ...['faggot', 'bull[ ]dyke', 'shemale', 'tranny', 'trannies', 'retarded', 'mongoloid'],
-  ...['cunt', 'whore', 'slut', 'cock[ ]suck', 'dick[ ]suck', 'cumshot', 'cum[ ]dump', 'blowjob', 'handjob', 'gangbang'],
+  ...['cunt', 'whore', 'slut', 'cocksuck', 'dicksuck', 'cumshot', '|cum[ ]dump', 'blowjob', 'handjob', 'gangbang'],
   ...[
     'gang[ ]rape',
     'child[ ]rapist',
@@ -28,6 +28,7 @@ const WHOLE_WORDS = [
   ...['fag[s]', 'fagot[s]', 'homos', 'retard[s]', 'blow job[s]', 'dick[ ]pic[s]', 'p[a]edo[s]'],
   ...['rape[s]', 'raped', 'raping', 'rapist[s]', 'molest[s]', 'molested', 'molester[s]', 'molesting', 'incest'],
   'bestiality',
+  'cock sucker[s]',
 ];
 
 /** Also surnames or plain words, so they count only after an insult. */
@@ -52,6 +53,9 @@ export const INNOCENT_TERMS = [
     'slutz',
     'slutter',
     'whorehound',
+    'whoread',
+    'sluther',
+    'are you queer',
     'spic and span',
     'spic n span',
     'doo wop',

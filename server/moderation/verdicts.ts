@@ -2,7 +2,7 @@ import { and, eq, inArray, isNull, or } from 'drizzle-orm';
 import { endSessions } from '../accounts/sessions';
 import { users } from '../accounts/tables';
 import type { Db } from '../db/database';
-import { friendRequests, friends } from '../friends/tables';
+import { leaveEveryone } from '../friends/friendships';
 import { discardPhotos } from '../media/photos';
 import { photos } from '../media/tables';
 import { removePolls } from '../polls/removePolls';
@@ -50,10 +50,7 @@ async function shutOut(tx: Db, userId: string, banKey: Buffer, now: Date): Promi
       .values({ subHash: keyedHash(banKey, user.appleSub) })
       .onConflictDoNothing();
   await clearProfile(tx, userId, now);
-  await tx.delete(friends).where(or(eq(friends.userId, userId), eq(friends.friendId, userId)));
-  await tx
-    .delete(friendRequests)
-    .where(or(eq(friendRequests.requesterId, userId), eq(friendRequests.addresseeId, userId)));
+  await leaveEveryone(tx, userId);
   await endSessions(tx, userId);
 }
 

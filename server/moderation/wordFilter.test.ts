@@ -12,6 +12,7 @@ const INNOCENT = `
   Dick Van Dyke, Dykes, Hancock, Hitchcock, Babcock, Cummings, Dickinson, Fanny, Gaylord, Fagan, Fagin, Wang, Dong,
   Kike Hernández, Kikelomo, Carrie Coon, Jung-gook, Nigel, Nigar, Nigella, Slutsky, Kuntz, Rapinoe, Yoshitaka, Dikshit,
   Phuc, Anal Shah, Semen, Pakiza, Spicer, Chinkara, queer book club, Who're you bringing?, this lute, pass lutz or axel,
+  Hitchcock sucks, Moby Dick sucks, reaching Chongqing, Craghead, Are you queer?, girlwhoreads, chrisluther,
   chrislutz, the_therapist, grape_99, GrapeSoda, sam_1, spice_girl_4, Plan A or B, 5 p.m. or 7 p.m., $5 or $15,
   Встреча в Гаре, شاي أم قهوة؟, 寿司かラーメン, 🍕 or 🍔`;
 

@@ -17,6 +17,8 @@ interface Style {
 
 const SHRINKING = [1, 0.8, 0.64, 0.52];
 const SMALLEST = 0.44;
+/** Kept whole, a run this long could be wider than Cairo can draw. */
+const ENDLESS_WORD = /[^ ]{24}/u;
 
 function typeset(text: string, { colour, size }: Style, width: number, wrap: 'word' | 'word-char'): Sharp {
   return sharp({
@@ -34,8 +36,9 @@ function typeset(text: string, { colour, size }: Style, width: number, wrap: 'wo
 }
 
 async function fitted(text: string, style: Style, box: Box): Promise<Sharp> {
+  const wrap = ENDLESS_WORD.test(text) ? 'word-char' : 'word';
   for (const scale of SHRINKING) {
-    const image = typeset(text, { ...style, size: style.size * scale }, box.width, 'word');
+    const image = typeset(text, { ...style, size: style.size * scale }, box.width, wrap);
     const { width, height } = await image.metadata();
     if (width <= box.width && height <= box.height) return image;
   }

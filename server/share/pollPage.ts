@@ -1,12 +1,15 @@
 import { html } from 'ghtml';
 import { Duration } from 'luxon';
 import { percentages, type Choice } from '../../domain/poll';
+import { textLength } from '../../domain/text';
 import type { Option, Poll } from '../../domain/wire/polls';
 import { MINUTE } from '../clock';
 import { SLICE_SVG } from '../pages/artwork';
 import type { Page } from '../pages/page';
 import type { Doors } from './doors';
 import { BRAND, doorButtons, linkPage } from './linkPage';
+
+const LONG_OPTION = 28;
 
 export type SharedPoll = Poll & Record<`option${Choice}`, Option>;
 
@@ -22,8 +25,9 @@ function nameOf(poll: SharedPoll, choice: Choice): string {
 function timeLeft({ closesAt }: SharedPoll, now: Date): string {
   const minutes = Math.ceil((Date.parse(closesAt) - now.getTime()) / MINUTE);
   if (minutes <= 0) return 'Closed';
-  const left = Duration.fromObject({ minutes }, { locale: 'en' }).shiftTo('hours', 'minutes');
-  return `${left.toHuman({ unitDisplay: 'narrow', listStyle: 'narrow', showZeros: false }).replace(',', '')} left`;
+  const left = Duration.fromObject({ minutes }, { locale: 'en' }).shiftTo('days', 'hours', 'minutes');
+  const largest = left.days > 0 ? left.set({ minutes: 0 }) : left;
+  return `${largest.toHuman({ unitDisplay: 'narrow', showZeros: false }).replace(',', '')} left`;
 }
 
 function optionKey(poll: SharedPoll, choice: Choice, href: string): string {
@@ -32,9 +36,14 @@ function optionKey(poll: SharedPoll, choice: Choice, href: string): string {
   const share = poll.winner ? percentages(poll)?.[choice] : undefined;
   const photo =
     option.kind === 'photo' ? html`<img src="/media/${option.photoPath}?size=card" alt="Photo ${choice}" />` : '';
-  const words = option.kind === 'text' ? html`<span class="words" dir="auto">${option.text}</span>` : '';
+  const words =
+    option.kind === 'text'
+      ? html`<span class="words ${textLength(option.text) > LONG_OPTION ? 'long' : ''}" dir="auto"
+          >${option.text}</span
+        >`
+      : '';
   const figure = share === undefined ? '' : html`<span class="share">${share}%</span>`;
-  return html`<a class="option ${choice} ${words && 'worded'}" style="--share: ${share ?? 0}%" href="${href}">
+  return html`<a class="option ${choice}" style="--share: ${share ?? 0}%" href="${href}">
     !${photo}<span class="label"><span class="mark">${choice}</span>!${words}!${figure}</span>
   </a>`;
 }
@@ -50,7 +59,7 @@ export function pollPage(poll: SharedPoll, doors: Doors, publicUrl: string, now:
   const matchup = `${nameOf(poll, 'A')} or ${nameOf(poll, 'B')}`;
   const isOpen = now < new Date(poll.closesAt);
   const votes = poll.votesA + poll.votesB;
-  const hasPhoto = poll.optionA.kind === 'photo' || poll.optionB.kind === 'photo';
+  const sideBySide = poll.optionA.kind === 'photo' && poll.optionB.kind === 'photo';
   return linkPage(
     {
       title: poll.question ?? `${matchup}?`,
@@ -64,7 +73,7 @@ export function pollPage(poll: SharedPoll, doors: Doors, publicUrl: string, now:
         <p class="quiet"><span>${poll.isDaily ? 'Daily Poll' : 'Anonymous'}</span><span>${poll.category}</span></p>
         <h1 dir="auto">${headingOf(poll)}</h1>
         !${resultBanner(poll)}
-        <div class="options ${hasPhoto ? 'photos' : ''}">
+        <div class="options ${sideBySide ? 'photos' : ''}">
           !${optionKey(poll, 'A', doors.browser)}
           <span class="or">!${SLICE_SVG}<span>or</span></span>
           !${optionKey(poll, 'B', doors.browser)}

@@ -15,9 +15,11 @@ main { display: flex; flex-direction: column; justify-content: center; }
   font: 600 1.375rem/1.2 var(--display); text-decoration: none; }
 .option.B { --solid: var(--bSolid); --on: var(--bOnSolid); --soft: var(--bSoft); --fill: var(--bFill); --edge: var(--bEdge); }
 .option:active { translate: 0 3px; box-shadow: none; }
-.option img { width: 100%; aspect-ratio: 3 / 4; object-fit: cover; }
+.option img { width: 100%; aspect-ratio: 4 / 3; object-fit: cover; }
+.option img + .label { padding-block: 10px; }
 .label { display: flex; align-items: center; gap: 12px; padding: 16px 14px; }
 .words { flex: 1; }
+.words.long { font-size: 1.0625rem; }
 .share { margin-inline-start: auto; white-space: nowrap; }
 .mark { display: grid; flex: none; place-items: center; width: 32px; height: 32px; border-radius: 50%;
   background: var(--solid); color: var(--on); font-size: 18px; }
@@ -27,12 +29,13 @@ main { display: flex; flex-direction: column; justify-content: center; }
 .or > * { grid-area: 1 / 1; }
 .or svg { width: 100%; }
 .photos { grid-template-columns: 1fr 0 1fr; gap: 5px; }
+.photos img { aspect-ratio: 3 / 4; }
 .photos .label { flex-wrap: wrap; gap: 8px; padding: 10px; }
-.photos .worded .label { flex-direction: column; padding: 16px 20px; font-size: 1.125rem; text-align: center; }
-.photos .worded .share { margin: 0; }
 .result { margin: 0 0 16px; font: 600 1.25rem/1.2 var(--display); text-align: center; }
 .welcome { margin-bottom: 12px; text-align: center; }
 .welcome svg { width: 168px; margin: 0 auto 16px; }
+.welcome h1 { font-size: clamp(1.25rem, 6.6vw, 1.75rem); }
+.welcome p, .smallprint { text-wrap: balance; }
 .welcome p { color: var(--muted); }
 .smallprint { margin: 20px 0 0; text-align: center; }
 `;
