@@ -19,7 +19,10 @@ export function deleteAccount(operator: Operator): string {
       A subscription is not cancelled with the account. Cancel it in the App Store or Google Play first.
     </p>
     <h2>How to delete it</h2>
-    <p>In the app, open Profile and choose Delete account. Or do it here, with no app: sign in, then type DELETE.</p>
+    <p>
+      In the app, go to Profile, then Settings, then Delete account. Or do it here, with no app: sign in, then type
+      DELETE.
+    </p>
     <a class="button" href="/app/delete-account" target="_top">Sign in to delete your account</a>
     <p class="quiet">If you can't sign in, write to ${operator.name} at !${mailLink(operator)}.</p>`;
 }

@@ -19,7 +19,7 @@ export function support(operator: Operator): string {
     <p>
       Blocking a person by name ends your friendship and stops their requests. Blocking the author of an anonymous poll
       hides that poll and the public polls that they post from then on. The two are kept apart, so that neither reveals
-      who asked. You can undo either under Blocked, in Profile.
+      who asked. You can undo either in Profile, under Settings, then Blocked.
     </p>
 
     <h2>My poll says "Under review"</h2>
@@ -33,10 +33,10 @@ export function support(operator: Operator): string {
 
     <h2>Cancelling or restoring a subscription</h2>
     <p>
-      Cancel it, or ask for a refund, in the App Store or Google Play. On a new phone, open Subscription in Profile and
+      Cancel it, or ask for a refund, in the App Store or Google Play. On a new phone, open Subscription in Settings and
       choose Restore.
     </p>
 
     <h2>Leaving</h2>
-    <p>Choose Delete account in Profile. <a href="/delete-account">See what is erased</a>.</p>`;
+    <p>Go to Profile, then Settings, then Delete account. <a href="/delete-account">See what is erased</a>.</p>`;
 }

@@ -35,6 +35,7 @@ export const DARK: Palette = {
   accentLip: '#5E9430',
   accentSoft: '#2A3A1B',
   onAccent: '#14230A',
+  brine: '#1F3D1E',
   aSoft: '#383016',
   aFill: '#70560F',
   aEdge: '#A87E14',

@@ -1,5 +1,5 @@
 import sharp, { type OverlayOptions } from 'sharp';
-import { PICKLE_SVG, SLICE_SVG } from '../pages/artwork';
+import { PICKLE_SVG, SLICE_INK, SLICE_SVG } from '../pages/artwork';
 import { LIGHT } from '../pages/palette';
 import { lettering, type Box } from './lettering';
 
@@ -67,7 +67,7 @@ export async function drawPreview({ heading, A, B }: Matchup): Promise<Buffer> {
     await option(A, SIDES.A),
     await option(B, SIDES.B),
     drawing(SLICE, svg({ ...SLICE, left: 0, top: 0 }, SLICE_SVG)),
-    await lettering('or', { colour: LIGHT.brine, size: 52 }, SLICE),
+    await lettering('or', { colour: SLICE_INK, size: 52 }, SLICE),
     await lettering('Quick Poll', { colour: LIGHT.accent, size: 34 }, WORDMARK),
   ];
   return sharp({ create: { ...PREVIEW, channels: 3, background: LIGHT.ground } })

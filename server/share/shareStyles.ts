@@ -1,3 +1,5 @@
+import { SLICE_INK } from '../pages/artwork';
+
 export const SHARE_STYLES = `
 main { display: flex; flex-direction: column; justify-content: center; }
 .brand { display: flex; align-items: center; justify-content: center; gap: 2px; margin: 0 0 16px;
@@ -25,7 +27,7 @@ main { display: flex; flex-direction: column; justify-content: center; }
   background: var(--solid); color: var(--on); font-size: 18px; }
 .B .mark { border-radius: 8px; }
 .or { z-index: 1; display: grid; place-items: center; place-self: center; width: 44px; height: 44px; margin: -26px;
-  color: var(--brine); font: 600 17px var(--display); pointer-events: none; }
+  color: ${SLICE_INK}; font: 600 17px var(--display); pointer-events: none; }
 .or > * { grid-area: 1 / 1; }
 .or svg { width: 100%; }
 .photos { grid-template-columns: 1fr 0 1fr; gap: 5px; }

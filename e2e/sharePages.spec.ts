@@ -1,0 +1,42 @@
+import { expectAccessible } from './support/axe';
+import { expect, test } from './support/test';
+
+test('a share link shows the poll with JavaScript off', async ({ openApp, people }) => {
+  const poll = await (await people.add('Ada')).post();
+  const { page } = await openApp(null, { javaScriptEnabled: false });
+  await page.goto(`/p/${poll.id}`);
+  await expect(page.getByRole('link', { name: 'A Tacos' })).toBeVisible();
+});
+
+test('a newcomer goes from a share page, through sign-in, to a vote on that poll', async ({ openApp, people }) => {
+  const poll = await (await people.add('Ada')).post();
+  const app = await openApp(null);
+  await app.page.goto(`/p/${poll.id}`);
+  await app.page.getByRole('link', { name: 'Sign in to vote' }).tap();
+  await app.signInAs('Sam');
+  await app.finishSetup('sam');
+  await app.option('B').tap();
+  await expect(app.totalVotes).toHaveText('1 vote');
+});
+
+test("a friends-only link shows nothing of the poll, and carries its author's invite on", async ({
+  openApp,
+  people,
+}) => {
+  const poll = await (await people.add('Ada')).post({ audience: 'friends' });
+  const app = await openApp(await people.add('Ben'));
+  await app.page.goto(`/p/${poll.id}?from=ada`);
+  await expect(app.page.getByText('Tacos')).toHaveCount(0);
+  await app.page.getByRole('link', { name: 'Sign in to see it' }).tap();
+  await expect(app.heading('This pickle is for friends only')).toBeVisible();
+});
+
+test("the server's own pages are accessible, and fit a narrow phone", async ({ openApp, people }) => {
+  const poll = await (await people.add('Ada')).post();
+  const { page } = await openApp(null, { viewport: { width: 320, height: 568 } });
+  for (const path of [`/p/${poll.id}`, '/p/none', '/u/ada', '/terms', '/privacy', '/support', '/delete-account']) {
+    await page.goto(path);
+    await expectAccessible(page);
+    expect(await page.evaluate('document.documentElement.scrollWidth'), path).toBe(320);
+  }
+});
