@@ -8,10 +8,12 @@ import type { Statement } from './statement';
 /** The longest grace period that App Store Connect offers. Apple's GRACE_PERIOD_EXPIRED ends a shorter one. */
 const LONGEST_GRACE = 28 * DAY;
 
-function renewalOf({ renewal, status }: AppStoreNotification, expiresDate: number): Renewal {
+function renewalOf({ transaction, renewal, status }: AppStoreNotification, expiresDate: number): Renewal {
+  const startsAt = transaction.purchaseDate;
   // A receipt does not say. The product renews unless its buyer stops it, and any notification overrules this.
-  if (!renewal) return { statedAt: 0, willRenew: true, graceEndsAt: null };
+  if (!renewal) return { startsAt, statedAt: 0, willRenew: true, graceEndsAt: null };
   return {
+    startsAt,
     statedAt: renewal.signedDate ?? 0,
     willRenew: renewal.autoRenewStatus === AutoRenewStatus.ON,
     graceEndsAt:

@@ -9,7 +9,7 @@ const anyFacts: fc.Arbitrary<Facts> = fc.record(
     period: fc
       .record({ startsAt: time, statedAt: time, endsAt: fc.option(time) })
       .map(period => ({ ...period, id: `order ${period.startsAt}` })),
-    renewal: fc.record({ statedAt: time, willRenew: fc.boolean(), graceEndsAt: fc.option(time) }),
+    renewal: fc.record({ startsAt: time, statedAt: time, willRenew: fc.boolean(), graceEndsAt: fc.option(time) }),
     voidedOrders: fc.subarray(['order 1', 'order 2', 'order 3']),
     isReplaced: fc.boolean(),
   },

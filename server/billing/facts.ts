@@ -9,6 +9,8 @@ export interface Period {
 }
 
 export interface Renewal {
+  /** Of the period that it follows: what was said about an earlier period is out of date. */
+  startsAt: number;
   statedAt: number;
   willRenew: boolean;
   /** Access goes on until then while the store retries a failed payment. */
@@ -46,6 +48,7 @@ export function merge(a: Facts, b: Facts): Facts {
   return {
     period: latest(a.period, b.period, period => [period.startsAt, period.statedAt, -(period.endsAt ?? 0)]),
     renewal: latest(a.renewal, b.renewal, renewal => [
+      renewal.startsAt,
       renewal.statedAt,
       -(renewal.graceEndsAt ?? 0),
       -renewal.willRenew,

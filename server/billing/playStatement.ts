@@ -30,7 +30,12 @@ export async function playStatement(
     facts: {
       // Google always describes the latest period, so its start is not needed to order the answers.
       period: { id: item.latestSuccessfulOrderId ?? '', startsAt: 0, statedAt, endsAt },
-      renewal: { statedAt, willRenew: item.autoRenewingPlan?.autoRenewEnabled ?? false, graceEndsAt: null },
+      renewal: {
+        startsAt: 0,
+        statedAt,
+        willRenew: item.autoRenewingPlan?.autoRenewEnabled ?? false,
+        graceEndsAt: null,
+      },
       voidedOrders: orderId ? [orderId] : [],
     },
   };
