@@ -6,7 +6,7 @@ import { nextRecipients } from './recipients';
 import { deliveries, outbox, type Lane, type OutboxEvent } from './tables';
 
 /** How many events one transaction takes, and how many recipients of each. */
-export const CHUNKS: Record<Lane, { events: number; recipients: number }> = {
+const CHUNKS: Record<Lane, { events: number; recipients: number }> = {
   prompt: { events: 50, recipients: 50 },
   crowd: { events: 2, recipients: 500 },
   daily: { events: 1, recipients: 1000 },

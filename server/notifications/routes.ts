@@ -4,7 +4,7 @@ import type { Db } from '../db/database';
 import type { Route } from '../http/api';
 
 /** Gives the token to one sign-in, and takes it from whichever had it. */
-export async function registerPushToken(db: Db, sessionHash: string, pushToken: string): Promise<void> {
+async function registerPushToken(db: Db, sessionHash: string, pushToken: string): Promise<void> {
   await db.transaction(async tx => {
     // Two sign-ins that register a new token at once have no row to queue on.
     await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${pushToken}, 0))`);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'drizzle-orm';
 import type { Client } from './client';
+import { addCrowd } from './crowd';
 import type { useServer } from './testServer';
 
 /** Gives the test server's people phones, and reads what reached them. */
@@ -21,18 +21,9 @@ export function phonesOn(server: ReturnType<typeof useServer>) {
   return {
     connect,
     signUp: async (profile?: object) => connect(await server.signUp(profile)),
-    /** More people than sign-up could make in a test's time. Each one's push token is the name and their id. */
     async crowd(name: string, size: number, timeZone = 'UTC') {
-      await server.db.execute(sql`
-        with people as (
-          insert into users (handle, display_name, time_zone, created_at)
-          select ${name} || n, ${name}, ${timeZone}, now() from generate_series(1, ${size}::int) n returning id)
-        insert into sessions (token_hash, user_id, push_token, created_at, expires_at)
-        select id, id, ${name} || id, now(), now() + interval '1 year' from people`);
       return {
-        follow: (poll: { id: string }) =>
-          server.db.execute(sql`
-            insert into follows (poll_id, user_id) select ${poll.id}, id from users where display_name = ${name}`),
+        ...(await addCrowd(server.db, name, size, timeZone)),
         reached: (type: string) =>
           server.standIns.fcm
             .pushes()

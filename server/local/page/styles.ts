@@ -20,8 +20,8 @@ section .button { min-height: 44px; padding: 8px 14px; font-size: 1rem; }
 .time { font: 600 1.5rem/1.3 var(--display); color: var(--accent); }
 .row { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; gap: 4px 12px; }
 .row .button { margin: 0 0 3px; }
-li.row { min-height: 47px; }
-.push { display: grid; grid-template-columns: 36px 1fr; gap: 0 12px; padding: 12px; border-radius: 16px; background: var(--ground); }
+li.row p { margin: 0; }
+.push { display: grid; grid-template-columns: 44px 1fr; gap: 0 8px; padding: 12px; border-radius: 16px; background: var(--ground); }
 .push svg { grid-row: span 3; }
 .push p { margin: 0; }
 .empty { padding: 24px 0 12px; color: var(--muted); text-align: center; }

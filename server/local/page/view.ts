@@ -1,6 +1,6 @@
 import { html } from 'ghtml';
 import { DateTime } from 'luxon';
-import { PICKLE_SVG, SLICE_SVG } from '../../pages/artwork';
+import { PICKLE_SVG } from '../../pages/artwork';
 import type { Page } from '../../pages/page';
 import type { TestAccount } from '../samples/accounts';
 import type { ReceivedPush } from '../standIns/fcm';
@@ -52,15 +52,16 @@ function accountsSection({ accounts, owners }: LocalState): string {
           <button class="button second" aria-label="Connect a phone for @${handle}">Connect a phone</button>
         </form>`;
     return html`<li class="row">
-      <span
-        ><b><bdi>${displayName}</bdi></b> <span class="quiet">@${handle}</span></span
-      >
+      <div>
+        <b><bdi>${displayName}</bdi></b>
+        <p class="quiet">@${handle}</p>
+      </div>
       !${phone}
     </li>`;
   });
   return html`<section>
     <h2>Test accounts</h2>
-    <p class="quiet">A browser gets no pushes. Connect a stand-in phone to read an account's here.</p>
+    <p class="quiet">A browser gets no pushes. Connect a stand-in phone to read them here.</p>
     !${
       rows.length > 0
         ? html`<ul>
@@ -78,7 +79,7 @@ function pushesSection({ pushes, owners }: LocalState): string {
     .map(({ token, title, body, data }) => {
       const owner = owners.get(token);
       return html`<li class="push">
-        !${SLICE_SVG}
+        !${PICKLE_SVG}
         <p>
           <b><bdi>${title}</bdi></b>
         </p>
@@ -92,7 +93,7 @@ function pushesSection({ pushes, owners }: LocalState): string {
       </li>`;
     });
   const empty = html`<div class="empty">
-    !${SLICE_SVG} No pushes yet. Connect a phone, then add samples or move the clock.
+    !${PICKLE_SVG} No pushes yet. Connect a phone, then add samples or move the clock.
   </div>`;
   return html`<section>
     <div class="row">
