@@ -1,6 +1,7 @@
 @font-face {
   font-family: Fredoka-SemiBold;
   src: url('../assets/fonts/Fredoka-SemiBold.ttf');
+  font-weight: 600;
   font-display: swap;
 }
 

@@ -3,6 +3,7 @@ import { App } from './App';
 import { LocalServer } from './LocalServer';
 import { People } from './People';
 import type { Person } from './Person';
+import { signInBrowser } from './signInBrowser';
 
 interface Opening extends BrowserContextOptions {
   /** After `/app/`, such as `p/{id}`. */
@@ -13,12 +14,6 @@ interface Opening extends BrowserContextOptions {
 
 /** Opens the app in a browser of its own, signed in as this person or as nobody. */
 type OpenApp = (person: Person | null, opening?: Opening) => Promise<App>;
-
-function signInOnce(session: string): void {
-  if (localStorage.getItem('e2e.signedIn')) return;
-  localStorage.setItem('e2e.signedIn', 'yes');
-  sessionStorage.setItem('quickpoll.session', session);
-}
 
 export const test = base.extend<{ people: People; openApp: OpenApp }, { server: LocalServer }>({
   server: [
@@ -47,8 +42,7 @@ export const test = base.extend<{ people: People; openApp: OpenApp }, { server: 
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', error => crashes.push(error.stack ?? error.message));
-      if (person)
-        await page.addInitScript(signInOnce, JSON.stringify({ userId: person.id, sessionToken: person.token }));
+      if (person) await signInBrowser(page, person);
       await before?.(page);
       await page.goto(`/app/${path}`);
       return new App(page, people);

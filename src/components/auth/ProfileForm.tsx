@@ -25,10 +25,15 @@ interface Props extends HeaderProps {
 /** The whole screen for both Profile Setup and Edit profile. */
 export const ProfileForm = observer(function ProfileForm({ submitLabel, onSaved, ...header }: Props) {
   const { values, errors, isSaving, isChanged, edit, save } = useProfileForm();
+  const nameInput = useRef<ComponentRef<typeof TextInput>>(null);
   const handleInput = useRef<ComponentRef<typeof TextInput>>(null);
 
   async function submit(): Promise<void> {
-    if (await save()) onSaved?.();
+    if (isSaving) return;
+    const fault = await save();
+    if (fault === 'displayName') nameInput.current?.focus();
+    if (fault === 'handle') handleInput.current?.focus();
+    if (fault === null) onSaved?.();
   }
 
   return (
@@ -47,6 +52,7 @@ export const ProfileForm = observer(function ProfileForm({ submitLabel, onSaved,
         onChange={photo => edit({ photo })}
       />
       <Field
+        ref={nameInput}
         label="Display name"
         placeholder="What your friends call you"
         value={values.displayName}

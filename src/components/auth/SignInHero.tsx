@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Choice } from '../../../domain/poll';
-import { EDGE, LIP, makeStyles, radius, space, useColors } from '../../utils/theme';
+import { EDGE, LIP, makeStyles, radius, space, useColors, useLargeText } from '../../utils/theme';
 import { ChoiceMark } from '../ui/ChoiceMark';
 import { CrinkleCoin } from '../ui/CrinkleCoin';
 import { Pickle } from '../ui/Pickle';
@@ -12,13 +12,17 @@ export function SignInHero(): ReactElement {
   const { accentSoft } = useColors();
   return (
     <View style={styles.hero}>
-      <View aria-hidden style={styles.picture}>
-        <CrinkleCoin size={236} fill={accentSoft} edge={accentSoft}>
-          <Pickle mood="curious" size={176} />
-        </CrinkleCoin>
-        <Sticker choice="A" word="This" />
-        <Sticker choice="B" word="That" />
-      </View>
+      {useLargeText() ? (
+        <Pickle mood="curious" size={96} />
+      ) : (
+        <View aria-hidden style={styles.picture}>
+          <CrinkleCoin size={236} fill={accentSoft} edge={accentSoft}>
+            <Pickle mood="curious" size={176} />
+          </CrinkleCoin>
+          <Sticker choice="A" word="This" />
+          <Sticker choice="B" word="That" />
+        </View>
+      )}
       <Text variant="hero" role="heading" center>
         Quick Poll
       </Text>
@@ -35,9 +39,7 @@ function Sticker({ choice, word }: { choice: Choice; word: string }): ReactEleme
   return (
     <View style={[styles.sticker, styles[choice], { backgroundColor: fill, borderColor: edge }]}>
       <ChoiceMark choice={choice} size={26} />
-      <Text variant="option" allowFontScaling={false} style={styles.word}>
-        {word}
-      </Text>
+      <Text variant="option">{word}</Text>
     </View>
   );
 }
@@ -57,7 +59,6 @@ const useStyles = makeStyles(() => ({
     borderBottomWidth: LIP,
     borderRadius: radius.md,
   },
-  word: { fontSize: 19, lineHeight: 24 },
   A: { left: -2, top: 42, transform: [{ rotate: '-10deg' }] },
   B: { right: -2, bottom: 36, transform: [{ rotate: '8deg' }] },
 }));

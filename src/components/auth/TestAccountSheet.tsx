@@ -30,7 +30,7 @@ export const TestAccountSheet = observer(function TestAccountSheet() {
       </View>
       <Field
         label="Test account"
-        placeholder="Or type any other name"
+        placeholder="Any other name"
         value={name}
         onChangeText={setName}
         autoCorrect={false}

@@ -22,7 +22,8 @@ export interface ProfileFormState {
   isSaving: boolean;
   isChanged: boolean;
   edit(change: Partial<Values>): void;
-  save(): Promise<boolean>;
+  /** Resolves to the first field at fault, or to null once saved. */
+  save(): Promise<keyof Errors | null>;
 }
 
 function savedValues(): Values {
@@ -53,20 +54,22 @@ export function useProfileForm(): ProfileFormState {
     setErrors(current => Object.fromEntries(Object.entries(current).filter(([field]) => !(field in change))));
   }
 
-  async function save(): Promise<boolean> {
+  async function save(): Promise<keyof Errors | null> {
     const name = checkText(TEXT_RULES.displayName, values.displayName);
     const handle = checkHandle(values.handle);
     setErrors({ displayName: name.problem, handle: handle.problem });
-    if (name.problem || handle.problem || isSaving) return false;
+    if (name.problem) return 'displayName';
+    if (handle.problem) return 'handle';
     setIsSaving(true);
     try {
       const { findableByContacts, photo } = values;
       await session.saveProfile({ displayName: name.value, handle: handle.value, findableByContacts }, photo);
-      return true;
+      return null;
     } catch (error) {
-      setErrors({ [fieldAtFault(error)]: messageOf(error) });
+      const field = fieldAtFault(error);
+      setErrors({ [field]: messageOf(error) });
       setIsSaving(false);
-      return false;
+      return field;
     }
   }
 

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react';
 import { StyleSheet, View } from 'react-native';
 import { feeds } from '../../utils/stores/feeds';
-import { space } from '../../utils/theme';
+import { space, useLargeText } from '../../utils/theme';
 import { FriendsButton } from '../friends/FriendsButton';
 import { AUDIENCE_SEGMENTS } from '../poll/audiences';
 import { OfflineBanner } from '../ui/OfflineBanner';
@@ -15,11 +15,14 @@ import { PollList } from './PollList';
 
 export const HomeScreen = observer(function HomeScreen() {
   const { scope, category } = feeds;
+  const hasRoomForMascot = !useLargeText();
   const heading = (
     <>
-      <View accessible role="heading" aria-label="Home" style={styles.mascot}>
-        <Pickle size={46} />
-      </View>
+      {hasRoomForMascot && (
+        <View accessible role="heading" aria-label="Home" style={styles.mascot}>
+          <Pickle size={46} />
+        </View>
+      )}
       <View style={styles.scopes}>
         <Segmented label="Feed" segments={AUDIENCE_SEGMENTS} value={scope} onChange={feeds.setScope} />
       </View>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { EDGE, LIP, radius, space, useColors } from '../../utils/theme';
+import { EDGE, LIP, radius, useColors } from '../../utils/theme';
 import { Photo } from '../ui/Photo';
 import { Text } from '../ui/Text';
 import { EnlargePhotoButton } from './EnlargePhotoButton';
@@ -9,20 +9,21 @@ import { speakOption, type OptionView } from './optionView';
 
 interface Props {
   view: OptionView;
-  /** A tile stands beside the other option, with its strip underneath. */
-  isTile: boolean;
+  /** It stands beside the other option. */
+  isHalf: boolean;
   canVote: boolean;
-  showVotes?: boolean;
+  detailed?: boolean;
   onPress?: () => void;
 }
 
 /** One option. It stands on its lip while it can be voted for, and lies flat afterwards. */
-export function OptionKey({ view, isTile, canVote, showVotes, onPress }: Props): ReactElement {
+export function OptionKey({ view, isHalf, canVote, detailed, onPress }: Props): ReactElement {
   const { choice, option } = view;
   const { soft, edge } = useColors()[choice];
   const text = option.kind === 'text' ? option.text : undefined;
+  const isTile = isHalf || option.kind === 'photo';
   return (
-    <View style={isTile && styles.tile}>
+    <View style={isHalf && styles.half}>
       <Pressable
         role="button"
         aria-label={speakOption(view, canVote)}
@@ -36,7 +37,7 @@ export function OptionKey({ view, isTile, canVote, showVotes, onPress }: Props):
         ]}
       >
         {isTile && (
-          <View style={styles.face}>
+          <View style={[styles.face, detailed && styles.tallFace]}>
             {option.kind === 'photo' ? (
               <Photo photoPath={option.photoPath} />
             ) : (
@@ -46,7 +47,7 @@ export function OptionKey({ view, isTile, canVote, showVotes, onPress }: Props):
             )}
           </View>
         )}
-        <OptionStrip view={view} text={isTile ? undefined : text} showVotes={showVotes} />
+        <OptionStrip view={view} text={isTile ? undefined : text} canVote={canVote} showVotes={detailed} />
       </Pressable>
       {option.kind === 'photo' && <EnlargePhotoButton choice={choice} photoPath={option.photoPath} />}
     </View>
@@ -54,10 +55,11 @@ export function OptionKey({ view, isTile, canVote, showVotes, onPress }: Props):
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1 },
+  half: { flex: 1 },
   key: { flexGrow: 1, overflow: 'hidden', borderWidth: EDGE, borderRadius: radius.md },
   raised: { borderBottomWidth: LIP },
   flat: { marginTop: LIP - EDGE },
   sunk: { transform: [{ translateY: 2 }] },
-  face: { flexGrow: 1, minHeight: 184, justifyContent: 'center', padding: space.md },
+  face: { flexGrow: 1, minHeight: 184, justifyContent: 'center', padding: 14 },
+  tallFace: { minHeight: 232 },
 });

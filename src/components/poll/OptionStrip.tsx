@@ -1,12 +1,9 @@
-import Check from 'lucide-react-native/icons/circle-check';
-import Crown from 'lucide-react-native/icons/crown';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../utils/format/count';
 import { space, useLargeText } from '../../utils/theme';
-import { ChoiceMark } from '../ui/ChoiceMark';
-import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { OptionMark } from './OptionMark';
 import type { OptionView } from './optionView';
 import { ResultBar } from './ResultBar';
 
@@ -14,6 +11,7 @@ interface Props {
   view: OptionView;
   /** Left out under a tile, which shows the option above the strip. */
   text?: string;
+  canVote: boolean;
   showVotes?: boolean;
 }
 
@@ -21,7 +19,7 @@ interface Props {
 const SHORT_TEXT = 36;
 
 /** An option's letter and result, over its bar. */
-export function OptionStrip({ view, text, showVotes }: Props): ReactElement {
+export function OptionStrip({ view, text, canVote, showVotes }: Props): ReactElement {
   const { choice, percent, votes, isMyPick, isWinner } = view;
   const isStacked = useLargeText();
   const words = text !== undefined && (
@@ -33,17 +31,12 @@ export function OptionStrip({ view, text, showVotes }: Props): ReactElement {
     <View>
       <ResultBar choice={choice} percent={percent ?? 0} />
       <View style={[styles.strip, words ? styles.tall : styles.short]}>
-        <ChoiceMark choice={choice} />
+        <OptionMark choice={choice} isMyPick={isMyPick} isWinner={isWinner} />
         {!isStacked && words}
         <View style={styles.result}>
-          {isWinner && <Icon icon={Crown} size={18} />}
-          {isMyPick && <Icon icon={Check} size={18} />}
-          {percent !== null && (
-            <View style={styles.numbers}>
-              <Text variant={words ? 'option' : 'button'}>{`${percent}%`}</Text>
-              {showVotes && <Text variant="badge">{formatCount(votes, 'vote')}</Text>}
-            </View>
-          )}
+          {percent !== null && <Text variant="option">{`${percent}%`}</Text>}
+          {percent !== null && showVotes && <Text variant="badge">{formatCount(votes, 'vote')}</Text>}
+          {percent === null && canVote && !words && <Text variant="chip">Pick</Text>}
         </View>
         {isStacked && words}
       </View>
@@ -54,9 +47,9 @@ export function OptionStrip({ view, text, showVotes }: Props): ReactElement {
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center' },
   tall: { minHeight: 64, columnGap: 10, padding: space.md },
-  short: { minHeight: 48, paddingHorizontal: space.sm, paddingVertical: space.xs },
+  short: { minHeight: 52, paddingHorizontal: 10, paddingVertical: space.xs },
   beside: { flex: 1 },
   below: { width: '100%', paddingTop: space.xs },
-  result: { flexDirection: 'row', alignItems: 'center', gap: 3, marginLeft: 'auto' },
-  numbers: { alignItems: 'flex-end' },
+  // Room for "100%" is kept from the start, so that a vote rewraps nothing.
+  result: { minWidth: 48, alignItems: 'flex-end', marginLeft: 'auto' },
 });

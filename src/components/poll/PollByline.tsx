@@ -2,7 +2,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Poll } from '../../../domain/wire/polls';
-import { PICKLE, space, useColors } from '../../utils/theme';
+import { PICKLE, space, useColors, useLargeText } from '../../utils/theme';
 import { Avatar } from '../ui/Avatar';
 import { CrinkleCoin } from '../ui/CrinkleCoin';
 import { Icon } from '../ui/Icon';
@@ -23,7 +23,7 @@ export function PollByline({ poll, onBrine }: Props): ReactElement {
   const name = poll.isDaily ? 'Daily Poll' : (poll.author?.displayName ?? 'Anonymous');
   return (
     <View style={styles.byline}>
-      <View style={styles.asker}>
+      <View style={[styles.asker, useLargeText() && styles.ownLine]}>
         <AskerMark poll={poll} />
         <View style={styles.words}>
           <Text variant="chip" color={onBrine ? 'onBrine' : 'ink'} numberOfLines={1} style={styles.name}>
@@ -59,6 +59,7 @@ function AskerMark({ poll: { author, isDaily, category } }: Pick<Props, 'poll'>)
 const styles = StyleSheet.create({
   byline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   asker: { flexGrow: 1, flexBasis: 140, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  ownLine: { flexBasis: '100%' },
   words: { flex: 1, alignItems: 'flex-start' },
   name: { maxWidth: '100%' },
 });

@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react';
 import { Pressable } from 'react-native';
 import { polls } from '../../utils/stores/polls';
-import { makeStyles, space } from '../../utils/theme';
+import { makeStyles } from '../../utils/theme';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
@@ -40,6 +40,6 @@ export const PollCard = observer(function PollCard({ pollId }: { pollId: string 
 });
 
 const useStyles = makeStyles(colors => ({
-  card: { padding: 14, paddingBottom: space.sm },
+  card: { gap: 10, padding: 14, paddingBottom: 10 },
   daily: { backgroundColor: colors.brine, borderColor: colors.brineLip },
 }));

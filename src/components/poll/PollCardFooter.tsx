@@ -40,7 +40,7 @@ export function PollCardFooter({ poll, offersFollow, onOpen }: Props): ReactElem
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginTop: -space.xs },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   open: {
     flexGrow: 1,
     maxWidth: '100%',

@@ -4,6 +4,7 @@ import type { Choice } from '../../../domain/poll';
 import type { Poll } from '../../../domain/wire/polls';
 import { polls } from '../../utils/stores/polls';
 import { castVote } from '../../utils/stores/vote';
+import { useLargeText } from '../../utils/theme';
 import { OptionKey } from './OptionKey';
 import { canVoteOn, speakOption, viewOption, type OptionView } from './optionView';
 import { OrCoin } from './OrCoin';
@@ -24,25 +25,28 @@ async function vote(pollId: string, choice: Choice): Promise<void> {
 }
 
 export function PollOptions({ poll, detailed = false, onOpen }: Props): ReactElement | null {
+  const isLargeText = useLargeText();
   const canVote = canVoteOn(poll);
   const a = viewOption(poll, 'A', detailed || !canVote);
   const b = viewOption(poll, 'B', detailed || !canVote);
   if (!a || !b) return null;
-  const areTiles = a.option.kind === 'photo' || b.option.kind === 'photo';
+  const photoCount = [a, b].filter(({ option }) => option.kind === 'photo').length;
+  // Large text needs the card's whole width, even beside a photo.
+  const sideBySide = photoCount === 2 || (photoCount === 1 && !isLargeText);
 
   const draw = (view: OptionView): ReactElement => (
     <OptionKey
       view={view}
-      isTile={areTiles}
+      isHalf={sideBySide}
       canVote={canVote}
-      showVotes={detailed}
+      detailed={detailed}
       onPress={canVote ? () => void vote(poll.id, view.choice) : onOpen}
     />
   );
 
   return (
     // The key stops a recycled card's bars from sliding over from the last poll's.
-    <View key={poll.id} style={areTiles && styles.sideBySide}>
+    <View key={poll.id} style={sideBySide && styles.row}>
       {draw(a)}
       <OrCoin />
       {draw(b)}
@@ -50,4 +54,4 @@ export function PollOptions({ poll, detailed = false, onOpen }: Props): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ sideBySide: { flexDirection: 'row' } });
+const styles = StyleSheet.create({ row: { flexDirection: 'row' } });

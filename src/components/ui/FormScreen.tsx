@@ -6,7 +6,7 @@ import {
   KeyboardStickyView,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
-import { EDGE, makeStyles, space } from '../../utils/theme';
+import { EDGE, makeStyles, space, useLargeText } from '../../utils/theme';
 import { Screen, type ScreenFrameProps } from './Screen';
 import { useBottomInset } from './useBottomInset';
 
@@ -24,24 +24,29 @@ export function FormScreen({ footer, scrollRef, children, ...frame }: Props): Re
   const inset = useBottomInset();
   const tabBar = use(BottomTabBarHeightContext) ?? 0;
   const [footerHeight, setFooterHeight] = useState(0);
+  // With large text a pinned footer and the keyboard would leave no room for the field.
+  const isPinned = !useLargeText();
   return (
     <Screen {...frame}>
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={footerHeight + ROOM_UNDER_FIELD}
+        bottomOffset={(isPinned ? footerHeight : 0) + ROOM_UNDER_FIELD}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
         {children}
+        {!isPinned && <View style={{ gap: space.sm, paddingBottom: inset }}>{footer}</View>}
       </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: inset + tabBar }}>
-        <View
-          style={[styles.footer, { paddingBottom: inset + space.md }]}
-          onLayout={event => setFooterHeight(event.nativeEvent.layout.height - inset)}
-        >
-          {footer}
-        </View>
-      </KeyboardStickyView>
+      {isPinned && (
+        <KeyboardStickyView offset={{ opened: inset + tabBar }}>
+          <View
+            style={[styles.footer, { paddingBottom: inset + space.md }]}
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height - inset)}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN, makeStyles, space } from '../../utils/theme';
+import { COLUMN, EDGE, makeStyles, space } from '../../utils/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -60,6 +60,8 @@ const useStyles = makeStyles(colors => ({
     flexShrink: 1,
     overflow: 'hidden',
     backgroundColor: colors.ground,
+    borderColor: colors.line,
+    borderTopWidth: EDGE,
     borderTopLeftRadius: 28,
     borderTopRightRadius: 28,
   },

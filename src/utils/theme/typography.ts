@@ -1,9 +1,11 @@
 import { Platform, type TextStyle } from 'react-native';
 import { TEXT_ZOOM, useFontScale } from './fontScale';
 
-const DISPLAY = {
-  fontFamily: Platform.select({ web: 'Fredoka-SemiBold, system-ui, sans-serif', default: 'Fredoka-SemiBold' }),
-};
+const DISPLAY = Platform.select<TextStyle>({
+  // The weight is for scripts that Fredoka lacks.
+  web: { fontFamily: 'Fredoka-SemiBold, system-ui, sans-serif', fontWeight: '600' },
+  default: { fontFamily: 'Fredoka-SemiBold' },
+});
 
 /** `maxScale` holds back type that is already large, or that sits in a bar of fixed height. */
 function face(size: number, line: number, maxScale: number, style?: TextStyle): { style: TextStyle; maxScale: number } {
