@@ -1,8 +1,7 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Choice } from '../../domain/poll';
 import type { Option, Poll } from '../../domain/wire/polls';
-import { person } from '../accounts/people';
-import { users } from '../accounts/tables';
+import { users, type User } from '../accounts/tables';
 import type { Db } from '../db/database';
 import { notFound } from '../http/refusal';
 import { votes } from '../votes/tables';
@@ -11,7 +10,7 @@ import { canSee } from './visibility';
 
 interface Seen {
   poll: PollRow;
-  author: Poll['author'];
+  author: Pick<User, 'handle' | 'displayName' | 'photoPath'> | null;
   myVote: Choice | null;
   isFollowing: boolean;
 }
@@ -53,7 +52,10 @@ function shape({ poll, author, myVote, isFollowing }: Seen, viewerId: string | n
     myVote,
     isFollowing,
     underReview: poll.hidden,
-    author: author?.handle ? author : null,
+    author:
+      author?.handle && author.displayName
+        ? { ...author, handle: author.handle, displayName: author.displayName }
+        : null,
     ...(poll.status === 'deleted' && REMOVED),
   };
 }
@@ -73,7 +75,7 @@ export async function readPolls(
   const rows = await db
     .select({
       poll: polls,
-      author: { handle: person.handle, displayName: person.displayName, photoPath: person.photoPath },
+      author: { handle: users.handle, displayName: users.displayName, photoPath: users.photoPath },
       myVote: sql<Choice | null>`(
         select ${votes.choice} from ${votes} where ${and(sql`${votes.voterId} = ${viewerId}`, eq(votes.pollId, polls.id))})`,
       isFollowing: sql<boolean>`exists (

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -36,6 +37,8 @@ export function useServer() {
 
   const tools = {
     logs,
+    /** Every route that the server registered, as "GET /feed". */
+    routes: [] as string[],
     dataDir: '',
     databaseUrl: undefined as string | undefined,
     visitor: undefined as unknown as Client,
@@ -66,7 +69,15 @@ export function useServer() {
     tools.dataDir = mkdtempSync(join(tmpdir(), 'quick-poll-'));
     database = POSTGRES_URL ? await createDatabase(POSTGRES_URL) : undefined;
     tools.databaseUrl = database?.url;
+    const registered: any[] = [];
+    const recordRoutes = ({ fastify }: any) =>
+      fastify.addHook('onRoute', ({ method, url }: any) => registered.push({ fastify, method, url }));
+    subscribe('fastify.initialization', recordRoutes);
     await tools.start();
+    unsubscribe('fastify.initialization', recordRoutes);
+    tools.routes = registered
+      .filter(route => route.fastify === server.app)
+      .flatMap(({ method, url }) => [method].flat().map(verb => `${verb} ${url}`));
     const monday = new Date();
     monday.setUTCDate(monday.getUTCDate() + 7 - ((monday.getUTCDay() + 6) % 7));
     monday.setUTCHours(0, 10, 0, 0);
