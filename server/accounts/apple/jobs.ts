@@ -1,13 +1,13 @@
-import { and, inArray, lte } from 'drizzle-orm';
 import { after, SECOND, type Clock } from '../../clock';
 import type { Db } from '../../db/database';
 import type { Job } from '../../jobs/jobs';
+import { takeDue } from '../../jobs/takeDue';
 import type { Keys } from '../../secrets';
 import type { AppleId } from '../../services/appleId/appleId';
 import { settleGrant } from './grants';
 import { appleGrants, HAS_WORK } from './tables';
 
-const AT_ONCE = 20;
+const QUEUE = { key: appleGrants.id, dueAt: appleGrants.dueAt, limit: 20, only: HAS_WORK };
 const RETRY_AFTER = 30 * SECOND;
 
 interface Needs {
@@ -23,18 +23,10 @@ export function appleJobs({ db, clock, keys, appleId }: Needs): Job[] {
     idleMs: SECOND,
     async run() {
       const now = clock.now();
-      const due = db
-        .select({ id: appleGrants.id })
-        .from(appleGrants)
-        .where(and(HAS_WORK, lte(appleGrants.dueAt, now)))
-        .orderBy(appleGrants.dueAt)
-        .limit(AT_ONCE)
-        .for('update', { skipLocked: true });
-      // Booking the retry first claims the rows, with no transaction held open while Apple answers.
       const claimed = await db
         .update(appleGrants)
         .set({ dueAt: after(now, RETRY_AFTER) })
-        .where(inArray(appleGrants.id, due))
+        .where(takeDue(db, now, QUEUE))
         .returning();
 
       const settling = claimed.map(grant => settleGrant(db, keys.appleTokens, appleId, grant, now));
