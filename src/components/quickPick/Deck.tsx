@@ -25,7 +25,7 @@ export const Deck = observer(function Deck({ flying, play }: Play) {
 
   return (
     <ScrollView
-      scrollEnabled={scrolls}
+      alwaysBounceVertical={false}
       tabIndex={scrolls ? 0 : undefined}
       style={!scrolls && styles.unclipped}
       contentContainerStyle={styles.content}

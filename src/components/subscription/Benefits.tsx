@@ -5,7 +5,7 @@ import InfinityIcon from 'lucide-react-native/icons/infinity';
 import Timer from 'lucide-react-native/icons/timer';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { FREE, PRO } from '../../../domain/plans';
 import { formatDuration } from '../../utils/format/duration';
 import type { PaywallReason } from '../../utils/links/destination';
@@ -26,6 +26,8 @@ const BENEFITS: Record<PaywallReason, { icon: LucideIcon; pro: string; free: str
   quickPickVotes: { icon: Zap, pro: 'Unlimited Quick Pick voting', free: `${FREE.limits.quickPickVotes} votes a day` },
 };
 
+const SHORT_SCREEN = 700;
+
 interface Props {
   /** The benefit that the user came for. */
   highlight?: PaywallReason;
@@ -35,14 +37,20 @@ interface Props {
 
 export function Benefits({ highlight, compare }: Props): ReactElement {
   const styles = useStyles();
+  // On a small phone the Subscribe button has to stay in view.
+  const isDense = useWindowDimensions().height < SHORT_SCREEN;
   return (
     <Card role="list" style={styles.list}>
       {Object.entries(BENEFITS).map(([reason, { icon, pro, free }]) => (
-        <View key={reason} role="listitem" style={[styles.benefit, reason === highlight && styles.highlight]}>
+        <View
+          key={reason}
+          role="listitem"
+          style={[styles.benefit, !isDense && styles.roomy, reason === highlight && styles.highlight]}
+        >
           <Icon icon={icon} color="accent" size={22} />
           <View style={styles.words}>
             <Text variant="strong">{pro}</Text>
-            {compare && <Text variant="caption" color="muted">{`Free: ${free}`}</Text>}
+            {compare && !isDense && <Text variant="caption" color="muted">{`Free: ${free}`}</Text>}
           </View>
         </View>
       ))}
@@ -53,7 +61,6 @@ export function Benefits({ highlight, compare }: Props): ReactElement {
 const useStyles = makeStyles(colors => ({
   list: { padding: 6, gap: 0 },
   benefit: {
-    minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
@@ -61,6 +68,7 @@ const useStyles = makeStyles(colors => ({
     paddingVertical: 5,
     borderRadius: radius.lg - 6,
   },
+  roomy: { minHeight: 48 },
   highlight: { backgroundColor: colors.accentSoft },
   words: { flex: 1 },
 }));

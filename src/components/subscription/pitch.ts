@@ -23,5 +23,5 @@ export function pitchFor(reason: PaywallReason | undefined): Pitch {
   if (reason === 'duration') return { title: 'Set your own pace', detail: 'Pro polls run from 5 minutes to 3 days.' };
   const quota = quotaOf(reason);
   if (!quota || quota.remaining !== 0) return GENERAL;
-  return { title: USED_UP[reason], detail: `Go Pro, or get more ${formatResetTime(quota.resetsAt, clock.read())}.` };
+  return { title: USED_UP[reason], detail: `More ${formatResetTime(quota.resetsAt, clock.read())}.` };
 }

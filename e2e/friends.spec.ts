@@ -1,0 +1,88 @@
+import { expect, test } from './support/test';
+
+test('acceptance check 10: contacts denied', async ({ openApp, people }) => {
+  const app = await openApp(await people.add('Sam'));
+  await app.button('Friends').tap();
+  await app.button('Find from contacts').tap();
+  await app.button('Continue').tap();
+  await expect(app.text('Contacts off — search by handle instead')).toBeVisible();
+  await expect(app.button('Open Settings')).toBeVisible();
+});
+
+test('ruling 21: contacts match only people who chose to be found', async ({ openApp, people }) => {
+  await people.add('Ada', { findableByContacts: true });
+  await people.add('Ben');
+  const app = await openApp(await people.add('Sam'), {
+    before: page =>
+      page.addInitScript(() => {
+        const select = async () => [{ email: ['Ada@example.com'] }, { email: ['ben@example.com'] }];
+        Object.assign(navigator, { contacts: { select } });
+      }),
+  });
+  await app.button('Friends').tap();
+  await app.button('Find from contacts').tap();
+  await app.button('Continue').tap();
+  await expect(app.button('Add Ada')).toBeVisible();
+  await expect(app.text('Ben')).toHaveCount(0);
+});
+
+test('a request is sent, cancelled and sent again; others are accepted and declined', async ({ openApp, people }) => {
+  const [ada, ben, cyd, sam] = [
+    await people.add('Ada'),
+    await people.add('Ben'),
+    await people.add('Cyd'),
+    await people.add('Sam'),
+  ];
+  for (const sender of [ben, cyd]) await sender.api('POST /friend-requests', { body: { userId: sam.id } });
+  const app = await openApp(sam);
+  await app.button('Friends, 2 requests waiting').tap();
+  await app.button('Accept Ben').tap();
+  await expect(app.heading('1 friend')).toBeVisible();
+  await app.button('Decline Cyd').tap();
+  await expect(app.text('Cyd')).toBeHidden();
+
+  await app.field('Search by handle').fill(' @AD ');
+  await app.button('Add Ada').tap();
+  await app.button('Cancel request to Ada').tap();
+  await expect(app.button('Add Ada')).toBeEnabled();
+  expect((await ada.api('GET /friends')).incoming).toEqual([]);
+  await app.button('Add Ada').tap();
+  await expect.poll(async () => (await ada.api('GET /me')).waitingRequests).toBe(1);
+  await app.field('Search by handle').fill('%');
+  await expect(app.heading('Nobody has that handle')).toBeVisible();
+});
+
+test('ruling 3: removing a friend takes their polls off the screen', async ({ openApp, people }) => {
+  const [ada, sam] = [await people.add('Ada'), await people.add('Sam')];
+  await ada.befriend(sam);
+  const poll = await ada.post({ audience: 'friends' });
+  const app = await openApp(sam);
+  await expect(app.card(poll)).toBeVisible();
+  await app.button('Friends').tap();
+  await app.button('More for Ada').tap();
+  await app.button('Remove friend').tap();
+  await app.button('Remove').tap();
+  await expect(app.heading('No friends yet')).toBeVisible();
+  await app.button('Back').tap();
+  await expect(app.heading('No friend polls yet')).toBeVisible();
+});
+
+test('an invite link survives sign-in and setup, and leads to a friendship', async ({ openApp, people }) => {
+  const ada = await people.add('Ada');
+  const inviter = await openApp(ada, { permissions: ['clipboard-read', 'clipboard-write'] });
+  await inviter.button('Friends').tap();
+  await inviter.button('Share your invite link').tap();
+  await expect(inviter.toast).toHaveText('Link copied');
+  const link = new URL(await inviter.page.evaluate(() => navigator.clipboard.readText()));
+  expect(link.pathname).toBe('/u/ada');
+
+  const newcomer = await openApp(null, { path: link.pathname.slice(1) });
+  await newcomer.signInAs('Sam');
+  await newcomer.finishSetup('sam_1');
+  await newcomer.button('Add friend').tap();
+  await expect(newcomer.text(/^Request sent/)).toBeVisible();
+  await inviter.button('Back').tap();
+  await inviter.button('Friends, 1 request waiting').tap();
+  await inviter.button('Accept Sam').tap();
+  await expect(newcomer.text("You're friends.")).toBeVisible();
+});

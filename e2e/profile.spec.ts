@@ -1,0 +1,124 @@
+import { openSetting, postMany } from './support/profile';
+import { expect, test } from './support/test';
+
+test('acceptance check 11: account deletion', async ({ openApp, people, server }) => {
+  const [ben, sam] = [await people.add('Ben'), await people.add('Sam')];
+  const { photoPath } = await sam.upload();
+  await sam.api('PATCH /me', { body: { photoPath } });
+  const photoStatus = async () =>
+    (await fetch(`${server.url}/media/${photoPath}`, { headers: { authorization: `Bearer ${ben.token}` } })).status;
+  expect(await photoStatus()).toBe(200);
+
+  const app = await openApp(sam);
+  await openSetting(app, 'Delete account');
+  await expect(app.button('Delete my account')).toBeDisabled();
+  await app.field('Type DELETE to confirm').fill('DELETE');
+  await app.button('Delete my account').tap();
+
+  await expect(app.button('Sign in with Apple')).toBeVisible();
+  expect(await photoStatus()).toBe(404);
+  await expect(sam.api('GET /me')).rejects.toThrow('401');
+  expect(await app.page.evaluate(() => Object.keys(sessionStorage).filter(key => key.startsWith('quickpoll')))).toEqual(
+    [],
+  );
+});
+
+test("the store's deletion link leads through sign-in to Delete account", async ({ openApp, people }) => {
+  await people.add('Sam');
+  const app = await openApp(null, { path: 'delete-account' });
+  await app.signInAs('Sam');
+  await expect(app.field('Type DELETE to confirm')).toBeVisible();
+});
+
+test('ruling 17: the twentieth vote earns Pickle, and the bar runs on to 100', async ({ openApp, people }) => {
+  const polls = await postMany(people, 20);
+  const sam = await people.add('Sam');
+  for (const poll of polls.slice(0, 19)) await sam.vote(poll, 'A');
+  const app = await openApp(sam);
+  await app.goTo('Profile');
+  await expect(app.heading('Cucumber')).toBeVisible();
+  await expect(app.text('1 more vote to become a Pickle')).toBeVisible();
+
+  await app.goTo('Quick Pick');
+  await app.button('Vote A: Tacos 19').tap();
+  await expect(app.heading('You earned a new title')).toBeVisible();
+  await app.button('Keep going').tap();
+  await app.goTo('Profile');
+  await expect(app.heading('Pickle')).toBeVisible();
+  await expect(app.page.getByRole('progressbar', { name: 'Rank progress' })).toHaveAttribute(
+    'aria-valuetext',
+    '20 of 100 votes',
+  );
+});
+
+test('a poll moves from Open to Closed, and an edited name shows at once', async ({ openApp, people, server }) => {
+  const sam = await people.add('Sam');
+  const poll = await sam.post();
+  const app = await openApp(sam);
+  await app.goTo('Profile');
+  await expect(app.card(poll)).toBeVisible();
+  await server.advance(3600);
+  await expect(app.heading('No open polls')).toBeVisible();
+  await app.radio('Closed').tap();
+  await expect(app.card(poll)).toContainText('Tie');
+
+  await app.button('Edit profile').tap();
+  await app.field('Display name').fill('Samira');
+  await app.button('Save').tap();
+  await expect(app.text('Samira')).toBeVisible();
+});
+
+test('a notification setting that is turned off stops that push', async ({ openApp, people, server }) => {
+  const [ada, sam] = [await people.add('Ada'), await people.add('Sam')];
+  await ada.befriend(sam);
+  const token = await sam.registerForPushes();
+  const app = await openApp(sam);
+  await openSetting(app, 'Notifications');
+  await app.page.getByRole('switch', { name: 'Friend posts' }).tap();
+  await app.page.getByRole('switch', { name: 'Nudges' }).tap();
+  const prefs = { friendPosts: false, results: true, nudges: false, requests: true, daily: true };
+  await expect.poll(async () => (await sam.api('GET /me')).notifPrefs).toEqual(prefs);
+
+  await ada.post({ audience: 'friends' });
+  await sam.post();
+  await server.advance(3000);
+  await server.advance(600);
+  expect((await server.pushes()).filter(push => push.token === token).map(push => push.data.type)).toEqual(['result']);
+});
+
+test('a subscription is bought, and restored to a new account once the first is deleted', async ({
+  openApp,
+  people,
+}) => {
+  const app = await openApp(await people.add('Sam'));
+  await openSetting(app, 'Subscription');
+  await expect(app.text('$2.99 a month')).toBeVisible();
+  await app.button('Restore').tap();
+  await expect(app.text(/^No active subscription/)).toBeVisible();
+  await app.button('Subscribe').tap();
+  await app.button('Pro member').tap();
+  await expect(app.text(/^(Ends|Renews) on /)).toBeVisible();
+  await expect(app.button('Manage subscription')).toBeVisible();
+
+  await app.button('Back').tap();
+  await openSetting(app, 'Delete account');
+  await app.field('Type DELETE to confirm').fill('DELETE');
+  await app.button('Delete my account').tap();
+  await app.signInAs('Ada');
+  await app.finishSetup('ada');
+  await openSetting(app, 'Subscription');
+  await app.button('Restore').tap();
+  await expect(app.button('Pro member')).toBeVisible();
+});
+
+test('outside local mode, the browser says to subscribe in the phone app', async ({ openApp, people }) => {
+  const app = await openApp(await people.add('Sam'), {
+    before: page =>
+      page.route('**/config', async route => {
+        await route.fulfill({ json: { ...(await (await route.fetch()).json()), mode: 'production' } });
+      }),
+  });
+  await openSetting(app, 'Subscription');
+  await expect(app.text(/^Subscribe in the Quick Poll app on your phone/)).toBeVisible();
+  await expect(app.button('Subscribe')).toHaveCount(0);
+});

@@ -1,0 +1,95 @@
+import { Finger, swipe } from './support/Finger';
+import { text } from './support/Person';
+import { postMany } from './support/profile';
+import { expect, test } from './support/test';
+
+test('acceptance check 8: quick-pick limit', async ({ openApp, people }) => {
+  const polls = await postMany(people, 31);
+  const sam = await people.add('Sam');
+  for (const poll of polls.slice(0, 29)) await sam.vote(poll, 'A', 'quickpick');
+  const app = await openApp(sam);
+  await app.goTo('Quick Pick');
+  await expect(app.text('1 left today')).toBeVisible();
+
+  await swipe(app.page, 'left');
+  await expect(app.heading("You've used today's Quick Pick votes")).toBeVisible();
+  await app.button('Close').tap();
+  await expect(app.text('0 left today')).toBeVisible();
+
+  await swipe(app.page, 'right');
+  await expect(app.button('Subscribe')).toBeVisible();
+  expect(await sam.read(polls[30]!)).toMatchObject({ myVote: null, votesA: 0, votesB: 0 });
+  expect((await sam.api('GET /me')).votesCast).toBe(30);
+
+  await app.button('Subscribe').tap();
+  await expect(app.text('0 left today')).toHaveCount(0);
+  await swipe(app.page, 'right');
+  await expect.poll(async () => (await sam.read(polls[30]!)).myVote).toBe('B');
+});
+
+test('the card follows the finger and shows the choice before it is let go', async ({ openApp, people }) => {
+  const [first, second, third] = await postMany(people, 3);
+  const sam = await people.add('Sam');
+  const app = await openApp(sam);
+  await app.goTo('Quick Pick');
+  const card = app.page.getByTestId('top-card');
+
+  const finger = await Finger.onTopCard(app.page);
+  const atRest = (await card.boundingBox())!.x;
+  await finger.moveBy(150, 0);
+  await expect(card.getByTestId('stamp-B')).toHaveCSS('opacity', '1');
+  await finger.moveBy(-320, 0);
+  await expect(card.getByTestId('stamp-A')).toHaveCSS('opacity', '1');
+  await expect(card.getByTestId('stamp-B')).toHaveCSS('opacity', '0');
+  expect((await card.boundingBox())!.x).toBeLessThan(atRest - 100);
+  expect((await sam.read(first!)).myVote).toBeNull();
+  await finger.lift();
+
+  await expect(card).toContainText('Tacos 1');
+  await swipe(app.page, 'up');
+  await expect(card).toContainText('Tacos 2');
+  await swipe(app.page, 'right');
+  const votes = () => Promise.all([first, second, third].map(async poll => (await sam.read(poll!)).myVote));
+  await expect.poll(votes).toEqual(['A', null, 'B']);
+  await expect(app.text('28 left today')).toBeVisible();
+});
+
+test("ruling 12: friends' polls come first, buttons vote, and a skip lasts until Refresh", async ({
+  openApp,
+  people,
+}) => {
+  const [ada, sam] = [await people.add('Ada'), await people.add('Sam')];
+  await ada.befriend(sam);
+  await ada.post();
+  const friendsOnly = await ada.post({ audience: 'friends', durationMinutes: 1440, optionA: text('Boots') });
+  await sam.post({ optionA: text('My own') });
+  const app = await openApp(sam);
+  await app.goTo('Quick Pick');
+  await expect(app.text('The asker may be able to see your name and pick.')).toBeVisible();
+
+  await app.button('Vote A: Boots').tap();
+  await app.button('Follow result').tap();
+  await expect.poll(() => sam.read(friendsOnly)).toMatchObject({ myVote: 'A', isFollowing: true });
+  await expect(app.button('Vote A: Tacos')).toBeVisible();
+  await app.button('Skip').tap();
+  await expect(app.page.getByTestId('top-card')).toContainText('Daily Poll');
+  await app.button('Skip').tap();
+  await expect(app.heading("You've voted on everything")).toBeVisible();
+  await app.button('Refresh').tap();
+  await expect(app.button('Vote A: Tacos')).toBeVisible();
+});
+
+test('with the network stalled, cards and their photos keep coming', async ({ openApp, people }) => {
+  await postMany(people, 4);
+  const [ada, sam] = [await people.add('Ada'), await people.add('Sam')];
+  await ada.post({ optionA: await ada.upload() });
+  const app = await openApp(sam);
+  const photoLoaded = app.page.waitForResponse(/\/media\//);
+  await app.goTo('Quick Pick');
+  await (await photoLoaded).finished();
+  await expect(app.button('Vote A: Tacos 0')).toBeVisible();
+  await app.page.route(/\/(polls|media|quick-pick)\b/, () => {});
+
+  for (let index = 0; index < 4; index++) await app.button(`Vote A: Tacos ${index}`).tap();
+  await expect(app.page.getByTestId('top-card').locator('img')).toHaveJSProperty('complete', true);
+});

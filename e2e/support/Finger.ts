@@ -1,0 +1,51 @@
+import type { CDPSession, Page } from '@playwright/test';
+import { setTimeout as pause } from 'node:timers/promises';
+
+const STEPS = 6;
+
+/** Real touch events, sent through the browser's own input pipeline. */
+export class Finger {
+  private constructor(
+    private readonly browser: CDPSession,
+    private x: number,
+    private y: number,
+  ) {}
+
+  /** Touches the middle of Quick Pick's top card. */
+  static async onTopCard(page: Page): Promise<Finger> {
+    const card = page.getByTestId('top-card');
+    // A trial tap waits until the card has come to rest and nothing covers it.
+    await card.tap({ trial: true });
+    const { x, y, width, height } = (await card.boundingBox())!;
+    const finger = new Finger(await page.context().newCDPSession(page), x + width / 2, y + height / 2);
+    await finger.touch('touchStart');
+    return finger;
+  }
+
+  async moveBy(right: number, down: number): Promise<void> {
+    for (let step = 0; step < STEPS; step++) {
+      this.x += right / STEPS;
+      this.y += down / STEPS;
+      await this.touch('touchMove');
+    }
+  }
+
+  /** Comes to rest first: after a fling, Chromium takes the next tap as stopping it and sends no click. */
+  async lift(): Promise<void> {
+    await pause(150);
+    await this.browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await this.browser.detach();
+  }
+
+  private async touch(type: 'touchStart' | 'touchMove'): Promise<void> {
+    await this.browser.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x: this.x, y: this.y }] });
+  }
+}
+
+const SWIPES = { left: [-170, 0], right: [170, 0], up: [0, -200] } as const;
+
+export async function swipe(page: Page, direction: keyof typeof SWIPES): Promise<void> {
+  const finger = await Finger.onTopCard(page);
+  await finger.moveBy(...SWIPES[direction]);
+  await finger.lift();
+}
