@@ -1,31 +1,44 @@
-import { and, gte, lt, ne, not, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { cleanHandle, HANDLE_CHARACTERS } from '../../domain/handle';
 import { CONTACTS_PER_LOOKUP } from '../../domain/limits';
 import type { Person } from '../../domain/wire/friends';
-import { isMember, person } from '../accounts/people';
+import { isMember } from '../accounts/people';
 import { users } from '../accounts/tables';
 import type { Db } from '../db/database';
+import { statement, type Statement } from '../db/statement';
 import { hasBlockedByName } from '../moderation/feedConditions';
 
 const SEARCH_RESULTS = 20;
+const { placeholder } = sql;
+const viewer = sql`${placeholder('viewerId')}::uuid`;
 
-function findOthers(db: Db, viewerId: string, which: SQL | undefined, limit: number): Promise<Person[]> {
-  return db
-    .select(person)
-    .from(users)
-    .where(and(which, isMember, ne(users.id, viewerId), not(hasBlockedByName(viewerId, users.id))))
-    .orderBy(users.handle)
-    .limit(limit);
+function others<Values>(name: string, which: SQL, limit: number): Statement<Values & { viewerId: string }, Person> {
+  return statement(
+    name,
+    sql`select id, handle, display_name as "displayName", photo_path as "photoPath" from ${users}
+        where ${which} and ${isMember} and id <> ${viewer} and not ${hasBlockedByName(viewer, users.id)}
+        order by handle limit ${sql.raw(String(limit))}`,
+  );
 }
+
+// A range has no wildcards. "~" sorts after every character of a handle.
+const byPrefix = others<{ prefix: string }>(
+  'search_handles',
+  sql`handle >= ${placeholder('prefix')} and handle < ${placeholder('prefix')} || '~'`,
+  SEARCH_RESULTS,
+);
+
+const byEmail = others<{ emailHashes: string[] }>(
+  'match_contacts',
+  sql`findable_by_contacts and email_hash = any(${placeholder('emailHashes')}::text[])`,
+  CONTACTS_PER_LOOKUP,
+);
 
 export async function searchHandles(db: Db, viewerId: string, typed: string): Promise<Person[]> {
   const prefix = cleanHandle(typed);
-  if (!HANDLE_CHARACTERS.test(prefix)) return [];
-  // A range has no wildcards. "~" sorts after every character of a handle.
-  return findOthers(db, viewerId, and(gte(users.handle, prefix), lt(users.handle, `${prefix}~`)), SEARCH_RESULTS);
+  return HANDLE_CHARACTERS.test(prefix) ? byPrefix(db, { viewerId, prefix }) : [];
 }
 
 export function matchContacts(db: Db, viewerId: string, emailHashes: string[]): Promise<Person[]> {
-  const matching = sql`${users.findableByContacts} and ${users.emailHash} = any(${sql.param(emailHashes)})`;
-  return findOthers(db, viewerId, matching, CONTACTS_PER_LOOKUP);
+  return byEmail(db, { viewerId, emailHashes });
 }

@@ -1,11 +1,6 @@
 import swagger from '@fastify/swagger';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import {
-  jsonSchemaTransform,
-  jsonSchemaTransformObject,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
 import type { ServerTimeHeader } from '../../domain/wire/common';
 import type { Clock } from '../clock';
 import type { Database } from '../db/database';
@@ -15,6 +10,7 @@ import { answerErrors } from './errorAnswers';
 import { parseJsonBodies } from './jsonBody';
 import { LIMITS } from './limits';
 import { notFound, unavailable } from './refusal';
+import { compileSchemas } from './schemas';
 
 const SERVER_TIME: ServerTimeHeader = 'x-server-time';
 
@@ -48,7 +44,8 @@ export async function createApp({
     return503OnClosing: false,
   });
   app.server.maxConnections = LIMITS.connections;
-  app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler).setErrorHandler(answerError);
+  compileSchemas(app);
+  app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => {
     throw notFound();
   });

@@ -6,7 +6,7 @@ import { blocks, reports } from './tables';
  * Whether a poll belongs in this viewer's feeds. Polls that vanished together, or came back together, would be
  * linked to one author. So a block spares what was posted before it, and lifting it returns only its own poll.
  */
-export function isWelcome(viewerId: string): SQL {
+export function isWelcome(viewerId: SQLWrapper): SQL {
   // OFFSET 0 keeps each of these one look-up per poll.
   return sql`(
     not exists (

@@ -1,32 +1,51 @@
-import { and, desc, eq, isNotNull, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 import type { Audience, Category } from '../../domain/poll';
 import type { Poll, PollPage } from '../../domain/wire/polls';
 import type { Db } from '../db/database';
 import { friends } from '../friends/tables';
 import { isWelcome } from '../moderation/feedConditions';
-import { NEWEST_FIRST, pageThrough, type Stretch } from './paging';
-import { readPolls } from './readPolls';
+import { NEWEST_FIRST, PAGE_LIMIT, pageThrough, type Position } from './paging';
+import { pollQuery, VIEWER, type PollQuery } from './readPolls';
 import { IN_FEED, polls } from './tables';
 import { canSee } from './visibility';
 
+const { orderBy, isPast } = NEWEST_FIRST;
+const PAGE = sql`${orderBy} ${PAGE_LIMIT}`;
+
 /**
- * The newest polls of a viewer's circle. Only the authors whose latest poll is among the `limit` newest
- * can reach the page, so the cost is one look-up per friend, however much each has posted.
+ * The newest polls of a viewer's circle. Only the authors whose latest poll would make the page can reach it,
+ * so the cost is one look-up per friend, however much each has posted.
  */
-function amongNewestOfCircle(viewerId: string, wanted: SQL | undefined, limit: number): SQL {
-  const newestBy = (author: SQL, most: number): SQL => sql`lateral (
+function amongNewestOfCircle(wanted: SQL | undefined): SQL {
+  const newestBy = (author: SQL, limit: SQL): SQL => sql`lateral (
     select ${polls.id}, ${polls.createdAt} from ${polls}
-    where ${and(eq(polls.authorId, author), wanted, canSee(viewerId))}
-    order by ${sql.join(NEWEST_FIRST.columns, sql`, `)} limit ${most})`;
+    where ${and(eq(polls.authorId, author), wanted, canSee(VIEWER))} ${orderBy} ${limit})`;
   return sql`${polls.id} = any(array(
     select page.id from (
       select circle.id
-      from (select ${friends.friendId} as id from ${friends} where ${friends.userId} = ${viewerId}
-            union all select ${viewerId}) circle, ${newestBy(sql`circle.id`, 1)} latest
-      order by latest.created_at desc, latest.id desc limit ${limit}
-    ) recent, ${newestBy(sql`recent.id`, limit)} page
-    order by page.created_at desc, page.id desc limit ${limit}))`;
+      from (select ${friends.friendId} as id from ${friends} where ${friends.userId} = ${VIEWER}
+            union all select ${VIEWER}) circle, ${newestBy(sql`circle.id`, sql`limit 1`)} latest
+      order by latest.created_at desc, latest.id desc ${PAGE_LIMIT}
+    ) recent, ${newestBy(sql`recent.id`, PAGE_LIMIT)} page
+    order by page.created_at desc, page.id desc ${PAGE_LIMIT}))`;
 }
+
+type FeedStretch = PollQuery<Position & { category: Category | undefined }>;
+
+function feed(scope: Audience): Record<'whole' | 'chosen' | 'others', FeedStretch> {
+  const stretch = (name: string, inCategory?: SQL): FeedStretch => {
+    const wanted = and(IN_FEED[scope], inCategory, isPast, isWelcome(VIEWER));
+    return pollQuery(`${scope}_${name}`, scope === 'public' ? wanted : amongNewestOfCircle(wanted), PAGE);
+  };
+  const category = sql.placeholder('category');
+  return {
+    whole: stretch('feed'),
+    chosen: stretch('category', eq(polls.category, category)),
+    others: stretch('other_categories', ne(polls.category, category)),
+  };
+}
+
+const FEEDS = { public: feed('public'), friends: feed('friends') };
 
 interface FeedQuery {
   scope: Audience;
@@ -35,41 +54,35 @@ interface FeedQuery {
 }
 
 export function readFeed(db: Db, viewerId: string, { scope, category, cursor }: FeedQuery): Promise<PollPage> {
-  const stretch =
-    (inCategory?: SQL): Stretch =>
-    (past, limit) => {
-      const wanted = and(IN_FEED[scope], inCategory, past, isWelcome(viewerId));
-      const where = scope === 'public' ? wanted : amongNewestOfCircle(viewerId, wanted, limit);
-      return readPolls(db, viewerId, { where, orderBy: NEWEST_FIRST.columns, limit });
-    };
-  const stretches = category
-    ? [stretch(eq(polls.category, category)), stretch(ne(polls.category, category))]
-    : [stretch()];
+  const { whole, chosen, others } = FEEDS[scope];
+  const stretches = (category ? [chosen, others] : [whole]).map(
+    read => (from: Position) => read(db, { viewerId, category, ...from }),
+  );
   return pageThrough(stretches, NEWEST_FIRST, cursor);
 }
 
+const latestDaily = pollQuery(
+  'daily_poll',
+  sql`${polls.dailyDate} = (select max(${polls.dailyDate}) from ${polls})
+    and ${polls.status} <> 'deleted' and ${isWelcome(VIEWER)}`,
+);
+
 export async function readDaily(db: Db, viewerId: string): Promise<Poll | null> {
-  const latest = db
-    .select({ id: polls.id })
-    .from(polls)
-    .where(isNotNull(polls.dailyDate))
-    .orderBy(desc(polls.dailyDate))
-    .limit(1);
-  const where = and(eq(polls.id, latest), ne(polls.status, 'deleted'), isWelcome(viewerId));
-  const [daily] = await readPolls(db, viewerId, { where, limit: 1 });
+  const [daily] = await latestDaily(db, { viewerId });
   return daily ?? null;
 }
 
-export function readOwnPolls(
-  db: Db,
-  viewerId: string,
-  query: { status: 'open' | 'closed'; cursor?: string },
-): Promise<PollPage> {
-  const own: Stretch = (past, limit) =>
-    readPolls(db, viewerId, {
-      where: and(eq(polls.authorId, viewerId), eq(polls.status, query.status), past),
-      orderBy: NEWEST_FIRST.columns,
-      limit,
-    });
-  return pageThrough([own], NEWEST_FIRST, query.cursor);
+interface OwnQuery {
+  status: 'open' | 'closed';
+  cursor?: string;
+}
+
+const ownPolls = pollQuery<Position & Pick<OwnQuery, 'status'>>(
+  'own_polls',
+  and(eq(polls.authorId, VIEWER), eq(polls.status, sql.placeholder('status')), isPast),
+  PAGE,
+);
+
+export function readOwnPolls(db: Db, viewerId: string, { status, cursor }: OwnQuery): Promise<PollPage> {
+  return pageThrough([from => ownPolls(db, { viewerId, status, ...from })], NEWEST_FIRST, cursor);
 }

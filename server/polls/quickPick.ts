@@ -1,34 +1,39 @@
-import { and, gt, sql, type SQL } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
 import type { PollPage } from '../../domain/wire/polls';
 import { after, SECOND } from '../clock';
 import type { Db } from '../db/database';
 import { friends } from '../friends/tables';
 import { isWelcome } from '../moderation/feedConditions';
 import { votes } from '../votes/tables';
-import { CLOSING_FIRST, pageThrough, type Stretch } from './paging';
-import { readPolls } from './readPolls';
+import { CLOSING_FIRST, PAGE_LIMIT, pageThrough, type Position } from './paging';
+import { pollQuery, VIEWER, type PollQuery } from './readPolls';
 import { IS_OPEN, polls } from './tables';
 
 /** A poll with less left than this could close before its card reaches the top of the stack. */
 const TIME_TO_VOTE = 45 * SECOND;
 
-export function dealQuickPick(db: Db, viewerId: string, cursor: string | undefined, now: Date): Promise<PollPage> {
-  const votable = and(
-    IS_OPEN,
-    gt(polls.closesAt, after(now, TIME_TO_VOTE)),
-    sql`${polls.authorId} is distinct from ${viewerId}`,
-    sql`not exists (select from ${votes} where ${votes.voterId} = ${viewerId} and ${votes.pollId} = ${polls.id} offset 0)`,
-    isWelcome(viewerId),
-  );
-  const stretch =
-    (source: SQL): Stretch =>
-    (past, limit) =>
-      readPolls(db, viewerId, { where: and(source, votable, past), orderBy: CLOSING_FIRST.columns, limit });
+const VOTABLE = and(
+  IS_OPEN,
+  sql`${polls.closesAt} > ${sql.placeholder('earliestClose')}`,
+  sql`${polls.authorId} is distinct from ${VIEWER}`,
+  sql`not exists (select from ${votes} where ${votes.voterId} = ${VIEWER} and ${votes.pollId} = ${polls.id} offset 0)`,
+  isWelcome(VIEWER),
+);
 
-  const fromFriends = sql`${polls.id} = any(array(
-    select theirs.id from ${friends}, lateral (
-      select ${polls.id} from ${polls}
-      where ${polls.authorId} = ${friends.friendId} and ${IS_OPEN} and ${polls.audience} = 'friends' offset 0) theirs
-    where ${friends.userId} = ${viewerId}))`;
-  return pageThrough([stretch(fromFriends), stretch(sql`${polls.audience} = 'public'`)], CLOSING_FIRST, cursor);
+const FROM_FRIENDS = sql`${polls.id} = any(array(
+  select theirs.id from ${friends}, lateral (
+    select ${polls.id} from ${polls}
+    where ${polls.authorId} = ${friends.friendId} and ${IS_OPEN} and ${polls.audience} = 'friends' offset 0) theirs
+  where ${friends.userId} = ${VIEWER}))`;
+
+function deck(name: string, source: SQL): PollQuery<Position & { earliestClose: Date }> {
+  return pollQuery(name, and(source, VOTABLE, CLOSING_FIRST.isPast), sql`${CLOSING_FIRST.orderBy} ${PAGE_LIMIT}`);
+}
+
+const DECKS = [deck('friends_deck', FROM_FRIENDS), deck('public_deck', sql`${polls.audience} = 'public'`)];
+
+export function dealQuickPick(db: Db, viewerId: string, cursor: string | undefined, now: Date): Promise<PollPage> {
+  const earliestClose = after(now, TIME_TO_VOTE);
+  const stretches = DECKS.map(deal => (from: Position) => deal(db, { viewerId, earliestClose, ...from }));
+  return pageThrough(stretches, CLOSING_FIRST, cursor);
 }

@@ -1,19 +1,30 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
-import type { Choice } from '../../domain/poll';
+import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Option, Poll } from '../../domain/wire/polls';
-import { users, type User } from '../accounts/tables';
+import { users } from '../accounts/tables';
 import type { Db } from '../db/database';
+import { statement } from '../db/statement';
 import { notFound } from '../http/refusal';
 import { votes } from '../votes/tables';
 import { follows, polls, type PollRow } from './tables';
 import { canSee } from './visibility';
 
-interface Seen {
-  poll: PollRow;
-  author: Pick<User, 'handle' | 'displayName' | 'photoPath'> | null;
-  myVote: Choice | null;
-  isFollowing: boolean;
-}
+/** The viewer's id, in a poll query. It is null for someone who is signed out. */
+export const VIEWER = sql`${sql.placeholder('viewerId')}::uuid`;
+
+type Seen = Omit<Poll, 'optionA' | 'optionB'> & Pick<PollRow, 'textA' | 'textB' | 'photoA' | 'photoB'>;
+
+const iso = (time: SQLWrapper): SQL => sql`to_char(${time} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+const SEEN = sql`
+  id, question, text_a as "textA", text_b as "textB", photo_a as "photoA", photo_b as "photoB", audience, category,
+  duration_minutes as "durationMinutes", ${iso(polls.createdAt)} as "createdAt", ${iso(polls.closesAt)} as "closesAt",
+  status, votes_a as "votesA", votes_b as "votesB", version, winner, hidden as "underReview",
+  daily_date is not null as "isDaily", (author_id = ${VIEWER}) is true as "isMine",
+  (select choice from ${votes} where voter_id = ${VIEWER} and poll_id = ${polls.id}) as "myVote",
+  exists (select from ${follows} where user_id = ${VIEWER} and poll_id = ${polls.id} offset 0) as "isFollowing",
+  case when audience = 'friends' then (
+    select json_build_object('handle', handle, 'displayName', display_name, 'photoPath', photo_path)
+    from ${users} where ${users.id} = author_id and handle is not null) end as author`;
 
 function option(text: string | null, photoPath: string | null): Option | null {
   if (photoPath !== null) return { kind: 'photo', photoPath };
@@ -31,66 +42,47 @@ const REMOVED = {
 };
 
 /** The one place where a poll takes the shape that a viewer gets. */
-function shape({ poll, author, myVote, isFollowing }: Seen, viewerId: string | null): Poll {
+function shape(seen: Seen): Poll {
   return {
-    id: poll.id,
-    question: poll.question,
-    optionA: option(poll.textA, poll.photoA),
-    optionB: option(poll.textB, poll.photoB),
-    audience: poll.audience,
-    category: poll.category,
-    durationMinutes: poll.durationMinutes,
-    createdAt: poll.createdAt.toISOString(),
-    closesAt: poll.closesAt.toISOString(),
-    status: poll.status,
-    votesA: poll.votesA,
-    votesB: poll.votesB,
-    version: poll.version,
-    winner: poll.winner,
-    isDaily: poll.dailyDate !== null,
-    isMine: viewerId !== null && poll.authorId === viewerId,
-    myVote,
-    isFollowing,
-    underReview: poll.hidden,
-    author:
-      author?.handle && author.displayName
-        ? { ...author, handle: author.handle, displayName: author.displayName }
-        : null,
-    ...(poll.status === 'deleted' && REMOVED),
+    id: seen.id,
+    question: seen.question,
+    optionA: option(seen.textA, seen.photoA),
+    optionB: option(seen.textB, seen.photoB),
+    audience: seen.audience,
+    category: seen.category,
+    durationMinutes: seen.durationMinutes,
+    createdAt: seen.createdAt,
+    closesAt: seen.closesAt,
+    status: seen.status,
+    votesA: seen.votesA,
+    votesB: seen.votesB,
+    version: seen.version,
+    winner: seen.winner,
+    isDaily: seen.isDaily,
+    isMine: seen.isMine,
+    myVote: seen.myVote,
+    isFollowing: seen.isFollowing,
+    underReview: seen.underReview,
+    author: seen.author,
+    ...(seen.status === 'deleted' && REMOVED),
   };
 }
 
-export interface Selection {
-  where: SQL | undefined;
-  orderBy?: SQL[];
-  limit: number;
+export type PollQuery<Values> = (db: Db, values: Values & { viewerId: string | null }) => Promise<Poll[]>;
+
+/** Those of the polls that `which` picks that the viewer may see. `page` orders and limits them. */
+export function pollQuery<Values extends object>(name: string, which: SQL | undefined, page?: SQL): PollQuery<Values> {
+  const read = statement<Values, Seen>(
+    name,
+    sql`select ${SEEN} from ${polls} where ${which} and ${canSee(VIEWER)} ${page}`,
+  );
+  return async (db, values) => (await read(db, values)).map(shape);
 }
 
-/** Those of the selected polls that the viewer may see. A null viewer is signed out. */
-export async function readPolls(
-  db: Db,
-  viewerId: string | null,
-  { where, orderBy = [], limit }: Selection,
-): Promise<Poll[]> {
-  const rows = await db
-    .select({
-      poll: polls,
-      author: { handle: users.handle, displayName: users.displayName, photoPath: users.photoPath },
-      myVote: sql<Choice | null>`(
-        select ${votes.choice} from ${votes} where ${and(sql`${votes.voterId} = ${viewerId}`, eq(votes.pollId, polls.id))})`,
-      isFollowing: sql<boolean>`exists (
-        select from ${follows} where ${and(sql`${follows.userId} = ${viewerId}`, eq(follows.pollId, polls.id))} offset 0)`,
-    })
-    .from(polls)
-    .leftJoin(users, and(eq(users.id, polls.authorId), sql`${polls.audience} = 'friends'`))
-    .where(and(where, canSee(viewerId)))
-    .orderBy(...orderBy)
-    .limit(limit);
-  return rows.map(row => shape(row, viewerId));
-}
+const pollById = pollQuery<{ id: string }>('poll_by_id', eq(polls.id, sql.placeholder('id')));
 
 export async function findPoll(db: Db, viewerId: string | null, id: string): Promise<Poll | undefined> {
-  const [poll] = await readPolls(db, viewerId, { where: eq(polls.id, id), limit: 1 });
+  const [poll] = await pollById(db, { viewerId, id });
   return poll;
 }
 

@@ -10,5 +10,6 @@ export function canSee(viewerId: SQLWrapper | string | null, poll: PollColumns =
   // OFFSET 0 keeps this one look-up per poll; without it PostgreSQL may first read all the viewer's friends.
   const isFriend = sql`exists (
     select from ${friends} where ${friends.userId} = ${viewerId} and ${friends.friendId} = ${poll.authorId} offset 0)`;
-  return sql`(${canSee(null, poll)} or ${poll.authorId} is not distinct from ${viewerId} or (not ${poll.hidden} and ${isFriend}))`;
+  const isAuthor = sql`(${poll.authorId} = ${viewerId}) is true`;
+  return sql`(${canSee(null, poll)} or ${isAuthor} or (not ${poll.hidden} and ${isFriend}))`;
 }
