@@ -15,6 +15,8 @@ export interface Database {
   db: Db;
   /** Connections kept for votes and live counts, which never queue behind other work. */
   express: Db;
+  /** Connections for the prepared statements behind feeds, Quick Pick and search. */
+  lists: Db;
   /** How many queries are waiting for a connection. */
   backlog(): number;
   close(): Promise<void>;

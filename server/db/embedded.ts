@@ -36,6 +36,7 @@ export async function openEmbedded(folder: string): Promise<Database> {
   return {
     db,
     express: db,
+    lists: db,
     backlog: () => 0,
     close() {
       clearInterval(upkeep);

@@ -18,11 +18,23 @@ export function isDeadlock(error: unknown): boolean {
   return driverError(error)?.code === '40P01';
 }
 
+export function isLockTimeout(error: unknown): boolean {
+  return driverError(error)?.code === '55P03';
+}
+
+export function isNotPermitted(error: unknown): boolean {
+  return driverError(error)?.code === '42501';
+}
+
+/** The database said nothing, so the query may yet run, and the connection's state is unknown. */
+export function isUnanswered(error: unknown): boolean {
+  const cause = driverError(error);
+  return cause !== undefined && cause.severity === undefined;
+}
+
 /** No connection, a lost one, exhausted resources, a time-out or a shutdown: nothing wrong with the request. */
 export function isOutage(error: unknown): boolean {
-  const cause = driverError(error);
-  if (!cause) return false;
-  return cause.severity === undefined || /^(08|53|55P03|57|25P03|25006)/.test(cause.code ?? '');
+  return isUnanswered(error) || /^(08|53|55P03|57|25P03|25006)/.test(driverError(error)?.code ?? '');
 }
 
 /** Drizzle's messages quote a query's parameters, which are users' words. This keeps only the SQL and its code. */
