@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { and, eq, isNull } from 'drizzle-orm';
+import { appleGrants } from '../accounts/apple/tables';
 import { endSessions } from '../accounts/sessions';
 import { users } from '../accounts/tables';
 import { subscriptions } from '../billing/tables';
@@ -24,6 +25,8 @@ async function closeAccount(tx: Db, userId: string, now: Date): Promise<void> {
   await discardPhotos(tx, and(eq(photos.uploaderId, userId), eq(photos.profileOf, userId)), now);
   await leaveEveryone(tx, userId);
   await tx.update(subscriptions).set({ userId: null }).where(eq(subscriptions.userId, userId));
+  // A grant with no user is revoked at Apple.
+  await tx.update(appleGrants).set({ userId: null }).where(eq(appleGrants.userId, userId));
   await endSessions(tx, userId);
 }
 
@@ -32,7 +35,7 @@ export async function deleteAccount(db: Db, userId: string, now: Date): Promise<
   const deadline = performance.now() + TIME_TO_FINISH_AT_ONCE;
   for (let began = performance.now(); began < deadline; began = performance.now()) {
     // The account is closed whatever happens here, and the job reports a failure that lasts.
-    if (!(await db.transaction(tx => eraseChunk(tx, userId, now)).catch(() => false))) return;
+    if (!(await eraseChunk(db, userId, now).catch(() => false))) return;
     await sleep(restAfter(began));
   }
 }

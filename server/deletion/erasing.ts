@@ -2,6 +2,7 @@ import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Clock } from '../clock';
 import type { Db } from '../db/database';
+import { isLockTimeout } from '../db/errors';
 import type { Job } from '../jobs/jobs';
 import { discardPhotos } from '../media/photos';
 import { photos } from '../media/tables';
@@ -12,6 +13,8 @@ import { votes } from '../votes/tables';
 
 const POLLS_PER_CHUNK = 50;
 const ROWS_PER_CHUNK = 1000;
+/** Well under PostgreSQL's deadlock_timeout, so that erasing gives way before anyone is picked as a victim. */
+const LOCK_PATIENCE = '250ms';
 
 /** Open polls are recounted. A closed poll keeps the totals that it announced. */
 async function withdrawVotes(tx: Db, userId: string): Promise<boolean> {
@@ -56,13 +59,28 @@ async function erasePolls(tx: Db, userId: string): Promise<boolean> {
   return true;
 }
 
-/** One small step of erasing a closed account. Returns false once the user's row is gone. */
-export async function eraseChunk(tx: Db, userId: string, now: Date): Promise<boolean> {
+async function eraseNext(tx: Db, userId: string, now: Date): Promise<boolean> {
+  // Two erasers of one account would each lock polls that the other had just finished with, out of order.
+  const { rows } = await tx.execute<{ alone: boolean }>(sql`
+    select pg_try_advisory_xact_lock(hashtextextended(${`erase ${userId}`}, 0)) as alone,
+      set_config('lock_timeout', ${LOCK_PATIENCE}, true)`);
+  if (!rows[0]?.alone) return true;
+
   if ((await removePolls(tx, eq(polls.authorId, userId), now, POLLS_PER_CHUNK)) > 0) return true;
   if ((await withdrawVotes(tx, userId)) || (await erasePolls(tx, userId))) return true;
   await discardPhotos(tx, eq(photos.uploaderId, userId), now);
   await tx.delete(users).where(eq(users.id, userId));
   return false;
+}
+
+/** One small step of erasing a closed account, unless its rows are busy. Returns false once the user's row is gone. */
+export async function eraseChunk(db: Db, userId: string, now: Date): Promise<boolean> {
+  try {
+    return await db.transaction(tx => eraseNext(tx, userId, now));
+  } catch (error) {
+    if (isLockTimeout(error)) return true;
+    throw error;
+  }
 }
 
 export function erasingJob(db: Db, clock: Clock): Job {
@@ -76,7 +94,7 @@ export function erasingJob(db: Db, clock: Clock): Job {
         .where(isNotNull(users.deletedAt))
         .orderBy(users.deletedAt)
         .limit(1);
-      if (user) await db.transaction(tx => eraseChunk(tx, user.id, clock.now()));
+      if (user) await eraseChunk(db, user.id, clock.now());
       return user !== undefined;
     },
   };
