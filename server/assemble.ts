@@ -20,6 +20,7 @@ import { createRateLimits } from './http/access';
 import { routesOn } from './http/api';
 import { browserBuild } from './http/browserBuild';
 import { createApp } from './http/createApp';
+import { drainable } from './http/draining';
 import { protectPages } from './http/pageHeaders';
 import { Refusal } from './http/refusal';
 import { serviceRoutes } from './http/serviceRoutes';
@@ -27,6 +28,7 @@ import { createJobs, type Jobs, type OnFault } from './jobs/jobs';
 import { legalPages } from './legal/routes';
 import { serveLive } from './live/live';
 import { photoJobs } from './media/erasing';
+import { holdsPhotos } from './media/photos';
 import { openPhotoStore } from './media/photoStore';
 import { mediaRoutes } from './media/routes';
 import { safetyRoutes } from './moderation/routes';
@@ -42,11 +44,9 @@ import { createFcm } from './services/fcm/fcm';
 import { createPlay } from './services/play/play';
 import type { Settings } from './settings';
 import { sharePages } from './share/routes';
-import { portInUse } from './startupError';
+import { listenFailure } from './startupError';
 import { voteRoutes } from './votes/routes';
 import { settlingJob } from './votes/settling';
-
-const GRACE_MS = 10_000;
 
 interface Parts {
   settings: Settings;
@@ -68,7 +68,7 @@ export interface QuickPollServer {
 
 /** The whole server, the same in both modes. Each subject is handed only what it uses. */
 export async function assemble({ settings, database, clock, log, allowRequest }: Parts): Promise<QuickPollServer> {
-  const { db } = database;
+  const { db, lists } = database;
   const { mode, publicUrl, bugsnag, trustedProxies } = settings;
   const { servicesId, redirectUri } = settings.appleId;
   const config: AppConfig = { mode, publicUrl, bugsnag, apple: { servicesId, redirectUri } };
@@ -77,13 +77,14 @@ export async function assemble({ settings, database, clock, log, allowRequest }:
   const onFault = faultHandler(log, reports);
   const keys = deriveKeys(settings.secret);
   const sessions = createSessions(database, clock, keys.sessions);
-  const photoStore = await openPhotoStore(settings.photoDir, log);
+  const photoStore = await openPhotoStore(settings.photoDir, { inUse: await holdsPhotos(db), log });
   const appleId = createAppleId(settings.appleId);
   const appStore = createAppStore(settings.appStore);
   const play = createPlay(settings.play);
   const fcm = createFcm(settings.fcm);
 
   const app = await createApp({ clock, database, log, onFault, trustedProxies });
+  const drain = drainable(app.server, log);
   if (allowRequest) {
     app.addHook('onRequest', async request => {
       if (!allowRequest(request.raw))
@@ -96,9 +97,9 @@ export async function assemble({ settings, database, clock, log, allowRequest }:
   signInRoutes(route, { db, clock, keys, sessions, appleId });
   profileRoutes(route, { db, clock });
   deletionRoutes(route, { db, clock });
-  pollRoutes(route, { db, clock });
+  pollRoutes(route, { db, lists, clock });
   voteRoutes(route, { database, clock, sessions });
-  friendRoutes(route, { db, clock, keys });
+  friendRoutes(route, { db, lists, clock, keys });
   safetyRoutes(route, { db, clock });
   pushRoutes(route, { db });
   billingRoutes(route, { db, clock, appStore, play });
@@ -146,14 +147,13 @@ export async function assemble({ settings, database, clock, log, allowRequest }:
     async listen(host, port) {
       await daily.run();
       await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
-        throw error.code === 'EADDRINUSE' ? portInUse(port) : error;
+        throw listenFailure(error, host, port);
       });
       jobs.start();
     },
     async close() {
-      const cutOff = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
-      await Promise.all([live.close(), app.close(), jobs.stop()]);
-      clearTimeout(cutOff);
+      await Promise.all([drain(), live.close(), jobs.stop()]);
+      await app.close();
       await reports.flush();
     },
   };

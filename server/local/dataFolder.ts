@@ -32,6 +32,11 @@ async function lock(dir: string): Promise<() => Promise<void>> {
       lockfilePath: join(dir, 'in-use.lock'),
       stale: STALE_MS,
       update: SECOND,
+      // Another process may have the database by now, and a graceful stop would write to it.
+      onCompromised() {
+        console.error(`Stopped, because this process no longer holds the data folder ${dir}.`);
+        process.exit(1);
+      },
       retries: { retries: STALE_MS / 250 + 6, factor: 1, minTimeout: 250 },
     });
   } catch (error) {

@@ -1,12 +1,12 @@
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
-import { portInUse } from '../startupError';
+import { listenFailure } from '../startupError';
 
 /** Holds a loopback port during start-up, so that a clash shows at once and port 0 has its number early. */
 export async function reservePort(wanted: number): Promise<{ port: number; release(): Promise<void> }> {
   const holder = createServer(socket => socket.destroy()).listen(wanted, '127.0.0.1');
   await once(holder, 'listening').catch((error: NodeJS.ErrnoException) => {
-    throw error.code === 'EADDRINUSE' ? portInUse(wanted) : error;
+    throw listenFailure(error, '127.0.0.1', wanted);
   });
   return {
     port: (holder.address() as AddressInfo).port,

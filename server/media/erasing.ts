@@ -1,7 +1,8 @@
-import { inArray, lte } from 'drizzle-orm';
+import { eq, lte } from 'drizzle-orm';
 import { MINUTE, type Clock } from '../clock';
 import type { Db } from '../db/database';
 import type { Job } from '../jobs/jobs';
+import { takeDue } from '../jobs/takeDue';
 import { discardPhotos } from './photos';
 import type { PhotoStore } from './photoStore';
 import { photoErasures, photos } from './tables';
@@ -9,23 +10,29 @@ import { photoErasures, photos } from './tables';
 const CHUNK = 50;
 
 function discardUnused(tx: Db, now: Date): Promise<number> {
-  const unused = tx
-    .select({ path: photos.path })
-    .from(photos)
-    .where(lte(photos.unusedUntil, now))
-    .limit(CHUNK)
-    .for('update', { skipLocked: true });
-  return discardPhotos(tx, inArray(photos.path, unused), now);
+  return discardPhotos(tx, takeDue(tx, now, { key: photos.path, dueAt: photos.unusedUntil, limit: CHUNK }), now);
 }
 
 /** Erasing twice is harmless, so no row is claimed, and no transaction waits on the disk. */
 async function eraseFiles(db: Db, store: PhotoStore, now: Date): Promise<boolean> {
-  const due = await db.select().from(photoErasures).where(lte(photoErasures.dueAt, now)).limit(CHUNK);
-  if (due.length === 0) return false;
-  const paths = due.map(erasure => erasure.path);
-  for (const path of paths) await store.erase(path);
-  await db.delete(photoErasures).where(inArray(photoErasures.path, paths));
-  return true;
+  const due = await db
+    .select()
+    .from(photoErasures)
+    .where(lte(photoErasures.dueAt, now))
+    .orderBy(photoErasures.dueAt)
+    .limit(CHUNK);
+  for (const { path } of due) {
+    const itself = eq(photoErasures.path, path);
+    try {
+      await store.erase(path);
+    } catch (error) {
+      // To the back of the queue, so a file that will not go holds up no other.
+      await db.update(photoErasures).set({ dueAt: now }).where(itself);
+      throw error;
+    }
+    await db.delete(photoErasures).where(itself);
+  }
+  return due.length > 0;
 }
 
 export function photoJobs(db: Db, clock: Clock, store: PhotoStore): Job[] {

@@ -1,7 +1,7 @@
-import { access, mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
-import type { Logger } from 'pino';
-import { unavailable } from '../http/refusal';
+import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { notFound } from '../http/refusal';
+import { openPhotoFolder, type FolderOptions } from './photoFolder';
 
 export const PHOTO_SIZES = ['full', 'card'] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];
@@ -19,38 +19,35 @@ export function photoFile(dir: string, path: string, size: PhotoSize): string {
 }
 
 async function syncFolder(folder: string): Promise<void> {
+  if (process.platform === 'win32') return;
   const handle = await open(folder);
   await handle.sync().finally(() => handle.close());
 }
 
-export async function openPhotoStore(dir: string, log: Pick<Logger, 'warn'>): Promise<PhotoStore> {
-  // An unmounted volume looks like an empty folder, where erasing would succeed and erase nothing.
-  const marker = join(dir, '.quick-poll-photos');
-  await mkdir(dir, { recursive: true });
-  await writeFile(marker, '');
+function nullIfMissing(error: NodeJS.ErrnoException): null {
+  if (error.code !== 'ENOENT') throw error;
+  return null;
+}
 
-  async function whileMounted<T>(work: () => Promise<T>): Promise<T> {
-    try {
-      await access(marker);
-      return await work();
-    } catch (error) {
-      log.warn({ code: (error as NodeJS.ErrnoException).code }, 'The photo folder failed');
-      throw unavailable('Photo storage is out of reach.');
-    }
-  }
+export async function openPhotoStore(dir: string, options: FolderOptions): Promise<PhotoStore> {
+  const onDisk = await openPhotoFolder(dir, options);
+
+  /** The change outlasts a power cut, as the row that records it will. */
+  const changeFiles = (path: string, change: (file: string, size: PhotoSize) => Promise<void>): Promise<void> =>
+    onDisk(async () => {
+      const folder = dirname(photoFile(dir, path, 'full'));
+      await mkdir(folder, { recursive: true });
+      for (const size of PHOTO_SIZES) await change(photoFile(dir, path, size), size);
+      await syncFolder(folder);
+    });
 
   return {
-    save: (path, files) =>
-      whileMounted(async () => {
-        const folder = join(dir, path.slice(0, 2));
-        await mkdir(folder, { recursive: true });
-        await Promise.all(PHOTO_SIZES.map(size => writeFile(photoFile(dir, path, size), files[size], { flush: true })));
-        if (process.platform !== 'win32') await syncFolder(folder);
-      }),
-    read: (path, size) => whileMounted(() => readFile(photoFile(dir, path, size))),
-    erase: path =>
-      whileMounted(async () => {
-        await Promise.all(PHOTO_SIZES.map(size => rm(photoFile(dir, path, size), { force: true })));
-      }),
+    save: (path, files) => changeFiles(path, (file, size) => writeFile(file, files[size], { flush: true })),
+    erase: path => changeFiles(path, file => rm(file, { force: true })),
+    async read(path, size) {
+      const jpeg = await onDisk(() => readFile(photoFile(dir, path, size)).catch(nullIfMissing));
+      if (!jpeg) throw notFound();
+      return jpeg;
+    },
   };
 }

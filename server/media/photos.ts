@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { Refusal } from '../http/refusal';
 import { photoErasures, photos } from './tables';
@@ -20,6 +20,12 @@ export async function attachPhoto(
   if (attached.length === 0) {
     throw new Refusal('invalid', `${field}: a photo must be one that you uploaded and have not used yet.`, { field });
   }
+}
+
+/** Whether any photo's files should be in the folder, those still to be erased included. */
+export async function holdsPhotos(db: Db): Promise<boolean> {
+  const { rows } = await db.execute(sql`select from ${photos} union all select from ${photoErasures} limit 1`);
+  return rows.length > 0;
 }
 
 /** The photos stop being served at the commit. Their files follow. */

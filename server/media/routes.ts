@@ -1,18 +1,17 @@
 import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
-import pLimit from 'p-limit';
 import { PHOTO_MAX_BYTES } from '../../domain/limits';
 import type { Viewer } from '../accounts/sessions';
 import type { Clock } from '../clock';
 import type { Db } from '../db/database';
 import type { Route } from '../http/api';
 import { LIMITS } from '../http/limits';
-import { notFound, unavailable } from '../http/refusal';
+import { notFound } from '../http/refusal';
 import { polls } from '../polls/tables';
 import { canSee } from '../polls/visibility';
 import type { PhotoStore } from './photoStore';
-import { preparePhoto } from './prepare';
 import { photos } from './tables';
 import { keepUpload, refuseHoarding } from './upload';
+import { createUploadQueue } from './uploadQueue';
 
 async function mayView(db: Db, viewer: Viewer | null, path: string): Promise<boolean> {
   const memberId = viewer?.isSetUp ? viewer.id : null;
@@ -30,39 +29,30 @@ export function mediaRoutes(
   route: Route,
   { db, clock, photoStore }: { db: Db; clock: Clock; photoStore: PhotoStore },
 ): void {
-  // A 50-megapixel photo can take hundreds of megabytes to decode.
-  const decodeInTurn = pLimit(2);
-  let uploading = 0;
+  const queue = createUploadQueue();
 
   route(
     'POST /media',
-    async ({ viewer, body }) => {
+    async ({ viewer, body }, reply) => {
       await refuseHoarding(db, viewer.id);
-      const files = await decodeInTurn(preparePhoto, body);
+      const files = await queue.prepare(body, reply.raw);
       return { photoPath: await keepUpload(db, photoStore, viewer.id, files, clock.now()) };
     },
     {
       bodyLimit: PHOTO_MAX_BYTES,
       rate: LIMITS.uploadsPerUser,
-      async preParsing(_request, reply) {
-        if (uploading >= LIMITS.uploadsAtOnce) throw unavailable('Too many photos are being uploaded.');
-        if (reply.raw.closed) return;
-        uploading++;
-        reply.raw.once('close', () => uploading--);
-      },
+      preParsing: async ({ viewer }, reply) => queue.admit(viewer!.id, reply.raw),
     },
   );
 
   route('GET /media/:photoPath', async ({ viewer, params: { photoPath }, query }, reply) => {
     if (!(await mayView(db, viewer, photoPath))) throw notFound();
     const jpeg = await photoStore.read(photoPath, query.size ?? 'full');
-    reply
-      .type('image/jpeg')
-      .headers({
-        'cache-control': 'private, max-age=86400',
-        vary: 'authorization',
-        'x-content-type-options': 'nosniff',
-      });
+    reply.type('image/jpeg').headers({
+      'cache-control': 'private, max-age=86400',
+      vary: 'authorization',
+      'x-content-type-options': 'nosniff',
+    });
     return jpeg;
   });
 }
