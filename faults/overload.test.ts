@@ -1,0 +1,113 @@
+import { execFileSync } from 'node:child_process';
+import { expect, test } from 'vitest';
+import { LIMITS } from '../server/http/limits';
+import type { Client } from '../server/testing/client';
+import { aJpeg } from '../server/testing/pictures';
+import { refusal } from '../server/testing/refusal';
+import { errorsLogged, expectNothingLost } from './support/invariants';
+import { addPeople } from './support/people';
+import { rawConnection } from './support/rawConnection';
+import { useSite } from './support/site';
+
+const site = useSite();
+const MOST_MEGABYTES = 400;
+const megabytesOf = (pid: number) => Number(execFileSync('ps', ['-o', 'rss=', '-p', String(pid)])) / 1024;
+
+/** Sends `count` requests down one connection without waiting for answers, and counts the answers by status. */
+async function pipeline(user: Client, count: number, route: string, body = '') {
+  const connection = await rawConnection(user);
+  const headers = `Host: 127.0.0.1\r\nAuthorization: Bearer ${user.token}\r\nContent-Type: application/json`;
+  connection.write(`${route} HTTP/1.1\r\n${headers}\r\nContent-Length: ${body.length}\r\n\r\n${body}`.repeat(count));
+  return () => connection.received().match(/(?<=HTTP\/1\.1 )\d+/g) ?? [];
+}
+
+test.each([
+  { queue: 'queries', limit: LIMITS.waitingQueries, words: 'overloaded', route: 'GET /polls/:id', body: '' },
+  {
+    queue: 'votes',
+    limit: LIMITS.waitingVotes,
+    words: 'Too many votes',
+    route: 'POST /polls/:id/votes',
+    body: '{"choice":"A","via":"feed"}',
+  },
+])('with the database stuck, $queue past the limit get a 503 and memory stays bounded', async flood => {
+  const server = await site.serve();
+  const [author, latecomer, ...crowd] = await addPeople(site, server, 202);
+  const poll = await author.post();
+  const route = flood.route.replace(':id', poll.id);
+  const each = Math.ceil((flood.limit * 2) / crowd.length);
+  const [method, path] = route.split(' ');
+
+  const answers = await site.holding('lock table polls', async () => {
+    const answers = await Promise.all(crowd.map(user => pipeline(user, each, route, flood.body)));
+    // Refused while the database is still stuck, so without waiting for it.
+    const probes: unknown[] = [];
+    const probe = () => {
+      void latecomer.send(method, path, flood.body ? JSON.parse(flood.body) : undefined).then(one => probes.push(one));
+      return probes;
+    };
+    await expect
+      .poll(probe, { interval: 200 })
+      .toContainEqual(expect.objectContaining(refusal(503, 'unavailable', flood.words)));
+    expect((await server.visitor.send('GET', '/health')).status).toBe(200);
+    expect(megabytesOf(server.pid)).toBeLessThan(MOST_MEGABYTES);
+    return () => answers.flatMap(statuses => statuses());
+  });
+
+  await expect.poll(answers, { interval: 200 }).toHaveLength(each * crowd.length);
+  expect(answers().filter(status => status !== '200' && status !== '503')).toEqual([]);
+  await site.ledger.vote(latecomer, poll);
+  await expectNothingLost(site);
+  expect(errorsLogged(site)).toEqual([]);
+});
+
+test('stalled uploads are limited per user and in all, and free their places when they hang up', async () => {
+  const server = await site.serve();
+  const [latecomer, ...crowd] = await addPeople(site, server, 1 + LIMITS.uploadsAtOnce / LIMITS.uploadsAtOncePerUser);
+  const jpeg = await aJpeg();
+  const upload = (user: Client) => user.send('POST', '/media', jpeg);
+  const stall = (user: Client) =>
+    Array.from({ length: LIMITS.uploadsAtOncePerUser + 1 }, () =>
+      rawConnection(
+        server,
+        'POST /media HTTP/1.1',
+        `Authorization: Bearer ${user.token}`,
+        'Content-Type: image/jpeg',
+        'Content-Length: 2000000',
+      ),
+    );
+
+  const connections = [];
+  for (const user of crowd) {
+    await upload(latecomer).then(answer => expect(answer.status).toBe(200));
+    const stalled = await Promise.all(stall(user));
+    await expect.poll(() => stalled.filter(one => one.received().includes('rate_limited'))).toHaveLength(1);
+    connections.push(...stalled);
+  }
+  expect(await upload(latecomer)).toMatchObject(refusal(503, 'unavailable', 'Too many photos'));
+
+  for (const connection of connections) connection.destroy();
+  await expect.poll(async () => (await upload(crowd[0]!)).status, { interval: 500 }).toBe(200);
+  expect(errorsLogged(site)).toEqual([]);
+});
+
+test('signed-out requests are limited per address, which only a trusted proxy can name', async () => {
+  const [behindProxy, exposed] = await Promise.all([site.serve(), site.serve({ TRUSTED_PROXIES: '127.0.0.2' })]);
+  const from = (address: string) => ({ 'x-forwarded-for': address });
+
+  for (const server of [behindProxy, exposed]) {
+    const [member] = await addPeople(site, server, 1);
+    const visit = (address: string) => server.visitor.send('GET', '/config', undefined, from(address));
+    const statuses = [];
+    for (let sent = 0; sent < LIMITS.perAddress.max; sent += 50) {
+      statuses.push(...(await Promise.all(Array.from({ length: 50 }, async () => (await visit('192.0.2.1')).status))));
+    }
+    expect(new Set(statuses)).toEqual(new Set([200]));
+
+    const refused = await visit('192.0.2.1');
+    expect(refused).toMatchObject(refusal(429, 'rate_limited'));
+    expect(Number(refused.headers.get('retry-after'))).toBeGreaterThan(0);
+    expect((await visit('192.0.2.2')).status).toBe(server === behindProxy ? 200 : 429);
+    for (const path of ['/me', '/health', '/ready']) await member.ok('GET', path, undefined, from('192.0.2.1'));
+  }
+});
