@@ -19,6 +19,7 @@ function nativeModules(os: OS, hasFirebase: boolean) {
     NativeRNFBTurboCrashlytics: fakeCrashlytics(),
     NativeRNFBTurboMessaging: fakeMessaging(),
     NotifeeApiModule: fakeNotifee(),
+    PhotoCache: { clear: jest.fn() },
     RNAppleAuthModule: fakeAppleSheet(),
     RNAppleAuthModuleAndroid: fakeAppleWebView(),
     RNAsyncStorage: fakeAsyncStorage(),

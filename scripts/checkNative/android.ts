@@ -62,3 +62,16 @@ test("Android: Firebase's Gradle plugins are the versions that its library was b
   assert.ok(gradle.includes(`google-services:${android.gmsGoogleServicesGradle}"`));
   assert.ok(gradle.includes(`firebase-crashlytics-gradle:${android.firebaseCrashlyticsGradle}"`));
 });
+
+test('Android: the module that empties the photo cache at sign-out is registered', () => {
+  assert.match(readText(`${MAIN}/java/app/quickpoll/MainApplication.kt`), /packages \+ PhotoCachePackage\(\)/);
+  assert.match(
+    readText(`${MAIN}/java/app/quickpoll/PhotoCache.kt`),
+    /NAME = "PhotoCache".*@ReactMethod\s+fun clear\(\)/s,
+  );
+});
+
+test('Android: a right-to-left system language leaves A on the left, where its swipe goes', () => {
+  assert.equal(application['android:supportsRtl'], 'false');
+  assert.equal(application['tools:replace'], 'android:supportsRtl');
+});

@@ -98,3 +98,11 @@ test("iOS: the icon suits the App Store, and the launch screen's images and colo
     }
   }
 });
+
+test('iOS: the module that empties the photo cache at sign-out is compiled', () => {
+  assert.ok(filesIn('PBXSourcesBuildPhase').includes(`${APP}/PhotoCache.m`));
+  assert.match(
+    readText(`${APP}/PhotoCache.m`),
+    /@implementation PhotoCache\s+RCT_EXPORT_MODULE\(\)\s+RCT_EXPORT_METHOD\(clear\)/,
+  );
+});

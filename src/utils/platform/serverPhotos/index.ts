@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { Image } from 'react-native';
+import { Image, NativeModules } from 'react-native';
 import { photoRequest } from './photoRequest';
 import type { ServerPhotos, UseServerPhoto } from './types';
 
@@ -13,5 +13,6 @@ export const serverPhotos: ServerPhotos = {
     Image.getSizeWithHeaders(uri, headers).catch(() => {});
   },
 
-  forget() {},
+  // The app's own module, in ios/ and android/.
+  forget: () => NativeModules.PhotoCache.clear(),
 };
