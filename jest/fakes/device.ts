@@ -14,6 +14,7 @@ export function fakePhotoPicker() {
   return {
     openPicker: jest.fn(async (_options: object) => PICKED_IMAGE),
     openCamera: jest.fn(async (_options: object) => PICKED_IMAGE),
+    clean: jest.fn(async () => {}),
     cleanSingle: jest.fn(async (_path: string) => {}),
   };
 }

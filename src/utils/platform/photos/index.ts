@@ -1,5 +1,5 @@
-import { Image } from 'react-native';
-import { cleanSingle, openCamera, openPicker, type PickerErrorCode } from 'react-native-image-crop-picker';
+import { Image, NativeModules, Platform } from 'react-native';
+import { clean, cleanSingle, openCamera, openPicker, type PickerErrorCode } from 'react-native-image-crop-picker';
 import { PHOTO_MAX_BYTES, PHOTO_MAX_EDGE } from '../../../../domain/limits';
 import { errorCode } from '../errorCode';
 import { refusal } from './refusal';
@@ -46,4 +46,6 @@ export const photos: Photos = {
 
   // It rejects when the file is already gone.
   discard: ({ uri }) => cleanSingle(uri.replace('file://', '')).catch(() => {}),
+
+  discardAll: async () => (Platform.OS === 'ios' ? clean() : NativeModules.PhotoCache.clearPicked()),
 };

@@ -32,4 +32,6 @@ export const photos: Photos = {
 
   // The bytes live in the photo's own data URL.
   async discard() {},
+
+  async discardAll() {},
 };

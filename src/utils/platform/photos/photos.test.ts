@@ -4,7 +4,7 @@ import { photos } from '.';
 import { PHOTO_MAX_BYTES } from '../../../../domain/limits';
 import { PICKED_IMAGE } from '../../../../jest/fakes/device';
 import { nativeError } from '../../../../jest/fakes/fake';
-import { phone } from '../../../../jest/phone';
+import { phone, startPhone } from '../../../../jest/phone';
 
 const { openCamera, openPicker, cleanSingle } = phone().RNCImageCropPicker;
 const photo = { uri: 'file:///tmp/picked.jpg', width: 1600, height: 1200 };
@@ -57,4 +57,13 @@ test('uploads from the file, and notices when the system has cleared it away', a
 test('discarding a photo that is already gone is no error', async () => {
   cleanSingle.mockRejectedValueOnce(nativeError('E_ERROR_WHILE_CLEANING_FILES'));
   await expect(photos.discard(photo)).resolves.toBeUndefined();
+});
+
+test("ruling 27: all picked photos can be erased, Android's camera originals included", async () => {
+  await photos.discardAll();
+  expect(phone().RNCImageCropPicker.clean).toHaveBeenCalledTimes(1);
+
+  const android = startPhone({ os: 'android' });
+  await require('.').photos.discardAll();
+  expect(android.PhotoCache.clearPicked).toHaveBeenCalledTimes(1);
 });

@@ -22,4 +22,6 @@ export interface Photos {
   body(photo: PickedPhoto): Promise<PhotoBody | null>;
   /** Removes the device's copy, once the photo is uploaded, replaced or no longer wanted. */
   discard(photo: PickedPhoto): Promise<void>;
+  /** For sign-out: removes every copy that picking has left on the device. */
+  discardAll(): Promise<void>;
 }
