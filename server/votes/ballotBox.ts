@@ -1,13 +1,11 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Clock } from '../clock';
 import type { Db } from '../db/database';
 import { isDeadlock, isOutage } from '../db/errors';
 import { LIMITS } from '../http/limits';
 import { unavailable } from '../http/refusal';
 import { openAllowances } from '../quotas/allowances';
+import { inGroups } from './groups';
 import { storeBallots, type Ballot, type Outcome } from './storeBallots';
-
-const GROUP_SIZE = 256;
 
 interface Waiting {
   ballot: Ballot;
@@ -18,67 +16,47 @@ interface Waiting {
 /** Resolves only after the commit that decides the ballot. */
 export type BallotBox = (ballot: Ballot) => Promise<Outcome>;
 
-/** Votes that arrive during one commit share the next. A lone vote goes at once. */
+const voterOf = ({ ballot }: Waiting): string => ballot.userId;
+
+/** Votes that arrive during one commit share the next, one per user, because a commit reads each quota once. */
 export function createBallotBox(db: Db, clock: Clock): BallotBox {
-  let queue: Waiting[] = [];
-  let committing = false;
+  const toStore = inGroups(voterOf, group => attempt(store, group));
+  // Opening an allowance takes several queries, so it has a queue of its own and holds up no other vote.
+  const toOpen = inGroups(voterOf, group => attempt(open, group));
 
-  /** One vote per user, because the statement reads each user's quota once. */
-  function takeGroup(): Waiting[] {
-    const group = new Map<string, Waiting>();
-    const later: Waiting[] = [];
-    for (const waiting of queue) {
-      if (group.size === GROUP_SIZE || group.has(waiting.ballot.userId)) later.push(waiting);
-      else group.set(waiting.ballot.userId, waiting);
-    }
-    queue = later;
-    return [...group.values()];
-  }
-
-  async function commit(group: Waiting[], isRetry = false): Promise<void> {
-    let undecided = group;
-    try {
-      const now = clock.now();
-      const outcomes = await storeBallots(
-        db,
-        group.map(waiting => waiting.ballot),
-        now,
-      );
-      undecided = [];
+  async function store(group: Waiting[]): Promise<void> {
+    const ballots = group.map(waiting => waiting.ballot);
+    const outcomes = await storeBallots(db, ballots, clock.now());
+    // Answering waits its turn, so that the database is already at work on the next group meanwhile.
+    setImmediate(() =>
       group.forEach((waiting, place) => {
         const outcome = outcomes[place] as Outcome;
-        if (outcome.verdict === 'no_allowance') undecided.push(waiting);
+        if (outcome.verdict === 'no_allowance') toOpen.add(waiting);
         else waiting.resolve(outcome);
-      });
-      if (undecided.length === 0) return;
-      await openAllowances(
-        db,
-        undecided.map(waiting => waiting.ballot.userId),
-        'quickPickVotes',
-        now,
-      );
-      queue.unshift(...undecided);
-    } catch (error) {
-      const hopeless = isOutage(error) || (isRetry && !isDeadlock(error));
-      for (const waiting of undecided) {
-        if (hopeless) waiting.reject(error);
-        else await commit([waiting], true);
-      }
-    }
+      }),
+    );
   }
 
-  async function commitAll(): Promise<void> {
-    committing = true;
-    // Lets the other requests that were read in this turn of the event loop join the first group.
-    await nextTurn();
-    while (queue.length > 0) await commit(takeGroup());
-    committing = false;
+  async function open(group: Waiting[]): Promise<void> {
+    await openAllowances(db, group.map(voterOf), 'quickPickVotes', clock.now());
+    group.forEach(toStore.add);
+  }
+
+  /** A group that fails is tried singly. In an outage all who wait are told at once, not one time-out apart. */
+  async function attempt(step: typeof store, group: Waiting[], isRetry = false): Promise<void> {
+    try {
+      await step(group);
+    } catch (error) {
+      if (isOutage(error))
+        for (const waiting of [...group, ...toStore.clear(), ...toOpen.clear()]) waiting.reject(error);
+      else if (isRetry && !isDeadlock(error)) group[0]?.reject(error);
+      else for (const waiting of group) await attempt(step, [waiting], true);
+    }
   }
 
   return ballot =>
     new Promise((resolve, reject) => {
-      if (queue.length >= LIMITS.waitingVotes) throw unavailable('Too many votes are waiting.');
-      queue.push({ ballot, resolve, reject });
-      if (!committing) void commitAll();
+      if (toStore.waiting() + toOpen.waiting() >= LIMITS.waitingVotes) throw unavailable('Too many votes are waiting.');
+      toStore.add({ ballot, resolve, reject });
     });
 }

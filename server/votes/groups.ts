@@ -1,0 +1,47 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+const LARGEST_GROUP = 256;
+
+export interface Groups<Item> {
+  add(item: Item): void;
+  waiting(): number;
+  /** Takes out all that has not yet been handed to `work`. */
+  clear(): Item[];
+}
+
+/**
+ * Hands items to `work` a group at a time: those that arrive during one group make up the next, and a lone one
+ * goes at once. No group holds two items with the same key. `work` must not reject.
+ */
+export function inGroups<Item>(keyOf: (item: Item) => string, work: (group: Item[]) => Promise<void>): Groups<Item> {
+  let queue: Item[] = [];
+  let working = false;
+
+  function takeGroup(): Item[] {
+    const group = new Map<string, Item>();
+    const later: Item[] = [];
+    for (const item of queue) {
+      if (group.size === LARGEST_GROUP || group.has(keyOf(item))) later.push(item);
+      else group.set(keyOf(item), item);
+    }
+    queue = later;
+    return [...group.values()];
+  }
+
+  async function workThroughAll(): Promise<void> {
+    working = true;
+    // Lets the other requests that were read in this turn of the event loop join the first group.
+    await nextTurn();
+    while (queue.length > 0) await work(takeGroup());
+    working = false;
+  }
+
+  return {
+    add(item) {
+      queue.push(item);
+      if (!working) void workThroughAll();
+    },
+    waiting: () => queue.length,
+    clear: () => queue.splice(0),
+  };
+}
