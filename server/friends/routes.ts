@@ -12,13 +12,14 @@ import { acceptRequest, cancelRequest, declineRequest, sendRequest } from './req
 
 const CONTACTS_BODY_BYTES = 256 * 1024;
 
-export function friendRoutes(route: Route, { db, clock, keys }: { db: Db; clock: Clock; keys: Keys }): void {
+export function friendRoutes(route: Route, deps: { db: Db; lists: Db; clock: Clock; keys: Keys }): void {
+  const { db, lists, clock, keys } = deps;
   const commit = async (work: (tx: Db) => Promise<void>): Promise<Record<string, never>> => {
     await db.transaction(work);
     return {};
   };
 
-  route('GET /users', async ({ viewer, query }) => ({ users: await searchHandles(db, viewer.id, query.handle) }));
+  route('GET /users', async ({ viewer, query }) => ({ users: await searchHandles(lists, viewer.id, query.handle) }));
 
   route(
     'POST /contacts/matches',

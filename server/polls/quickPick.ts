@@ -14,7 +14,7 @@ const TIME_TO_VOTE = 45 * SECOND;
 
 const VOTABLE = and(
   IS_OPEN,
-  sql`${polls.closesAt} > ${sql.placeholder('earliestClose')}`,
+  CLOSING_FIRST.isPast,
   sql`${polls.authorId} is distinct from ${VIEWER}`,
   sql`not exists (select from ${votes} where ${votes.voterId} = ${VIEWER} and ${votes.pollId} = ${polls.id} offset 0)`,
   isWelcome(VIEWER),
@@ -26,14 +26,17 @@ const FROM_FRIENDS = sql`${polls.id} = any(array(
     where ${polls.authorId} = ${friends.friendId} and ${IS_OPEN} and ${polls.audience} = 'friends' offset 0) theirs
   where ${friends.userId} = ${VIEWER}))`;
 
-function deck(name: string, source: SQL): PollQuery<Position & { earliestClose: Date }> {
-  return pollQuery(name, and(source, VOTABLE, CLOSING_FIRST.isPast), sql`${CLOSING_FIRST.orderBy} ${PAGE_LIMIT}`);
+function deck(name: string, source: SQL): PollQuery<Position> {
+  return pollQuery(name, and(source, VOTABLE), sql`${CLOSING_FIRST.orderBy} ${PAGE_LIMIT}`);
 }
 
 const DECKS = [deck('friends_deck', FROM_FRIENDS), deck('public_deck', sql`${polls.audience} = 'public'`)];
 
 export function dealQuickPick(db: Db, viewerId: string, cursor: string | undefined, now: Date): Promise<PollPage> {
-  const earliestClose = after(now, TIME_TO_VOTE);
-  const stretches = DECKS.map(deal => (from: Position) => deal(db, { viewerId, earliestClose, ...from }));
+  // One lower bound, since an index scan that is given two may start from the earlier.
+  const soonest = { ...CLOSING_FIRST.start, time: after(now, TIME_TO_VOTE) };
+  const stretches = DECKS.map(
+    deal => (from: Position) => deal(db, { viewerId, ...(from.time < soonest.time ? soonest : from) }),
+  );
   return pageThrough(stretches, CLOSING_FIRST, cursor);
 }

@@ -12,15 +12,15 @@ import { readPoll } from './readPolls';
 import { removePolls } from './removePolls';
 import { follows, polls } from './tables';
 
-export function pollRoutes(route: Route, { db, clock }: { db: Db; clock: Clock }): void {
+export function pollRoutes(route: Route, { db, lists, clock }: { db: Db; lists: Db; clock: Clock }): void {
   route('GET /feed', async ({ viewer, query }) => {
-    const [daily, page] = await Promise.all([readDaily(db, viewer.id), readFeed(db, viewer.id, query)]);
+    const [daily, page] = await Promise.all([readDaily(lists, viewer.id), readFeed(lists, viewer.id, query)]);
     return { daily, ...page };
   });
 
-  route('GET /quick-pick', ({ viewer, query }) => dealQuickPick(db, viewer.id, query.cursor, clock.now()));
+  route('GET /quick-pick', ({ viewer, query }) => dealQuickPick(lists, viewer.id, query.cursor, clock.now()));
 
-  route('GET /me/polls', ({ viewer, query }) => readOwnPolls(db, viewer.id, query));
+  route('GET /me/polls', ({ viewer, query }) => readOwnPolls(lists, viewer.id, query));
 
   route('POST /polls', async ({ viewer, body, headers }) => {
     const id = await postPoll(db, clock, {
