@@ -31,7 +31,7 @@ test('an invite, Friends and the report sheet pass axe', async ({ openApp, peopl
   await expect(app.button('More for Ben')).toBeVisible();
   await expectAccessible(app.page);
   await app.button('More for Ben').tap();
-  await app.button('Report @ben').tap();
+  await app.button('Report user').tap();
   await expectAccessible(app.page);
 });
 

@@ -37,7 +37,7 @@ test('ruling 29: blocks of a named user and an anonymous author are listed apart
 
   await app.button('Friends').tap();
   await app.button('More for Ada').tap();
-  await app.button('Block @ada').tap();
+  await app.button('Block user').tap();
   await app.button('Block').tap();
   await expect(app.heading('No friends yet')).toBeVisible();
   await app.button('Back').tap();

@@ -42,10 +42,10 @@ export class Finger {
   }
 }
 
-const SWIPES = { left: [-170, 0], right: [170, 0], up: [0, -200] } as const;
+const SWIPES = { left: { x: -170, y: 0 }, right: { x: 170, y: 0 }, up: { x: 0, y: -200 } };
 
 export async function swipe(page: Page, direction: keyof typeof SWIPES): Promise<void> {
   const finger = await Finger.onTopCard(page);
-  await finger.moveBy(...SWIPES[direction]);
+  await finger.moveBy(SWIPES[direction].x, SWIPES[direction].y);
   await finger.lift();
 }

@@ -74,7 +74,7 @@ test('a report that fails says why and keeps its words', async () => {
     [REPORTS]: () => ({ error: 'unavailable', message: 'Too busy just now.' }),
   });
   await press('More for Ada');
-  await press('Report @ada');
+  await press('Report user');
   await press('Send report');
   expect(screen.getByText('Choose a reason.')).toBeOnTheScreen();
   await press('Spam', 'radio');
@@ -85,6 +85,6 @@ test('a report that fails says why and keeps its words', async () => {
 
   await press('Close');
   await press('More for Ada');
-  await press('Report @ada');
+  await press('Report user');
   expect(screen.getByDisplayValue('Sells jars')).toBeOnTheScreen();
 });

@@ -11,7 +11,7 @@ import { shareInvite } from '../../utils/links/shareLinks';
 import { useHandleSearch, type ContactMatches } from '../../utils/stores/findPeople';
 import { friends } from '../../utils/stores/friends';
 import type { Remote } from '../../utils/stores/Remote';
-import { space } from '../../utils/theme';
+import { space, useLargeText } from '../../utils/theme';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
@@ -34,6 +34,7 @@ function circleGroups(matches: ContactMatches | null): PeopleGroup[] {
 }
 
 export const FriendsScreen = observer(function FriendsScreen() {
+  const isLargeText = useLargeText();
   const [typed, setTyped] = useState('');
   const [matches, setMatches] = useState<ContactMatches | null>(null);
   const search = useHandleSearch(typed.slice(0, HANDLE_MAX * 2));
@@ -47,7 +48,7 @@ export const FriendsScreen = observer(function FriendsScreen() {
         <Field
           label="Search by handle"
           hideLabel
-          placeholder="Search by handle"
+          placeholder={isLargeText ? '@handle' : 'Search by handle'}
           leading={<Icon icon={Search} color="muted" />}
           value={typed}
           onChangeText={setTyped}

@@ -83,7 +83,7 @@ function Introduction({ displayName, handle, photoPath, words, children }: Intro
         <Avatar name={displayName ?? ''} photoPath={photoPath} size={96} />
       </View>
       <View>
-        <Text variant="title" role="heading" aria-level={2} center>
+        <Text variant="heading" role="heading" aria-level={2} center>
           {displayName}
         </Text>
         <Text color="muted" center>{`@${handle}`}</Text>

@@ -21,7 +21,7 @@ export function NameRow({ picture, name, detail, action, stacked, menu }: Props)
   return (
     <View style={styles.row}>
       <View style={styles.line}>
-        {picture}
+        {!isLargeText && picture}
         <View style={styles.words}>
           <Text variant="strong" style={styles.text}>
             {name}

@@ -70,5 +70,5 @@ export const RelationButtons = observer(function RelationButtons({
 const styles = StyleSheet.create({
   single: { minWidth: 72 },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  half: { flexGrow: 1, flexBasis: 100 },
+  half: { flexGrow: 1, minWidth: 100 },
 });

@@ -4,7 +4,7 @@ import { TITLE_NAMES } from '../../../domain/titles';
 import type { Me } from '../../../domain/wire/accounts';
 import { formatCount } from '../../utils/format/count';
 import { rankProgress } from '../../utils/format/rankProgress';
-import { makeStyles, space } from '../../utils/theme';
+import { makeStyles, space, useLargeText } from '../../utils/theme';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { RankBar } from './RankBar';
@@ -16,7 +16,7 @@ export function TitleCard({ me }: { me: Me }): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.title}>
-        <TitleBadge title={me.title} size={76} />
+        <TitleBadge title={me.title} size={useLargeText() ? 52 : 76} />
         <View style={styles.words}>
           <Text variant="title" color="onBrine" role="heading" aria-level={2}>
             {TITLE_NAMES[me.title]}

@@ -25,7 +25,7 @@ export const CardFace = observer(function CardFace({ pollId }: { pollId: string 
   const width = (Math.min(window.width, COLUMN) - MARGINS) / (isSideBySide ? 2 : 1);
   const height = (window.height - CHROME) / (isSideBySide ? 1 : 2);
   // Less the padding that CardOption gives its text.
-  const fontSize = isSideBySide ? fitText(texts, width - 32, height - 72) : fitText(texts, width - 84, height - 24);
+  const fontSize = isSideBySide ? fitText(texts, width - 32, height - 72) : fitText(texts, width - 84, height - 32);
   const shape = { isSideBySide, width, fontSize: isLargeText ? undefined : fontSize };
   const isTight = height < 100 || (poll.question?.length ?? 0) > 60;
 

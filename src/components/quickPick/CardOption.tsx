@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   half: { flexBasis: 0 },
   photo: { flexGrow: 1, minHeight: 140 },
   belowMark: { paddingHorizontal: 14, paddingTop: 40, paddingBottom: space.xxl },
-  besideMark: { paddingHorizontal: 40, paddingVertical: space.md },
+  besideMark: { paddingHorizontal: 40, paddingVertical: space.lg },
   mark: { position: 'absolute', top: space.sm },
   A: { left: space.sm },
   B: { right: space.sm },

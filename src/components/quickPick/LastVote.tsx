@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { percentages } from '../../../domain/poll';
 import type { Poll } from '../../../domain/wire/polls';
@@ -22,7 +22,8 @@ function agreementOn(poll: Poll | undefined): string | null {
 
 /** A strip under the deck that always keeps its height: the last vote's result, or how to begin. */
 export const LastVote = observer(function LastVote() {
-  const { lastVotedId } = quickPick;
+  // The swipe is drawn first, and the strip on the frame after it.
+  const lastVotedId = useDeferredValue(quickPick.lastVotedId);
   return <View style={styles.strip}>{lastVotedId ? <Result pollId={lastVotedId} /> : <Hint />}</View>;
 });
 

@@ -2,32 +2,36 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { observer } from 'mobx-react';
-import type { ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import type { Choice } from '../../../domain/poll';
+import type { Poll } from '../../../domain/wire/polls';
 import { polls } from '../../utils/stores/polls';
 import { quickPick } from '../../utils/stores/quickPick';
 import { EDGE, LIP, radius, space, useColors, useLargeText } from '../../utils/theme';
 import { optionName } from '../poll/optionView';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
+import type { Move } from './moves';
 import type { Play } from './usePlay';
+
+type PlayTop = (move: Move) => void;
 
 /** The buttons that do what the swipes do. Their arrows teach the swipes. */
 export const MoveButtons = observer(function MoveButtons({ play }: Pick<Play, 'play'>) {
-  const isLargeText = useLargeText();
-  const poll = polls.confirmed(quickPick.cards[0] ?? '');
-  if (!poll) return null;
+  const playTop: PlayTop = useCallback(move => void (quickPick.cards[0] && play(quickPick.cards[0], move)), [play]);
+  // Only the labels follow the top card, and they can wait until the swipe is drawn.
+  const poll = useDeferredValue(polls.confirmed(quickPick.cards[0] ?? ''));
+  return poll ? <Keys poll={poll} playTop={playTop} /> : null;
+});
+
+const Keys = memo(function Keys({ poll, playTop }: { poll: Poll; playTop: PlayTop }) {
+  const icon = useLargeText() ? undefined : ArrowUp;
   return (
     <View style={styles.row}>
-      <VoteKey choice="A" name={optionName(poll.optionA)} onPress={() => play(poll.id, 'A')} />
-      <Button
-        label="Skip"
-        icon={isLargeText ? undefined : ArrowUp}
-        variant="secondary"
-        onPress={() => play(poll.id, 'skip')}
-      />
-      <VoteKey choice="B" name={optionName(poll.optionB)} onPress={() => play(poll.id, 'B')} />
+      <VoteKey choice="A" name={optionName(poll.optionA)} onPress={() => playTop('A')} />
+      <Button label="Skip" icon={icon} variant="secondary" onPress={() => playTop('skip')} />
+      <VoteKey choice="B" name={optionName(poll.optionB)} onPress={() => playTop('B')} />
     </View>
   );
 });

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { quickPick } from '../../utils/stores/quickPick';
 import { session } from '../../utils/stores/session';
+import { useLargeText } from '../../utils/theme';
 import { OfflineBanner } from '../ui/OfflineBanner';
 import { Screen } from '../ui/Screen';
 import { Deck } from './Deck';
@@ -25,12 +26,21 @@ function keepDealing(): () => void {
 export function QuickPickScreen(): ReactElement {
   const { flying, play } = usePlay();
   useFocusEffect(keepDealing);
+  // Pinned under large text, the controls would leave no room for the card, so they scroll with it.
+  const isLargeText = useLargeText();
+  const controls = (
+    <>
+      <MoveButtons play={play} />
+      <LastVote />
+    </>
+  );
   return (
     <View style={styles.clip}>
       <Screen title="Quick Pick" actions={<VotesLeft />} banner={<OfflineBanner />}>
-        <Deck flying={flying} play={play} />
-        <MoveButtons play={play} />
-        <LastVote />
+        <Deck flying={flying} play={play}>
+          {isLargeText && controls}
+        </Deck>
+        {!isLargeText && controls}
       </Screen>
     </View>
   );

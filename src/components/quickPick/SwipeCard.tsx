@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { STACK } from './BlankCard';
 import { CardFace } from './CardFace';
 import { moveOnRelease, type Move } from './moves';
 import { Stamps } from './Stamps';
@@ -70,9 +71,9 @@ export const SwipeCard = memo(function SwipeCard({ pollId, depth, exit, canVote,
   const position = useAnimatedStyle(() => ({
     transform: [
       { translateX: x.get() },
-      { translateY: y.get() + sunk.get() * 9 },
+      { translateY: y.get() + sunk.get() * STACK.drop },
       { rotate: `${x.get() * DEGREES_PER_POINT}deg` },
-      { scale: 1 - sunk.get() * 0.05 },
+      { scale: 1 - sunk.get() * STACK.shrink },
     ],
   }));
 
@@ -81,7 +82,7 @@ export const SwipeCard = memo(function SwipeCard({ pollId, depth, exit, canVote,
       <Animated.View
         aria-hidden={!isTop}
         testID={isTop ? 'top-card' : undefined}
-        style={[styles.card, isTop ? styles.top : styles.other, { zIndex: exit ? 4 : 3 - depth }, position]}
+        style={[styles.card, isTop ? styles.top : styles.other, { zIndex: exit ? 3 : 2 - depth }, position]}
       >
         <CardFace pollId={pollId} />
         <Stamps pollId={pollId} x={x} y={y} />

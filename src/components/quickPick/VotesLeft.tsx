@@ -1,5 +1,6 @@
 import Zap from 'lucide-react-native/icons/zap';
 import { observer } from 'mobx-react';
+import { memo, useDeferredValue } from 'react';
 import { formatCount } from '../../utils/format/count';
 import { destinations } from '../../utils/stores/destinations';
 import { quickPick } from '../../utils/stores/quickPick';
@@ -8,9 +9,13 @@ import { Chip } from '../ui/Chip';
 
 /** A free user's counter. */
 export const VotesLeft = observer(function VotesLeft() {
+  // The swipe is drawn first, and the count on the frame after it.
+  const votesLeft = useDeferredValue(quickPick.votesLeft);
+  return votesLeft === null ? null : <Counter votesLeft={votesLeft} />;
+});
+
+const Counter = memo(function Counter({ votesLeft }: { votesLeft: number }) {
   const isLargeText = useLargeText();
-  const { votesLeft } = quickPick;
-  if (votesLeft === null) return null;
   return (
     <Chip
       role="button"

@@ -28,7 +28,7 @@ export const PersonSafetyMenu = observer(function PersonSafetyMenu({ person, onC
       title={subject.displayName}
       visible={person !== null}
       onClose={onClose}
-      reportLabel={`Report @${subject.handle}`}
+      reportLabel="Report user"
       report={reason => reportPerson(subject, reason)}
       measures={measures}
     />

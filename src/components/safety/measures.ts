@@ -4,7 +4,7 @@ import type { Measure } from './SafetyMenu';
 
 export function blockingNamed(handle: string, take: Measure['take']): Measure {
   return {
-    label: `Block @${handle}`,
+    label: 'Block user',
     icon: Ban,
     question: `Block @${handle}?`,
     consequences:

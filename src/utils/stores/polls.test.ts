@@ -83,3 +83,14 @@ test('memory is bounded: the top of the feed and watched polls stay, and a dropp
   await pass();
   expect(polls.get('poll2').id).toBe('poll2');
 });
+
+test("a vote on one poll, or its removal, wakes no other poll's card", async () => {
+  const { polls, castVote } = await launchStores({ polls: [aPoll('one'), aPoll('two')] });
+  const drawTwo = jest.fn(() => [polls.get('two'), polls.justVoted('two'), polls.isMissing('two')]);
+  require('mobx').autorun(drawTwo);
+  await castVote('one', 'A');
+  await pass();
+
+  polls.forget('one');
+  expect(drawTwo).toHaveBeenCalledTimes(1);
+});

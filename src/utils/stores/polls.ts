@@ -15,9 +15,10 @@ class Polls {
   private readonly known = observable.map<string, Poll>({}, { deep: false });
   private readonly pendingVotes = observable.map<string, PendingVote>({}, { deep: false });
   private readonly loadErrors = observable.map<string, string>();
-  private readonly missing = observable.set<string>();
-  private readonly unlisted = observable.set<string>();
-  private readonly votedNow = observable.set<string>();
+  // Maps, not sets: MobX tracks a map by key, while any change to a set would render every card.
+  private readonly missing = observable.map<string, true>();
+  private readonly unlisted = observable.map<string, true>();
+  private readonly votedNow = observable.map<string, true>();
   private readonly keepers: (() => Iterable<string>)[] = [];
 
   constructor() {
@@ -96,7 +97,7 @@ class Polls {
 
   beginVote(poll: Poll, choice: Choice, via: Via): void {
     this.pendingVotes.set(poll.id, { choice, via, countBefore: poll[COUNT_OF[choice]] });
-    this.votedNow.add(poll.id);
+    this.votedNow.set(poll.id, true);
   }
 
   confirmVote(id: string, receipt: Counts & { myVote: Choice }): void {
@@ -126,7 +127,7 @@ class Polls {
 
   /** Takes a poll out of every list, though it can still be opened. */
   unlist(id: string): void {
-    this.unlisted.add(id);
+    this.unlisted.set(id, true);
   }
 
   /** After an unblock, the server's next answers decide again what is listed. */
@@ -137,7 +138,7 @@ class Polls {
   /** For a poll that does not exist, or that this user may no longer see. */
   forget(id: string): void {
     this.known.delete(id);
-    this.missing.add(id);
+    this.missing.set(id, true);
   }
 
   forgetFriendsOnlyBy(handle: string): void {

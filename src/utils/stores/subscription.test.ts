@@ -73,3 +73,12 @@ test('Restore tells of no subscription, of one that another account has, and of 
   await subscription.restore();
   expect([subscription.outcome, session.isPro]).toEqual([null, true]);
 });
+
+test('an expired App Store purchase is refused once, and finished so that it does not replay', async () => {
+  const { session, phone } = await launchStores({
+    routes: { [VERIFY]: () => refusal('invalid') },
+    prepare: ({ RnIap }) => RnIap.getPendingTransactionsIOS.mockResolvedValue([storePurchase('ios')]),
+  });
+  expect(session.isPro).toBe(false);
+  expect(phone.RnIap.finishTransaction).toHaveBeenCalledTimes(1);
+});

@@ -1,6 +1,6 @@
 import { makeAutoObservable, observableRef, runInAction } from 'mobx';
 import { api } from '../api/client';
-import { isTransient, messageOf } from '../api/errors';
+import { hasCode, isTransient, messageOf } from '../api/errors';
 import { loadStandIns } from '../api/standIns';
 import { billing } from '../platform/billing';
 import type { Billing, ProductResult, StorePurchase } from '../platform/billing/types';
@@ -81,6 +81,8 @@ class Subscription {
     try {
       session.acceptWrite(await api('POST /subscription/verify', { body: { platform, receipt } }));
     } catch (error) {
+      // An expired or refunded App Store purchase would replay for ever. On Play, finishing would acknowledge it.
+      if (hasCode(error, 'invalid') && platform === 'ios') await purchase.finish().catch(reportError);
       if (!isTransient(error)) return { tone: 'error', message: messageOf(error) };
       this.retries.set(receipt, setTimeout(this.verify, RETRY_MS, purchase));
       return OUTCOMES.unconfirmed;
