@@ -1,10 +1,10 @@
-import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, ne, sql, type SQL } from 'drizzle-orm';
 import type { Audience, Category } from '../../domain/poll';
 import type { Poll, PollPage } from '../../domain/wire/polls';
 import type { Db } from '../db/database';
 import { friends } from '../friends/tables';
 import { isWelcome } from '../moderation/feedConditions';
-import { NEWEST_FIRST, PAGE_LIMIT, pageThrough, type Position } from './paging';
+import { NEWEST_FIRST, PAGE_LIMIT, PAGE_SIZE, pageThrough, type Position } from './paging';
 import { pollQuery, VIEWER, type PollQuery } from './readPolls';
 import { IN_FEED, polls } from './tables';
 import { canSee } from './visibility';
@@ -13,35 +13,46 @@ const { orderBy, isPast } = NEWEST_FIRST;
 const PAGE = sql`${orderBy} ${PAGE_LIMIT}`;
 
 /**
- * The newest polls of a viewer's circle. Only the authors whose latest poll would make the page can reach it,
- * so the cost is one look-up per friend, however much each has posted.
+ * The newest polls of a viewer's circle, for one index look-up per friend, however much each has posted.
+ * A page cannot reach back past the point where a pageful of authors' latest polls are there to fill it.
  */
-function amongNewestOfCircle(wanted: SQL | undefined): SQL {
-  const newestBy = (author: SQL, limit: SQL): SQL => sql`lateral (
+function amongNewestOfCircle(listed: SQL | undefined, wanted: SQL | undefined): SQL {
+  const shown = and(wanted, canSee(VIEWER));
+  const newestBy = (author: SQL, only: SQL | undefined, limit: SQL): SQL => sql`lateral (
     select ${polls.id}, ${polls.createdAt} from ${polls}
-    where ${and(eq(polls.authorId, author), wanted, canSee(VIEWER))} ${orderBy} ${limit})`;
+    where ${and(eq(polls.authorId, author), listed, only)} ${orderBy} ${limit})`;
+  const floor = sql`coalesce((select created_at from pageful), '-infinity')`;
   return sql`${polls.id} = any(array(
-    select page.id from (
-      select circle.id
-      from (select ${friends.friendId} as id from ${friends} where ${friends.userId} = ${VIEWER}
-            union all select ${VIEWER}) circle, ${newestBy(sql`circle.id`, sql`limit 1`)} latest
-      order by latest.created_at desc, latest.id desc ${PAGE_LIMIT}
-    ) recent, ${newestBy(sql`recent.id`, PAGE_LIMIT)} page
+    with latest as materialized (
+      select circle.author, newest.*
+      from (select ${friends.friendId} as author from ${friends} where ${friends.userId} = ${VIEWER}
+            union all select ${VIEWER}) circle, ${newestBy(sql`circle.author`, undefined, sql`limit 1`)} newest
+    ), pageful as materialized (
+      select created_at from (select * from latest order by created_at desc offset 0) sorted
+      where exists (select from ${polls} where ${polls.id} = sorted.id and ${shown} offset 0)
+      order by created_at desc offset ${sql.raw(String(PAGE_SIZE))} limit 1
+    )
+    select page.id
+    from latest, ${newestBy(sql`latest.author`, and(gte(polls.createdAt, floor), shown), PAGE_LIMIT)} page
+    where latest.created_at >= ${floor}
     order by page.created_at desc, page.id desc ${PAGE_LIMIT}))`;
 }
 
 type FeedStretch = PollQuery<Position & { category: Category | undefined }>;
 
 function feed(scope: Audience): Record<'whole' | 'chosen' | 'others', FeedStretch> {
-  const stretch = (name: string, inCategory?: SQL): FeedStretch => {
-    const wanted = and(IN_FEED[scope], inCategory, isPast, isWelcome(VIEWER));
-    return pollQuery(`${scope}_${name}`, scope === 'public' ? wanted : amongNewestOfCircle(wanted), PAGE);
+  // An index finds the `listed` polls in order. `wanted` has to be checked poll by poll.
+  const stretch = (name: string, only: { listed?: SQL; wanted?: SQL }): FeedStretch => {
+    const listed = and(IN_FEED[scope], only.listed, isPast);
+    const wanted = and(only.wanted, isWelcome(VIEWER));
+    const which = scope === 'public' ? and(listed, wanted) : amongNewestOfCircle(listed, wanted);
+    return pollQuery(`${scope}_${name}`, which, PAGE);
   };
   const category = sql.placeholder('category');
   return {
-    whole: stretch('feed'),
-    chosen: stretch('category', eq(polls.category, category)),
-    others: stretch('other_categories', ne(polls.category, category)),
+    whole: stretch('feed', {}),
+    chosen: stretch('category', { listed: eq(polls.category, category) }),
+    others: stretch('other_categories', { wanted: ne(polls.category, category) }),
   };
 }
 
