@@ -44,7 +44,7 @@ export class Person {
     return { kind: 'photo', ...(await this.api('POST /media', { body: await drawPhoto(sky) })) };
   }
 
-  async vote({ id }: Poll, choice: Choice, via: Via = 'feed'): Promise<void> {
+  async vote({ id }: Pick<Poll, 'id'>, choice: Choice, via: Via = 'feed'): Promise<void> {
     await this.api('POST /polls/:id/votes', { params: { id }, body: { choice, via } });
   }
 

@@ -1,6 +1,9 @@
 import { observer } from 'mobx-react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Audience } from '../../../domain/poll';
 import { feeds } from '../../utils/stores/feeds';
+import type { PollList as Polls } from '../../utils/stores/PollList';
 import { space, useLargeText } from '../../utils/theme';
 import { FriendsButton } from '../friends/FriendsButton';
 import { AUDIENCE_SEGMENTS } from '../poll/audiences';
@@ -14,7 +17,9 @@ import { FirstVoteNotice } from './FirstVoteNotice';
 import { PollList } from './PollList';
 
 export const HomeScreen = observer(function HomeScreen() {
-  const { scope, category } = feeds;
+  const { scope, category, current, dailyId } = feeds;
+  // The control that was tapped paints first, and the cards follow.
+  const shown = useDeferredValue(useMemo(() => ({ scope, category, list: current }), [scope, category, current]));
   const hasRoomForMascot = !useLargeText();
   const heading = (
     <>
@@ -31,16 +36,14 @@ export const HomeScreen = observer(function HomeScreen() {
   return (
     <Screen title="Home" heading={heading} actions={<FriendsButton />} banner={<OfflineBanner />}>
       <CategoryChips />
-      <PollList
-        // Another feed or order starts from its top.
-        key={`${scope} ${category}`}
-        list={feeds.current}
-        pinnedId={feeds.dailyId}
-        header={<FirstVoteNotice />}
-        empty={<EmptyFeed scope={scope} />}
-      />
+      {/* Another feed or order starts from its top. */}
+      <Feed key={`${shown.scope} ${shown.category}`} scope={shown.scope} list={shown.list} dailyId={dailyId} />
     </Screen>
   );
+});
+
+const Feed = memo(function Feed({ scope, list, dailyId }: { scope: Audience; list: Polls; dailyId: string | null }) {
+  return <PollList list={list} pinnedId={dailyId} header={<FirstVoteNotice />} empty={<EmptyFeed scope={scope} />} />;
 });
 
 const styles = StyleSheet.create({ mascot: { marginHorizontal: -space.sm + 2 }, scopes: { flex: 1 } });

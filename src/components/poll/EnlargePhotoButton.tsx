@@ -1,5 +1,5 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import type { Choice } from '../../../domain/poll';
 import { makeStyles, radius, TOUCH } from '../../utils/theme';
@@ -7,7 +7,13 @@ import { Icon } from '../ui/Icon';
 import { PhotoViewer } from './PhotoViewer';
 
 /** Sits in a photo's top right corner, since a tap on the photo itself is a vote. */
-export function EnlargePhotoButton({ choice, photoPath }: { choice: Choice; photoPath: string }): ReactElement {
+export const EnlargePhotoButton = memo(function EnlargePhotoButton({
+  choice,
+  photoPath,
+}: {
+  choice: Choice;
+  photoPath: string;
+}): ReactElement {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -27,7 +33,7 @@ export function EnlargePhotoButton({ choice, photoPath }: { choice: Choice; phot
       {isOpen && <PhotoViewer choice={choice} photoPath={photoPath} onClose={() => setIsOpen(false)} />}
     </>
   );
-}
+});
 
 const useStyles = makeStyles(colors => ({
   button: {

@@ -1,5 +1,5 @@
 import Sun from 'lucide-react-native/icons/sun';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Poll } from '../../../domain/wire/polls';
 import { PICKLE, space, useColors, useLargeText } from '../../utils/theme';
@@ -11,15 +11,16 @@ import { CATEGORY_ICONS } from './categoryIcons';
 import { Countdown } from './Countdown';
 
 const MARK = 38;
+const SHOWN = ['author', 'category', 'closesAt', 'isDaily', 'isMine', 'status'] as const;
 
 interface Props {
-  poll: Poll;
+  poll: Pick<Poll, (typeof SHOWN)[number]>;
   /** On the Daily Poll's dark green card. */
   onBrine?: boolean;
 }
 
 /** Who asked, about what, and how long is left. */
-export function PollByline({ poll, onBrine }: Props): ReactElement {
+export const PollByline = memo(function PollByline({ poll, onBrine }: Props): ReactElement {
   const name = poll.isDaily ? 'Daily Poll' : (poll.author?.displayName ?? 'Anonymous');
   return (
     <View style={styles.byline}>
@@ -37,6 +38,11 @@ export function PollByline({ poll, onBrine }: Props): ReactElement {
       <Countdown poll={poll} />
     </View>
   );
+}, isUnchanged);
+
+/** Votes change a poll many times a second, and never this part of it. */
+function isUnchanged(before: Props, after: Props): boolean {
+  return before.onBrine === after.onBrine && SHOWN.every(field => before.poll[field] === after.poll[field]);
 }
 
 function AskerMark({ poll: { author, isDaily, category } }: Pick<Props, 'poll'>): ReactElement {

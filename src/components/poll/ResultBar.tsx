@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useReducedMotion, type CSSTransitionProperties } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
@@ -14,7 +14,13 @@ const SLIDE: CSSTransitionProperties = {
 };
 
 /** Fills its option from the left, and ends in a crinkle cut. */
-export function ResultBar({ choice, percent }: { choice: Choice; percent: number }): ReactElement {
+export const ResultBar = memo(function ResultBar({
+  choice,
+  percent,
+}: {
+  choice: Choice;
+  percent: number;
+}): ReactElement {
   const { fill, soft } = useColors()[choice];
   const still = useReducedMotion();
   return (
@@ -26,7 +32,7 @@ export function ResultBar({ choice, percent }: { choice: Choice; percent: number
       )}
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { position: 'absolute', top: 0, bottom: 0, left: 0 },

@@ -1,11 +1,17 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Choice } from '../../../domain/poll';
 import { useColors } from '../../utils/theme';
 import { Text } from './Text';
 
 /** A is a light circle and B a dark square, so that neither rests on hue alone. */
-export function ChoiceMark({ choice, size = 28 }: { choice: Choice; size?: number }): ReactElement {
+export const ChoiceMark = memo(function ChoiceMark({
+  choice,
+  size = 28,
+}: {
+  choice: Choice;
+  size?: number;
+}): ReactElement {
   const { solid, onSolid } = useColors()[choice];
   const borderRadius = size / (choice === 'A' ? 2 : 4);
   return (
@@ -15,6 +21,6 @@ export function ChoiceMark({ choice, size = 28 }: { choice: Choice; size?: numbe
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ mark: { alignItems: 'center', justifyContent: 'center' } });

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useColors, type ColorName } from '../../utils/theme';
 
 interface Props {
@@ -9,8 +9,8 @@ interface Props {
 }
 
 /** Icons only decorate: the control around one carries the label. */
-export function Icon({ icon: Shape, color = 'ink', size = 20 }: Props): ReactElement {
+export const Icon = memo(function Icon({ icon: Shape, color = 'ink', size = 20 }: Props): ReactElement {
   return <Shape color={useColors()[color]} size={size} strokeWidth={2.25} style={KEEP_SIZE} aria-hidden />;
-}
+});
 
 const KEEP_SIZE = { flexShrink: 0 };

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
 import { PICKLE } from '../../utils/theme';
 
@@ -56,7 +56,7 @@ const FACES = {
 
 export type Mood = keyof typeof FACES;
 
-export function Pickle({ mood = 'happy', size }: { mood?: Mood; size: number }): ReactElement {
+export const Pickle = memo(function Pickle({ mood = 'happy', size }: { mood?: Mood; size: number }): ReactElement {
   return (
     <Svg width={size} height={size} viewBox="0 0 120 120" aria-hidden>
       <G
@@ -83,4 +83,4 @@ export function Pickle({ mood = 'happy', size }: { mood?: Mood; size: number }):
       </G>
     </Svg>
   );
-}
+});

@@ -1,8 +1,12 @@
-import { StyleSheet, useColorScheme, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 import { DARK, LIGHT, type Colors } from './colors';
 
+/** The app reads the system's setting once. `useColorScheme` would add a listener for every piece of text. */
+export const DarkMode = createContext(false);
+
 export function useIsDark(): boolean {
-  return useColorScheme() === 'dark';
+  return use(DarkMode);
 }
 
 export function useColors(): Colors {
