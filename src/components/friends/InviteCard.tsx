@@ -15,6 +15,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
 import { Bone, Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
+import { useAnnouncement } from '../ui/useAnnouncement';
 import { RelationButtons } from './RelationButtons';
 
 /** No push tells a sender that their request was accepted, so a waiting card asks. */
@@ -77,6 +78,7 @@ interface IntroductionProps {
 }
 
 function Introduction({ displayName, handle, photoPath, words, children }: IntroductionProps): ReactElement {
+  useAnnouncement(words);
   return (
     <Card style={styles.card}>
       <View style={styles.picture}>

@@ -6,8 +6,8 @@ import { haptics } from '../../utils/platform/haptics';
 import { earnedTitle } from '../../utils/stores/earnedTitle';
 import { makeStyles, radius, space } from '../../utils/theme';
 import { Button } from '../ui/Button';
-import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
+import { UnaskedSheet } from '../ui/UnaskedSheet';
 import { Confetti } from './Confetti';
 import { TitleBadge } from './TitleBadge';
 import { TITLE_MOTTOS } from './titleMottos';
@@ -20,7 +20,7 @@ export const TitleCelebration = observer(function TitleCelebration() {
   }, [title]);
   if (!title) return null;
   return (
-    <Sheet visible title="You earned a new title" onClose={dismiss}>
+    <UnaskedSheet title="You earned a new title" onClose={dismiss}>
       <View style={styles.stage}>
         <View style={styles.badge}>
           <Confetti />
@@ -34,7 +34,7 @@ export const TitleCelebration = observer(function TitleCelebration() {
         </Text>
       </View>
       <Button label="Keep going" onPress={dismiss} />
-    </Sheet>
+    </UnaskedSheet>
   );
 });
 

@@ -12,7 +12,7 @@ import { fitText } from './fitText';
 /** What the page and the card take from the window's width. */
 const MARGINS = 60;
 /** About what the header, the buttons, the tab bar and the card's byline take from its height. */
-const CHROME = 440;
+export const CHROME = 440;
 
 export const CardFace = observer(function CardFace({ pollId }: { pollId: string }) {
   const window = useWindowDimensions();

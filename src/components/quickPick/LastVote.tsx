@@ -1,10 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react';
-import { useDeferredValue, useEffect } from 'react';
-import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
-import { percentages } from '../../../domain/poll';
-import type { Poll } from '../../../domain/wire/polls';
-import { polls } from '../../utils/stores/polls';
+import { useDeferredValue } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { quickPick } from '../../utils/stores/quickPick';
 import { session } from '../../utils/stores/session';
 import { useWatchedPoll } from '../../utils/stores/useWatchedPoll';
@@ -14,11 +11,7 @@ import { optionName } from '../poll/optionView';
 import { VoterNotice } from '../poll/VoterNotice';
 import { ChoiceMark } from '../ui/ChoiceMark';
 import { Text } from '../ui/Text';
-
-function agreementOn(poll: Poll | undefined): string | null {
-  if (!poll?.myVote) return null;
-  return poll.votesA + poll.votesB === 1 ? 'First vote!' : `${percentages(poll)?.[poll.myVote]}% agree`;
-}
+import { agreementOn } from './wording';
 
 /** A strip under the deck that always keeps its height: the last vote's result, or how to begin. */
 export const LastVote = observer(function LastVote() {
@@ -41,8 +34,6 @@ const Hint = observer(function Hint() {
 const Result = observer(function Result({ pollId }: { pollId: string }) {
   const navigation = useNavigation();
   const poll = useWatchedPoll(pollId, useIsFocused());
-  // Said once for each vote, and not again as the counts move.
-  useEffect(() => AccessibilityInfo.announceForAccessibility(agreementOn(polls.get(pollId)) ?? ''), [pollId]);
   if (!poll?.myVote) return null;
   const pick = optionName(poll[`option${poll.myVote}`]);
   return (

@@ -1,14 +1,16 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { observer } from 'mobx-react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { quickPick } from '../../utils/stores/quickPick';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
 import { Bone, Skeleton } from '../ui/Skeleton';
+import { CHROME } from './CardFace';
 
 export const NoCards = observer(function NoCards() {
+  const optionHeight = Math.max(40, (useWindowDimensions().height - CHROME) / 2 - 24);
   if (quickPick.error) return <ErrorState message={quickPick.error} onRetry={quickPick.lookAgain} />;
   if (quickPick.isExhausted) {
     return (
@@ -26,10 +28,12 @@ export const NoCards = observer(function NoCards() {
       <Skeleton label="Dealing polls">
         <Bone height={38} width="55%" round />
         <Bone height={24} />
-        <Bone height={120} />
+        <Bone height={optionHeight} />
+        <Bone height={optionHeight} />
       </Skeleton>
     </Card>
   );
 });
 
-const styles = StyleSheet.create({ card: { flexGrow: 1 } });
+// It leaves the buttons' room, so that the first card does not jump.
+const styles = StyleSheet.create({ card: { flexGrow: 1, marginBottom: 54 } });

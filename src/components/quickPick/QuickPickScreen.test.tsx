@@ -1,6 +1,7 @@
 import { launchApp, press, wait } from '../../../jest/app/launchApp';
 
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { network, type Handler } from '../../../jest/app/network';
 import { aMember, aPoll, inMinutes } from '../../../jest/app/samples';
@@ -80,6 +81,10 @@ test('ruling 12: buttons do what swipes do, and a skip lasts until Refresh', asy
   await openDeck(['one', 'two']);
   await press('Skip');
   await press('Vote B: Ramen two');
+  expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual([
+    ['Skipped. Next: Tacos two, or Ramen two'],
+    ['First vote!'],
+  ]);
   await press('Home', 'tab');
   await press('Quick Pick', 'tab');
   expect(screen.getByText("You've voted on everything")).toBeOnTheScreen();

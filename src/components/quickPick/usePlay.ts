@@ -1,8 +1,11 @@
 import { action, observable } from 'mobx';
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { polls } from '../../utils/stores/polls';
 import { quickPick } from '../../utils/stores/quickPick';
 import type { Move } from './moves';
 import { FLIGHT_MS } from './SwipeCard';
+import { spokenTurn } from './wording';
 
 export interface Play {
   /** Cards that have left the deck but not yet the screen. */
@@ -20,6 +23,7 @@ export function usePlay(): Play {
       else if (!quickPick.vote(pollId, move)) return false;
       flying.set(pollId, move);
       setTimeout(land, FLIGHT_MS, pollId);
+      AccessibilityInfo.announceForAccessibility(spokenTurn(polls.get(pollId), polls.get(quickPick.cards[0] ?? '')));
       return true;
     });
     return { flying, play };

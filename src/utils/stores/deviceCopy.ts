@@ -2,6 +2,7 @@ import { reaction, runInAction } from 'mobx';
 import type { Me } from '../../../domain/wire/accounts';
 import { readProfile } from '../api/readProfile';
 import { deviceCache } from '../platform/deviceCache';
+import { photos } from '../platform/photos';
 import { sessionVault } from '../platform/sessionVault';
 import { clock } from './clock';
 import { draft, type SavedDraft } from './draft';
@@ -50,5 +51,5 @@ export function keepDeviceCopy(): (() => void)[] {
 /** An expired sign-in keeps its draft, since the user did not choose to leave. */
 export async function wipeDeviceCopy(keepDraft: boolean): Promise<void> {
   if (keepDraft) await Promise.all([deviceCache.remove('account'), deviceCache.remove('feeds')]);
-  else await deviceCache.wipe();
+  else await Promise.all([deviceCache.wipe(), photos.discardAll()]);
 }

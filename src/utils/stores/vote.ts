@@ -19,9 +19,7 @@ function explain(error: unknown): string {
 
 /** Tells whether the vote counts after all: one that got no answer may have been stored. */
 async function settleFailure(id: string, choice: Choice, error: unknown): Promise<boolean> {
-  const unanswered = hasCode(error, 'network', 'timeout');
-  if (unanswered) await polls.load(id);
-  if (unanswered || hasCode(error, 'quota')) await session.refresh();
+  if (hasCode(error, 'network', 'timeout', 'quota')) await Promise.all([polls.load(id), session.refresh()]);
   const counted = polls.confirmed(id)?.myVote === choice;
   polls.dropVote(id);
   if (counted) return true;
