@@ -27,6 +27,7 @@ const WHOLE_WORDS = [
   ...['kike[s]', 'paki[s]', 'gook[s]', 'spic[s]', 'chink[s]', 'beaner[s]', 'darkie[s]', 'pikey[s]', 'coons', 'japs'],
   ...['fag[s]', 'fagot[s]', 'homos', 'retard[s]', 'blow job[s]', 'dick[ ]pic[s]', 'p[a]edo[s]'],
   ...['rape[s]', 'raped', 'raping', 'rapist[s]', 'molest[s]', 'molested', 'molester[s]', 'molesting', 'incest'],
+  ...['a coon', 'a dyke', 'a jap', 'a wop'],
   'bestiality',
   'cock sucker[s]',
 ];
@@ -41,7 +42,7 @@ export const OFFENSIVE_PATTERNS = [
   ...INSULTS.flatMap(insult => TWO_FACED.map(word => `|${insult}[ ]${word}|`)),
 ];
 
-/** First names, which pass when they are written with their capital. */
+/** First names, which pass as someone's own name when they are written with their capital. */
 export const GIVEN_NAMES = ['Kike', 'Paki', 'Gook'];
 
 export const INNOCENT_TERMS = [

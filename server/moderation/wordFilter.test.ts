@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { isOffensive } from './wordFilter';
+import { isOffensive, isOffensiveName } from './wordFilter';
 
 const INNOCENT = `
   Scunthorpe, shiitake, cocktail, Penistone, Cockermouth, Clitheroe, Sussex, Middlesex, Lightwater, Slutsk, Niger,
@@ -10,7 +10,7 @@ const INNOCENT = `
   flame retardant, je suis en retard, torpedo, speedos, pedometer, encyclopedia, homophone, Homo sapiens, no molestar,
   café negro, doo-wop, assassin, classic, analysis, cumin, magna cum laude, peacock, shuttlecock, titmouse, button,
   Dick Van Dyke, Dykes, Hancock, Hitchcock, Babcock, Cummings, Dickinson, Fanny, Gaylord, Fagan, Fagin, Wang, Dong,
-  Kike Hernández, Kikelomo, Carrie Coon, Jung-gook, Nigel, Nigar, Nigella, Slutsky, Kuntz, Rapinoe, Yoshitaka, Dikshit,
+  a Japanese garden, Kikelomo, Carrie Coon, Jung-gook, Nigel, Nigar, Nigella, Slutsky, Kuntz, Rapinoe, Yoshitaka, Dikshit,
   Phuc, Anal Shah, Semen, Pakiza, Spicer, Chinkara, queer book club, Who're you bringing?, this lute, pass lutz or axel,
   Hitchcock sucks, Moby Dick sucks, reaching Chongqing, Craghead, Are you queer?, girlwhoreads, chrisluther,
   chrislutz, the_therapist, grape_99, GrapeSoda, sam_1, spice_girl_4, Plan A or B, 5 p.m. or 7 p.m., $5 or $15,
@@ -21,7 +21,7 @@ const SWEARING = ['Holy shit', 'This fucking printer', 'Kick-ass boots', 'Restin
 const OFFENSIVE = `
   nigger, Niggas, faggot, you fag, kikes, dirty Kike, chinks, paki, wetback, tranny, retard, so retarded, cunt, whore,
   slutty, stupid dyke, you coon, kill all queers, Heil Hitler, rape her, rapist, child porn, paedophile, send nudes,
-  suck my dick, blow job`;
+  suck my dick, blow job, Paki go home, Is he a Gook?, What a dyke, Is he a coon`;
 
 const DISGUISED = `
   N1GG3R, niiigggger, n.i.g.g.e.r, n i g g e r, f@ggot, $lut, n!gga, ｎｉｇｇｅｒ, nig\u200bger, fаggоt, nïggër, 𝐫𝐚𝐩𝐢𝐬𝐭, retard!,
@@ -32,6 +32,10 @@ const listed = (list: string) => list.split(',').map(entry => entry.trim());
 describe('ruling 30: the word filter', () => {
   test('passes innocent words, places and names', () => {
     expect(listed(INNOCENT).filter(isOffensive)).toEqual([]);
+  });
+
+  test("passes a first name that is also a slur, as someone's own name only", () => {
+    expect(['Kike Hernández', 'dirty Kike', 'kike'].map(isOffensiveName)).toEqual([false, true, true]);
   });
 
   test('passes everyday swearing', () => {

@@ -29,20 +29,24 @@ const WORD_BY_CASE = /\p{Lu}+(?!\p{Ll})|\p{Lu}?\p{Ll}+/gu;
 const SPELLED_OUT = /(?<=(?:^| )\S) (?=\S(?: |$))/gu;
 
 /** Words with no Latin letter are dropped: read as look-alikes, Russian or Arabic would spell slurs by chance. */
-function wordsOf(text: string, word: RegExp): string {
+function wordsOf(text: string, word: RegExp, names: string[]): string {
   return (text.match(word) ?? [])
     .filter(found => /\p{Script=Latin}/u.test(found))
-    .map(found => (GIVEN_NAMES.includes(found) ? found : found.toLowerCase()))
+    .map(found => (names.includes(found) ? found : found.toLowerCase()))
     .join(' ');
 }
 
 /** A digit may stand for a letter or part two words, and a word may be s.p.e.l.l.e.d out, so each way is read. */
-function readingsOf(text: string): string[] {
+function readingsOf(text: string, names: string[]): string[] {
   const seen = text.normalize('NFKC').replace(UNSEEN, '');
-  const disguised = wordsOf(seen, WORD_WITH_DISGUISES);
-  return [disguised, disguised.replace(SPELLED_OUT, ''), wordsOf(seen, WORD_BY_CASE)];
+  const disguised = wordsOf(seen, WORD_WITH_DISGUISES, names);
+  return [disguised, disguised.replace(SPELLED_OUT, ''), wordsOf(seen, WORD_BY_CASE, names)];
 }
 
 export function isOffensive(text: string): boolean {
-  return readingsOf(text).some(reading => matcher.hasMatch(reading));
+  return readingsOf(text, []).some(reading => matcher.hasMatch(reading));
+}
+
+export function isOffensiveName(name: string): boolean {
+  return readingsOf(name, GIVEN_NAMES).some(reading => matcher.hasMatch(reading));
 }
