@@ -16,6 +16,7 @@ export const LIMITS = {
   uploadsPerUser: { max: 120, timeWindow: MINUTE } satisfies Rate,
   uploadsAtOnce: 64,
   uploadsAtOncePerUser: 16,
+  unfinishedUploads: 256,
   unusedUploadsPerUser: 200,
   waitingFiles: 500,
   fileMs: 5 * SECOND,

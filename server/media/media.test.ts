@@ -132,3 +132,9 @@ test("rulings 11 and 27: a deleted poll's photo, a replaced profile photo and a 
     [404, 0],
   ]);
 });
+
+test('a burst of 120 uploads waits its turn, and none is refused', async () => {
+  const [owner, jpeg] = [await server.signUp(), await aJpeg()];
+  const paths = await Promise.all(Array.from({ length: 120 }, () => owner.upload(jpeg)));
+  expect(new Set(paths).size).toBe(120);
+});

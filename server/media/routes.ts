@@ -41,7 +41,7 @@ export function mediaRoutes(
     {
       bodyLimit: PHOTO_MAX_BYTES,
       rate: LIMITS.uploadsPerUser,
-      preParsing: async ({ viewer }, reply) => queue.admit(viewer!.id, reply.raw),
+      preParsing: ({ viewer }, reply) => queue.admit(viewer!.id, reply.raw),
     },
   );
 

@@ -1,5 +1,5 @@
 import type { ServerResponse } from 'node:http';
-import pLimit from 'p-limit';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { LIMITS } from '../http/limits';
 import { Refusal, unavailable } from '../http/refusal';
 import type { PhotoFiles } from './photoStore';
@@ -7,34 +7,48 @@ import { preparePhoto } from './prepare';
 
 /** Bounds the memory that uploads hold, from the first byte read to the last one decoded. */
 export interface UploadQueue {
-  /** Takes a place until the response closes, or refuses before the body is read. */
-  admit(userId: string, response: ServerResponse): void;
+  /** Waits, with the body unread, for a place that it keeps until the response closes. Refuses if too many wait. */
+  admit(userId: string, response: ServerResponse): Promise<void>;
   prepare(upload: unknown, response: ServerResponse): Promise<PhotoFiles>;
 }
 
+const abandoned = (): Refusal => new Refusal('invalid', 'The upload was abandoned.');
+
 export function createUploadQueue(): UploadQueue {
-  const uploaders = new Map<ServerResponse, string>();
+  const places = pLimit(LIMITS.uploadsAtOnce);
+  const uploaders = new Map<string, { share: LimitFunction; unfinished: number }>();
+  let unfinished = 0;
   // A 50-megapixel photo can take hundreds of megabytes to decode.
   const decodeInTurn = pLimit(2);
 
   return {
-    admit(userId, response) {
-      if ([...uploaders.values()].filter(id => id === userId).length >= LIMITS.uploadsAtOncePerUser) {
-        throw new Refusal('rate_limited', 'You are uploading too many photos at once. Let some finish first.');
-      }
+    async admit(userId, response) {
       // An upload whose sender hung up has given up its place, but still waits to be decoded.
-      if (Math.max(uploaders.size, decodeInTurn.pendingCount) >= LIMITS.uploadsAtOnce) {
+      if (unfinished >= LIMITS.unfinishedUploads || decodeInTurn.pendingCount >= LIMITS.uploadsAtOnce) {
         throw unavailable('Too many photos are being uploaded.');
       }
-      if (!response.closed)
-        uploaders.set(
-          response.once('close', () => uploaders.delete(response)),
-          userId,
-        );
+      if (response.closed) throw abandoned();
+      const closed = new Promise(resolve => response.once('close', resolve));
+      const uploader = uploaders.get(userId) ?? { share: pLimit(LIMITS.uploadsAtOncePerUser), unfinished: 0 };
+      uploaders.set(userId, uploader);
+      uploader.unfinished++;
+      unfinished++;
+
+      await new Promise<void>(enter => {
+        const held = uploader.share(places, () => {
+          enter();
+          return closed;
+        });
+        void held.then(() => {
+          unfinished--;
+          if (--uploader.unfinished === 0) uploaders.delete(userId);
+        });
+      });
+      if (response.closed) throw abandoned();
     },
     prepare: (upload, response) =>
       decodeInTurn(() => {
-        if (response.closed) throw new Refusal('invalid', 'The upload was abandoned.');
+        if (response.closed) throw abandoned();
         return preparePhoto(upload);
       }),
   };
