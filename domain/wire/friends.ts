@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { CONTACTS_PER_LOOKUP } from '../limits';
-import { byId, done, id } from './common';
+import { byId, done } from './common';
 
 export const person = z.object({
   id: z.string(),
@@ -34,7 +34,7 @@ export const friendRoutes = {
   'POST /friend-requests': {
     summary: 'Ask to be friends',
     access: 'member',
-    body: z.object({ userId: id }),
+    body: z.object({ userId: z.string() }),
     answer: z.object({ id: z.string(), status: z.enum(['pending', 'accepted']) }),
   },
   'POST /friend-requests/:id/accept': { summary: 'Accept a request', access: 'member', params: byId, answer: done },

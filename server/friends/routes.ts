@@ -1,7 +1,9 @@
+import { id } from '../../domain/wire/common';
 import { lockUsers, lockViewer } from '../accounts/people';
 import type { Clock } from '../clock';
 import type { Db } from '../db/database';
 import type { Route } from '../http/api';
+import { notFound } from '../http/refusal';
 import { spendDailyCap } from '../quotas/allowances';
 import type { Keys } from '../secrets';
 import { readCircle } from './circle';
@@ -40,9 +42,11 @@ export function friendRoutes(route: Route, deps: { db: Db; lists: Db; clock: Clo
     }),
   );
 
-  route('POST /friend-requests', ({ viewer, body }) =>
-    db.transaction(tx => sendRequest(tx, viewer.id, body.userId, clock.now())),
-  );
+  route('POST /friend-requests', async ({ viewer, body }) => {
+    const { data: userId } = id.safeParse(body.userId);
+    if (!userId) throw notFound();
+    return db.transaction(tx => sendRequest(tx, viewer.id, userId, clock.now()));
+  });
   route('POST /friend-requests/:id/accept', ({ viewer, params }) =>
     commit(tx => acceptRequest(tx, params.id, viewer.id)),
   );

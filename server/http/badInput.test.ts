@@ -10,7 +10,7 @@ import { LIMITS } from './limits';
 
 const server = useServer();
 
-async function postRaw(body: string, type = 'application/json') {
+async function postRaw(body: string | Uint8Array<ArrayBuffer>, type = 'application/json') {
   const { token } = await server.signUp();
   const response = await fetch(`${server.url}/polls`, {
     method: 'POST',
@@ -24,6 +24,7 @@ test.each([
   ['{"optionA":', 'invalid', 'not valid JSON'],
   ['', 'invalid', 'body'],
   ['[]', 'invalid', 'body'],
+  [Buffer.from(JSON.stringify({ ...A_POLL, question: 'café' }), 'latin1'), 'invalid', 'not valid UTF-8'],
   ['['.repeat(5000), 'invalid', 'nests deeper than 16'],
   [JSON.stringify({ question: 'x'.repeat(70_000) }), 'too_large', '64 kB'],
 ])('body %# is refused with its cause', async (body, error, cause) => {

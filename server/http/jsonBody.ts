@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import type { FastifyInstance } from 'fastify';
 import { LIMITS } from './limits';
 import { Refusal } from './refusal';
@@ -18,7 +19,9 @@ function nestsTooDeeply(json: string): boolean {
 
 export function parseJsonBodies(app: FastifyInstance): void {
   const parse = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
+  app.addContentTypeParser<Buffer>('application/json', { parseAs: 'buffer' }, (request, bytes, done) => {
+    if (!isUtf8(bytes)) return done(new Refusal('invalid', 'The body is not valid UTF-8.'));
+    const body = bytes.toString();
     // Many clients send the JSON content type on every call, with or without a body.
     if (body === '') return done(null, undefined);
     if (nestsTooDeeply(body))
