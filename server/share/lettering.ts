@@ -62,7 +62,8 @@ export async function lettering(text: string, style: Style, box: Box): Promise<O
   const { data, info } = await image.raw().toBuffer({ resolveWithObject: true });
   return {
     input: data,
-    raw: info,
+    // A resize reports that it premultiplied, although it has undone that by now.
+    raw: { ...info, premultiplied: false },
     left: Math.round(box.left + (box.width - info.width) / 2),
     top: Math.round(box.top + (box.height - info.height) / 2),
   };
