@@ -1,7 +1,7 @@
-import { inArray, lte } from 'drizzle-orm';
 import { MINUTE, type Clock } from '../clock';
 import type { Db } from '../db/database';
 import type { Job } from '../jobs/jobs';
+import { takeDue } from '../jobs/takeDue';
 import { nonces, sessions } from './tables';
 
 const CHUNK = 1000;
@@ -15,13 +15,8 @@ export function expiryJobs(db: Db, clock: Clock): Job[] {
     name,
     idleMs: MINUTE,
     async run() {
-      const expired = db
-        .select({ key })
-        .from(table)
-        .where(lte(table.expiresAt, clock.now()))
-        .limit(CHUNK)
-        .for('update', { skipLocked: true });
-      return (await db.delete(table).where(inArray(key, expired)).returning({ key })).length > 0;
+      const expired = takeDue(db, clock.now(), { key, dueAt: table.expiresAt, limit: CHUNK });
+      return (await db.delete(table).where(expired).returning({ key })).length > 0;
     },
   }));
 }
