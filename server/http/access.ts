@@ -1,10 +1,10 @@
 import rateLimit from '@fastify/rate-limit';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest, onRequestHookHandler } from 'fastify';
 import type { Access } from '../../domain/wire/routes';
 import { setupRequired, signedOut, type Sessions, type Viewer } from '../accounts/sessions';
 import type { Bearer } from '../accounts/tokens';
 import { LIMITS, type Rate } from './limits';
-import { Refusal } from './refusal';
+import { tooManyRequests, userRate, type UserRate } from './userRate';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -13,53 +13,54 @@ declare module 'fastify' {
   }
 }
 
-type Hook = (request: FastifyRequest) => Promise<void>;
-
 export interface RateLimits {
-  byAddress: Hook;
-  byUser: Hook;
-  ownRate(rate: Rate): Hook;
+  byAddress(request: FastifyRequest): Promise<void>;
+  byUser: UserRate;
 }
 
-const USERS_REMEMBERED = 20_000;
-
 export async function createRateLimits(app: FastifyInstance, limitAddresses: boolean): Promise<RateLimits> {
-  await app.register(rateLimit, { global: false, cache: USERS_REMEMBERED });
-
-  function limit(options: Parameters<FastifyInstance['createRateLimit']>[0]): Hook {
-    const count = app.createRateLimit(options);
-    return async request => {
-      const result = await count(request);
-      if (result.isAllowed || !result.isExceeded) return;
-      throw new Refusal('rate_limited', `Too many requests. Try again in ${result.ttlInSeconds} seconds.`, {
-        retryAfterSeconds: result.ttlInSeconds,
-      });
-    };
-  }
-
-  const ownRate = (rate: Rate): Hook => limit({ ...rate, keyGenerator: request => request.bearer?.userId ?? '' });
+  await app.register(rateLimit, { global: false });
+  const count = app.createRateLimit(LIMITS.perAddress);
   return {
-    byAddress: limitAddresses ? limit(LIMITS.perAddress) : async () => {},
-    byUser: ownRate(LIMITS.perUser),
-    ownRate,
+    async byAddress(request) {
+      if (!limitAddresses) return;
+      const result = await count(request);
+      if (!result.isAllowed && result.isExceeded) throw tooManyRequests(result.ttlInSeconds);
+    },
+    byUser: userRate(LIMITS.perUser),
   };
 }
 
 /** A forged token and a user past their rate are both refused before the database is asked. */
-export function accessHooks(access: Access, sessions: Sessions, limits: RateLimits, rate?: Rate): Hook[] {
+export function accessHooks(
+  access: Access,
+  sessions: Sessions,
+  limits: RateLimits,
+  rate?: Rate,
+): onRequestHookHandler[] {
   if (access === 'probe') return [];
   if (access === 'anyone') return [limits.byAddress];
-  const limitUser = rate ? limits.ownRate(rate) : limits.byUser;
+  const limitUser = rate ? userRate(rate) : limits.byUser;
 
+  function identify(request: FastifyRequest): Bearer {
+    request.bearer = sessions.readHeader(request.headers.authorization);
+    if (!request.bearer) throw signedOut();
+    limitUser(request.bearer.userId);
+    return request.bearer;
+  }
+
+  if (access === 'voter') {
+    return [
+      (request, _reply, done) => {
+        identify(request);
+        done();
+      },
+    ];
+  }
   return [
     async request => {
-      const { authorization } = request.headers;
-      if (access === 'optional' && authorization === undefined) return limits.byAddress(request);
-      request.bearer = sessions.readHeader(authorization);
-      if (!request.bearer) throw signedOut();
-      await limitUser(request);
-      if (access === 'voter') return;
-      request.viewer = await sessions.resume(request.bearer);
+      if (access === 'optional' && request.headers.authorization === undefined) return limits.byAddress(request);
+      request.viewer = await sessions.resume(identify(request));
       if (access === 'member' && !request.viewer.isSetUp) throw setupRequired();
     },
   ];
