@@ -75,3 +75,13 @@ test('a poll can be opened and voted on by keyboard alone', async ({ openApp, pe
   await app.page.keyboard.press('Enter');
   await expect(app.totalVotes).toHaveText('1 vote');
 });
+
+test('Enter adds no line break to a poll', async ({ openApp, people }) => {
+  const app = await openApp(await people.add('Ada'));
+  await app.goTo('Create');
+  for (const name of ['Option A', 'Option B']) {
+    await app.field(name).fill('Beach');
+    await app.field(name).press('Enter');
+    await expect(app.field(name)).toHaveValue('Beach');
+  }
+});

@@ -139,3 +139,18 @@ test('a file that is no photo, or a failed upload, makes no poll and keeps the d
   await app.button('Post').tap();
   await expect(app.heading('Weekend?')).toBeVisible();
 });
+
+test('a new poll shows at the top of a list that was already open', async ({ openApp, people }) => {
+  const ada = await people.add('Ada');
+  await ada.subscribe();
+  for (let count = 0; count < 5; count++) await ada.post();
+  const app = await openApp(ada);
+  await app.goTo('Profile');
+  await expect(app.text('Tacos').first()).toBeVisible();
+  await writePoll(app);
+  await app.button('Post').tap();
+  await app.button('Back').tap();
+  await app.goTo('Profile');
+  await expect(app.text('Beach')).toBeVisible();
+  await expect(app.page.getByTestId('poll-list').last()).toHaveJSProperty('scrollTop', 0);
+});

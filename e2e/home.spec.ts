@@ -165,3 +165,17 @@ test('a feed that fails to load says so, and Retry loads it', async ({ openApp, 
   await app.button('Retry').tap();
   await expect(app.card(poll)).toBeVisible();
 });
+
+test('a photo that failed to load comes back after a reconnect', async ({ openApp, people }) => {
+  const ada = await people.add('Ada');
+  const poll = await ada.post({ optionA: await ada.upload() });
+  const app = await openApp(await people.add('Ben'), {
+    before: page => page.route('**/media/**', route => route.abort()),
+  });
+  await expect(app.card(poll).getByTestId('broken-photo')).toBeVisible();
+  await app.page.context().setOffline(true);
+  await expect(app.text('Offline')).toBeVisible();
+  await app.page.unrouteAll();
+  await app.page.context().setOffline(false);
+  await expect(app.option('A', poll).locator('img')).toHaveJSProperty('complete', true);
+});

@@ -49,6 +49,12 @@ body {
   outline-offset: -2px;
 }
 
+/* A text field's box shows its focus. */
+textarea:focus-visible,
+input:not([type='checkbox']):focus-visible {
+  outline: none;
+}
+
 /* A phone's multi-line field grows with its text. */
 textarea {
   field-sizing: content;

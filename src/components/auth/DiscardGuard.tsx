@@ -7,6 +7,12 @@ export function DiscardGuard({ when }: { when: boolean }): ReactElement {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(when, ({ data }) => setLeaving(data.action));
+
+  function discard(): void {
+    setLeaving(null);
+    if (leaving) navigation.dispatch(leaving);
+  }
+
   return (
     <ConfirmDialog
       visible={leaving !== null}
@@ -15,7 +21,7 @@ export function DiscardGuard({ when }: { when: boolean }): ReactElement {
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       danger
-      onConfirm={() => leaving && navigation.dispatch(leaving)}
+      onConfirm={discard}
       onClose={() => setLeaving(null)}
     />
   );

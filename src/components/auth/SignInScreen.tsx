@@ -7,7 +7,7 @@ import { appleSignIn } from '../../utils/platform/appleSignIn';
 import { appConfig } from '../../utils/stores/appConfig';
 import { session } from '../../utils/stores/session';
 import { signIn } from '../../utils/stores/signIn';
-import { space } from '../../utils/theme';
+import { COLUMN, space } from '../../utils/theme';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
@@ -49,4 +49,13 @@ export const SignInScreen = observer(function SignInScreen() {
   );
 });
 
-const styles = StyleSheet.create({ page: { flexGrow: 1, gap: space.lg, paddingHorizontal: space.xl } });
+const styles = StyleSheet.create({
+  page: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: COLUMN,
+    alignSelf: 'center',
+    gap: space.lg,
+    paddingHorizontal: space.xl,
+  },
+});

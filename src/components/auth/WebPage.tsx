@@ -12,7 +12,7 @@ export function WebPage({ url, title }: { url: string; title: string }): ReactEl
   return (
     <WebView
       source={{ uri: url }}
-      aria-label={title}
+      accessibilityLabel={title}
       // Any other address, such as a mail link, opens outside the app.
       originWhitelist={[SERVER_ADDRESS]}
       startInLoadingState

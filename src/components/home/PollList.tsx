@@ -22,6 +22,9 @@ interface Props {
 /** A card that only flies past is not worth a watch. */
 const IN_VIEW = { itemVisiblePercentThreshold: 1, minimumViewTime: 100 };
 
+/** New polls keep the reader's place, unless the reader is at the top. */
+const SHOW_NEW_AT_TOP = { autoscrollToTopThreshold: 0 };
+
 function renderCard({ item }: { item: string }): ReactElement {
   return (
     <View style={styles.card}>
@@ -54,6 +57,7 @@ export const PollList = observer(function PollList({ list, header, pinnedId, emp
       renderItem={renderCard}
       viewabilityConfig={IN_VIEW}
       onViewableItemsChanged={useWatchesOnScreen(data)}
+      maintainVisibleContentPosition={SHOW_NEW_AT_TOP}
       onEndReached={list.loadMore}
       onEndReachedThreshold={2}
       refreshControl={

@@ -94,8 +94,6 @@ const useStyles = makeStyles(colors => ({
     paddingHorizontal: 0,
     paddingVertical: space.md,
     color: colors.ink,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   lines: { textAlignVertical: 'top' },
   notes: { flexDirection: 'row', gap: space.md, paddingHorizontal: space.xs },

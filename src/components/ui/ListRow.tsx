@@ -29,11 +29,11 @@ export function ListRow({ title, subtitle, icon, leading, trailing, onPress, dan
         </View>
       )}
       <View style={styles.words}>
-        <Text variant="strong" color={danger ? 'danger' : 'ink'}>
+        <Text variant="strong" color={danger ? 'danger' : 'ink'} style={styles.line}>
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" style={styles.line}>
             {subtitle}
           </Text>
         )}
@@ -66,5 +66,6 @@ const useStyles = makeStyles(colors => ({
   pressed: { backgroundColor: colors.sunken },
   tile: { padding: space.sm, borderRadius: 12, backgroundColor: colors.accentSoft },
   dangerTile: { backgroundColor: colors.dangerSoft },
+  line: { maxWidth: '100%' },
   words: { flex: 1, alignItems: 'flex-start' },
 }));

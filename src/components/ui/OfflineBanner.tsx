@@ -11,7 +11,7 @@ export const OfflineBanner = observer(function OfflineBanner() {
   const styles = useStyles();
   if (!connection.offline) return null;
   return (
-    <View role="alert" aria-live="polite" style={styles.banner}>
+    <View role="alert" style={styles.banner}>
       <Icon icon={WifiOff} color="ground" size={16} />
       <Text variant="chip" color="ground">
         Offline

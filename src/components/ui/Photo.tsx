@@ -1,8 +1,10 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
+import { reaction } from 'mobx';
 import { observer } from 'mobx-react';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useServerPhoto } from '../../utils/platform/serverPhotos';
+import { connection } from '../../utils/stores/connection';
 import { session } from '../../utils/stores/session';
 import { Icon } from './Icon';
 
@@ -17,13 +19,29 @@ interface Props {
 }
 
 /** A photo from the server. It fills its parent. */
-export const Photo = observer(function Photo({ photoPath, size = 'card', label, fallback }: Props) {
+export function Photo(props: Props): ReactElement {
+  const [tries, setTries] = useState(0);
+  const retryOnReconnect = useCallback(
+    () =>
+      reaction(
+        () => connection.offline,
+        offline => offline || setTries(count => count + 1),
+      ),
+    [],
+  );
+  // The key also stops a recycled card from showing its last photo until this one has loaded.
+  return <Attempt key={`${props.photoPath} ${tries}`} {...props} whileBroken={retryOnReconnect} />;
+}
+
+const Attempt = observer(function Attempt(props: Props & { whileBroken: () => () => void }) {
+  const { photoPath, size = 'card', label, fallback, whileBroken } = props;
   const source = useServerPhoto({ photoPath, size, sessionToken: session.token ?? '' });
-  const [brokenPath, setBrokenPath] = useState<string>();
-  if (brokenPath === photoPath) {
+  const [isBroken, setIsBroken] = useState(false);
+  useEffect(() => (isBroken ? whileBroken() : undefined), [isBroken, whileBroken]);
+  if (isBroken) {
     if (fallback !== undefined) return fallback;
     return (
-      <View style={styles.broken}>
+      <View testID="broken-photo" style={styles.broken}>
         <Icon icon={ImageOff} color="muted" size={28} />
       </View>
     );
@@ -31,13 +49,11 @@ export const Photo = observer(function Photo({ photoPath, size = 'card', label, 
   if (!source) return null;
   return (
     <Image
-      // A recycled card would otherwise show its last photo until this one has loaded.
-      key={photoPath}
       source={source}
       aria-label={label}
       accessible={!!label}
       resizeMode={size === 'card' ? 'cover' : 'contain'}
-      onError={() => setBrokenPath(photoPath)}
+      onError={() => setIsBroken(true)}
       style={StyleSheet.absoluteFill}
     />
   );

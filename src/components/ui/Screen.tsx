@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles, space } from '../../utils/theme';
+import { COLUMN, makeStyles, space } from '../../utils/theme';
 import { Header, type HeaderProps } from './Header';
 import { useBottomInset } from './useBottomInset';
 
@@ -17,9 +17,11 @@ export function Screen({ banner, children, ...header }: ScreenFrameProps): React
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-      <Header {...header} />
-      {banner}
-      {children}
+      <View style={styles.column}>
+        <Header {...header} />
+        {banner}
+        {children}
+      </View>
     </View>
   );
 }
@@ -42,5 +44,6 @@ export function ScrollScreen({ children, ...frame }: ScreenFrameProps): ReactEle
 
 const useStyles = makeStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.ground },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN, alignSelf: 'center' },
   content: { flexGrow: 1, gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.xs },
 }));

@@ -20,7 +20,8 @@ export function SwitchRow({ value, onChange, disabled, ...row }: Props): ReactEl
       {...row}
       trailing={
         <Switch
-          aria-label={row.title}
+          // A phone's Switch does not translate aria-label.
+          accessibilityLabel={row.title}
           value={value}
           onValueChange={onChange}
           disabled={disabled}

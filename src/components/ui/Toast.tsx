@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { connection } from '../../utils/stores/connection';
 import { notices, type Notice } from '../../utils/stores/notices';
 import { makeStyles, radius, space } from '../../utils/theme';
 import { Icon } from './Icon';
@@ -25,6 +26,8 @@ export const Toast = observer(function Toast() {
   const styles = useStyles();
   const top = useSafeAreaInsets().top + space.sm;
   const notice = notices.current;
+  // Every screen has its own offline banner, so it is announced here, once.
+  useAnnouncement(connection.offline ? 'Offline' : null);
   return (
     <View role="status" style={[styles.host, { top }]}>
       {notice && <Message key={notice.id} {...notice} />}
