@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react';
 import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { polls } from '../../utils/stores/polls';
 import { InviteCard } from '../friends/InviteCard';
 import { Button } from '../ui/Button';
@@ -47,12 +48,12 @@ function FriendsOnly({ pollId, from }: Required<Props>): ReactElement {
     return () => clearInterval(timer);
   }, [pollId, isFocused]);
   return (
-    <>
+    <View>
       <EmptyState
         title="This pickle is for friends only"
         message={`It opens here once you and @${from} are friends.`}
       />
       <InviteCard handle={from} />
-    </>
+    </View>
   );
 }

@@ -20,7 +20,7 @@ export function OptionMark({
     <View>
       <ChoiceMark choice={choice} />
       {isWinner && (
-        <Svg width={22} height={16} viewBox="0 0 22 16" style={styles.crown} aria-hidden>
+        <Svg width={22} height={16} viewBox="0 0 22 16" style={[styles.crown]} aria-hidden>
           <Path d={CROWN} fill={PICKLE.gold} stroke={PICKLE.ink} strokeWidth={1.5} strokeLinejoin="round" />
         </Svg>
       )}

@@ -10,7 +10,7 @@ import { VotersStatus } from './VotersStatus';
 
 /** It can run to many pages, so the poll scrolls with it as its header. */
 export const VotersList = observer(function VotersList({ pollId, header }: { pollId: string; header: ReactElement }) {
-  const voters = useVoters(pollId, true);
+  const voters = useVoters(pollId);
   const [inMenu, setInMenu] = useState<Voter | null>(null);
   const renderVoter = useCallback(({ item }: { item: Voter }) => <VoterRow voter={item} onMore={setInMenu} />, []);
   return (

@@ -8,7 +8,7 @@ import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-n
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { connection } from '../../utils/stores/connection';
 import { notices, type Notice } from '../../utils/stores/notices';
-import { makeStyles, radius, space } from '../../utils/theme';
+import { COLUMN, makeStyles, radius, space } from '../../utils/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -24,7 +24,7 @@ const DROP: CSSAnimationProperties = {
 /** Draws `notices.current` at the top, clear of the keyboard, the tab bar and the thumb. */
 export const Toast = observer(function Toast() {
   const styles = useStyles();
-  const top = useSafeAreaInsets().top + space.sm;
+  const top = useSafeAreaInsets().top + space.xs;
   const notice = notices.current;
   // Every screen has its own offline banner, so it is announced here, once.
   useAnnouncement(connection.offline ? 'Offline' : null);
@@ -50,9 +50,11 @@ function Message({ message, tone }: Notice): ReactElement {
 }
 
 const useStyles = makeStyles(colors => ({
-  host: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center', pointerEvents: 'none' },
+  host: { position: 'absolute', left: space.sm, right: space.sm, alignItems: 'center', pointerEvents: 'none' },
   toast: {
-    maxWidth: '100%',
+    width: '100%',
+    maxWidth: COLUMN,
+    minHeight: 54,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
