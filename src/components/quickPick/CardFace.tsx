@@ -26,7 +26,7 @@ export const CardFace = observer(function CardFace({ pollId }: { pollId: string 
   const height = (window.height - CHROME) / (isSideBySide ? 1 : 2);
   // Less the padding that CardOption gives its text.
   const fontSize = isSideBySide ? fitText(texts, width - 32, height - 72) : fitText(texts, width - 84, height - 32);
-  const shape = { isSideBySide, width, fontSize: isLargeText ? undefined : fontSize };
+  const shape = { isSideBySide, fontSize: isLargeText ? undefined : fontSize };
   const isTight = height < 100 || (poll.question?.length ?? 0) > 60;
 
   return (

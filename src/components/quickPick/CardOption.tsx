@@ -5,24 +5,20 @@ import type { Option } from '../../../domain/wire/polls';
 import { EDGE, radius, space, useColors } from '../../utils/theme';
 import { optionName } from '../poll/optionView';
 import { ChoiceMark } from '../ui/ChoiceMark';
-import { Photo } from '../ui/Photo';
 import { Text } from '../ui/Text';
 import { LINE } from './fitText';
-
-/** A photo taller than this many widths would lose its subject to the crop. */
-const TALLEST_PHOTO = 2;
+import { WholePhoto } from './WholePhoto';
 
 interface Props {
   choice: Choice;
   option: Option;
   isSideBySide: boolean;
-  width: number;
   /** Left out when text takes the user's own large size. */
   fontSize?: number;
 }
 
 /** Its letter sits on the side that the card is swiped to. */
-export function CardOption({ choice, option, isSideBySide, width, fontSize }: Props): ReactElement {
+export function CardOption({ choice, option, isSideBySide, fontSize }: Props): ReactElement {
   const { soft, edge } = useColors()[choice];
   return (
     <View
@@ -32,8 +28,8 @@ export function CardOption({ choice, option, isSideBySide, width, fontSize }: Pr
       style={[styles.option, isSideBySide && styles.half, { backgroundColor: soft, borderColor: edge }]}
     >
       {option.kind === 'photo' ? (
-        <View style={[styles.photo, { maxHeight: width * TALLEST_PHOTO }]}>
-          <Photo photoPath={option.photoPath} />
+        <View style={styles.photo}>
+          <WholePhoto photoPath={option.photoPath} />
         </View>
       ) : (
         <Text

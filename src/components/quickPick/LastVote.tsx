@@ -1,6 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react';
-import { useDeferredValue } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { quickPick } from '../../utils/stores/quickPick';
 import { session } from '../../utils/stores/session';
@@ -11,12 +10,12 @@ import { optionName } from '../poll/optionView';
 import { VoterNotice } from '../poll/VoterNotice';
 import { ChoiceMark } from '../ui/ChoiceMark';
 import { Text } from '../ui/Text';
+import { useAfterFrame } from './useAfterFrame';
 import { agreementOn } from './wording';
 
 /** A strip under the deck that always keeps its height: the last vote's result, or how to begin. */
 export const LastVote = observer(function LastVote() {
-  // The swipe is drawn first, and the strip on the frame after it.
-  const lastVotedId = useDeferredValue(quickPick.lastVotedId);
+  const lastVotedId = useAfterFrame(quickPick.lastVotedId);
   return <View style={styles.strip}>{lastVotedId ? <Result pollId={lastVotedId} /> : <Hint />}</View>;
 });
 

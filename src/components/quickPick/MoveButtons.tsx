@@ -2,7 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { observer } from 'mobx-react';
-import { memo, useCallback, useDeferredValue, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import type { Choice } from '../../../domain/poll';
 import type { Poll } from '../../../domain/wire/polls';
@@ -13,6 +13,7 @@ import { optionName } from '../poll/optionView';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import type { Move } from './moves';
+import { useAfterFrame } from './useAfterFrame';
 import type { Play } from './usePlay';
 
 type PlayTop = (move: Move) => void;
@@ -20,8 +21,7 @@ type PlayTop = (move: Move) => void;
 /** The buttons that do what the swipes do. Their arrows teach the swipes. */
 export const MoveButtons = observer(function MoveButtons({ play }: Pick<Play, 'play'>) {
   const playTop: PlayTop = useCallback(move => void (quickPick.cards[0] && play(quickPick.cards[0], move)), [play]);
-  // Only the labels follow the top card, and they can wait until the swipe is drawn.
-  const poll = useDeferredValue(polls.confirmed(quickPick.cards[0] ?? ''));
+  const poll = useAfterFrame(polls.confirmed(quickPick.cards[0] ?? ''));
   return poll ? <Keys poll={poll} playTop={playTop} /> : null;
 });
 

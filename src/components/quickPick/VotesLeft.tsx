@@ -1,16 +1,16 @@
 import Zap from 'lucide-react-native/icons/zap';
 import { observer } from 'mobx-react';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { formatCount } from '../../utils/format/count';
 import { destinations } from '../../utils/stores/destinations';
 import { quickPick } from '../../utils/stores/quickPick';
 import { useLargeText } from '../../utils/theme';
 import { Chip } from '../ui/Chip';
+import { useAfterFrame } from './useAfterFrame';
 
 /** A free user's counter. */
 export const VotesLeft = observer(function VotesLeft() {
-  // The swipe is drawn first, and the count on the frame after it.
-  const votesLeft = useDeferredValue(quickPick.votesLeft);
+  const votesLeft = useAfterFrame(quickPick.votesLeft);
   return votesLeft === null ? null : <Counter votesLeft={votesLeft} />;
 });
 

@@ -26,14 +26,13 @@ function votersOf(id: string): PagedList<Voter> {
 }
 
 /** Who voted on the user's own poll. It keeps up with the live count. */
-export function useVoters(pollId: string, enabled: boolean): PagedList<Voter> {
+export function useVoters(pollId: string): PagedList<Voter> {
   const voters = useMemo(() => votersOf(pollId), [pollId]);
   useEffect(() => {
-    if (!enabled) return;
     void voters.load();
     return reaction(() => `${polls.confirmed(pollId)?.version} ${connection.offline}`, voters.load, {
       delay: RELOAD_AT_MOST_EVERY_MS,
     });
-  }, [voters, pollId, enabled]);
+  }, [voters, pollId]);
   return voters;
 }
