@@ -1,7 +1,7 @@
 import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pLimit from 'p-limit';
-import { SECOND } from '../clock';
+import { MINUTE, SECOND } from '../clock';
 
 /** Due work that is found from rows, so it survives restarts and can be shared by several processes. */
 export interface Job {
@@ -40,6 +40,7 @@ export function createJobs(jobs: Job[], onFault: OnFault): Jobs {
   const workers = jobs.map(job => {
     const inTurn = pLimit(1);
     let failing = false;
+    let reportedAt = 0;
 
     async function attempt(): Promise<boolean> {
       if (stopping.signal.aborted) return false;
@@ -48,8 +49,11 @@ export function createJobs(jobs: Job[], onFault: OnFault): Jobs {
         failing = false;
         return worked;
       } catch (error) {
-        // An outage is one report, however many tries it lasts.
-        if (!failing) onFault(error, job.name);
+        // Not on every try, yet not only once: a bug can follow an outage with no success in between.
+        if (!failing || performance.now() - reportedAt > MINUTE) {
+          reportedAt = performance.now();
+          onFault(error, job.name);
+        }
         failing = true;
         return false;
       }
