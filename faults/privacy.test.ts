@@ -1,3 +1,5 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { serveOnLoopback } from '../server/local/standIns/loopback';
 import { A_POLL, text } from '../server/testing/client';
@@ -11,11 +13,12 @@ const site = useSite();
 const WORD = 'marzipan';
 const WORDY_POLL = { ...A_POLL, question: `${WORD}?`, optionA: text(`${WORD} "cake"\n    at ${WORD} (x.js:1:1)`) };
 
-async function serveWithBugsnag() {
+async function serveWithBugsnag(changes = {}) {
   const reports: any[] = [];
   const bugsnag = await serveOnLoopback(app => app.post('/', async ({ body }) => String(reports.push(body))));
   onTestFinished(bugsnag.close);
   const server = await site.serve({
+    ...changes,
     LOG_LEVEL: 'debug',
     BUGSNAG_API_KEY: 'a'.repeat(32),
     BUGSNAG_NOTIFY_URL: bugsnag.url,
@@ -77,4 +80,20 @@ test('a database outage is logged as a warning, and reported to nobody', async (
   }
   expect(reports).toEqual([]);
   expect(server.output()).not.toContain(WORD);
+});
+
+test('an uncaught error is reported without its properties, and the process stops for its supervisor to restart', async () => {
+  const bug = join(site.folder, 'bug.cjs');
+  writeFileSync(
+    bug,
+    "process.on('SIGUSR2', async () => { throw Object.assign(new Error('A bug'), { body: process.env.BODY }); });",
+  );
+  const { server, reports } = await serveWithBugsnag({ NODE_OPTIONS: `--require "${bug}"`, BODY: WORD });
+  const [author, voter] = [await server.signUp(), await server.signUp()];
+  await site.ledger.vote(voter, await author.post());
+
+  expect(await server.kill('SIGUSR2')).toBe(1);
+  expect(reports).toMatchObject([{ events: [{ exceptions: [{ message: 'A bug' }] }] }]);
+  expect(server.output() + JSON.stringify(reports)).not.toContain(WORD);
+  await expectNothingLost(site);
 });

@@ -6,7 +6,7 @@ import type { Site } from './site';
 
 const AUTHORS = 2;
 export const FOLLOWERS = 5;
-const MOST_POLLS_EACH = 2000;
+const MOST_POLLS_EACH = 10_000;
 
 export interface Stage {
   /** The first two must be subscribers: they post, and the rest vote. */
