@@ -82,9 +82,9 @@ test('an expired sign-in leads back to Sign-in, and the draft waits', async ({ o
   await app.goTo('Create');
   await app.field('Option A').fill('Stay in');
   await server.advance(92 * 86_400);
-  await app.page.reload();
   await expect(app.text(/^Your sign-in expired/)).toBeVisible();
 
+  await app.page.reload();
   await app.signInAs('Sam');
   await app.goTo('Create');
   await expect(app.field('Option A')).toHaveValue('Stay in');
