@@ -151,6 +151,6 @@ test('a new poll shows at the top of a list that was already open', async ({ ope
   await app.button('Post').tap();
   await app.button('Back').tap();
   await app.goTo('Profile');
-  await expect(app.text('Beach')).toBeVisible();
+  await expect(app.text('Beach')).toBeInViewport();
   await expect(app.page.getByTestId('poll-list').last()).toHaveJSProperty('scrollTop', 0);
 });

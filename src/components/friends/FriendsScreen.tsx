@@ -1,4 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import { observer } from 'mobx-react';
 import { useCallback, useState } from 'react';
@@ -12,6 +11,7 @@ import { useHandleSearch, type ContactMatches } from '../../utils/stores/findPeo
 import { friends } from '../../utils/stores/friends';
 import type { Remote } from '../../utils/stores/Remote';
 import { space, useLargeText } from '../../utils/theme';
+import { useAfterFocus } from '../ui/afterFrame';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
@@ -38,7 +38,7 @@ export const FriendsScreen = observer(function FriendsScreen() {
   const [typed, setTyped] = useState('');
   const [matches, setMatches] = useState<ContactMatches | null>(null);
   const search = useHandleSearch(typed.slice(0, HANDLE_MAX * 2));
-  useFocusEffect(useCallback(() => void friends.reload(), []));
+  useAfterFocus(useCallback(() => void friends.reload(), []));
 
   const groups = search ? [{ title: 'People', people: search.value ?? [], showStanding: true }] : circleGroups(matches);
   const isEmpty = groups.every(group => group.people.length === 0);

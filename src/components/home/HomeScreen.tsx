@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react';
-import { memo, useDeferredValue, useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Audience } from '../../../domain/poll';
 import { feeds } from '../../utils/stores/feeds';
@@ -7,6 +7,7 @@ import type { PollList as Polls } from '../../utils/stores/PollList';
 import { space, useLargeText } from '../../utils/theme';
 import { FriendsButton } from '../friends/FriendsButton';
 import { AUDIENCE_SEGMENTS } from '../poll/audiences';
+import { useAfterFrame } from '../ui/afterFrame';
 import { OfflineBanner } from '../ui/OfflineBanner';
 import { Pickle } from '../ui/Pickle';
 import { Screen } from '../ui/Screen';
@@ -19,7 +20,7 @@ import { PollList } from './PollList';
 export const HomeScreen = observer(function HomeScreen() {
   const { scope, category, current, dailyId } = feeds;
   // The control that was tapped paints first, and the cards follow.
-  const shown = useDeferredValue(useMemo(() => ({ scope, category, list: current }), [scope, category, current]));
+  const shown = useAfterFrame(useMemo(() => ({ scope, category, list: current }), [scope, category, current]));
   const hasRoomForMascot = !useLargeText();
   const heading = (
     <>

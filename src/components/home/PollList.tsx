@@ -1,4 +1,4 @@
-import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { observer } from 'mobx-react';
 import { useCallback, useMemo, useRef, type ReactElement } from 'react';
@@ -7,6 +7,7 @@ import type { PollList as Polls } from '../../utils/stores/PollList';
 import { space, useColors } from '../../utils/theme';
 import { PollCard } from '../poll/PollCard';
 import { PollSkeleton } from '../poll/PollSkeleton';
+import { useAfterFocus } from '../ui/afterFrame';
 import { ErrorState } from '../ui/ErrorState';
 import { ListFooter } from '../ui/ListFooter';
 import { useWatchesOnScreen } from './useWatchesOnScreen';
@@ -22,9 +23,6 @@ interface Props {
 /** A card that only flies past is not worth a watch. */
 const IN_VIEW = { itemVisiblePercentThreshold: 1, minimumViewTime: 100 };
 
-/** New polls keep the reader's place, unless the reader is at the top. */
-const SHOW_NEW_AT_TOP = { autoscrollToTopThreshold: 0 };
-
 function renderCard({ item }: { item: string }): ReactElement {
   return (
     <View style={styles.card}>
@@ -37,10 +35,15 @@ function renderCard({ item }: { item: string }): ReactElement {
 export const PollList = observer(function PollList({ list, header, pinnedId, empty }: Props) {
   const { accent, surface } = useColors();
   const { ids } = list;
-  const data = useMemo(() => (pinnedId ? [pinnedId, ...ids] : ids), [pinnedId, ids]);
   const scroller = useRef<FlashListRef<string>>(null);
+  const data = useMemo(() => {
+    // FlashList keeps the reader's place, which at the top would hide new polls. This skips that for one render.
+    const shown = scroller.current;
+    if (shown && shown.getAbsoluteLastScrollOffset() <= 0) shown.prepareForLayoutAnimationRender();
+    return pinnedId ? [pinnedId, ...ids] : ids;
+  }, [pinnedId, ids]);
 
-  useFocusEffect(useCallback(() => void list.load(), [list]));
+  useAfterFocus(useCallback(() => void list.load(), [list]));
   // Tapping the current tab again refreshes without a gesture.
   const toTop = useCallback(() => {
     scroller.current?.scrollToOffset({ offset: 0, animated: true });
@@ -57,7 +60,6 @@ export const PollList = observer(function PollList({ list, header, pinnedId, emp
       renderItem={renderCard}
       viewabilityConfig={IN_VIEW}
       onViewableItemsChanged={useWatchesOnScreen(data)}
-      maintainVisibleContentPosition={SHOW_NEW_AT_TOP}
       onEndReached={list.loadMore}
       onEndReachedThreshold={2}
       refreshControl={

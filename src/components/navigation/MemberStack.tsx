@@ -9,12 +9,12 @@ import { NotificationSettingsScreen } from '../profile/NotificationSettingsScree
 import { BlockedScreen } from '../safety/BlockedScreen';
 import { PaywallScreen } from '../subscription/PaywallScreen';
 import { SubscriptionScreen } from '../subscription/SubscriptionScreen';
-import { AS_SHEET, Stack, stackScene, useStackOptions } from './stack';
+import { AS_SHEET, Stack, useStackOptions } from './stack';
 import { Tabs } from './Tabs';
 
 export function MemberStack(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={useStackOptions()} screenLayout={stackScene}>
+    <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="PollDetail" component={PollDetailScreen} getId={({ params }) => params.id} />
       <Stack.Screen name="Friends" component={FriendsScreen} />

@@ -5,7 +5,7 @@ import { HomeScreen } from '../home/HomeScreen';
 import { ProfileScreen } from '../profile/ProfileScreen';
 import { QuickPickScreen } from '../quickPick/QuickPickScreen';
 import type { TabRoutes } from './routes';
-import { Scene } from './Scene';
+import { TabScene } from './TabScene';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -14,7 +14,7 @@ export function Tabs(): ReactElement {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <Scene isTab>{children}</Scene>}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={props => <TabBar {...props} />}
     >
       <Tab.Screen name="Home" component={HomeScreen} />

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { LegalScreen } from '../auth/LegalScreen';
 import { ProfileSetupScreen } from '../auth/ProfileSetupScreen';
 import { SignInScreen } from '../auth/SignInScreen';
-import { AS_SHEET, Stack, stackScene, useStackOptions } from './stack';
+import { AS_SHEET, Stack, useStackOptions } from './stack';
 
 export function WelcomeStack({ isSignedIn }: { isSignedIn: boolean }): ReactElement {
   return (
-    <Stack.Navigator screenOptions={useStackOptions()} screenLayout={stackScene}>
+    <Stack.Navigator screenOptions={useStackOptions()}>
       {isSignedIn ? (
         <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
       ) : (

@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import type { Poll } from '../../../domain/wire/polls';
 import { formatCount } from '../../utils/format/count';
 import { space, TOUCH } from '../../utils/theme';
+import { useAfterFrame } from '../ui/afterFrame';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { FollowButton } from './FollowButton';
@@ -16,6 +17,7 @@ interface Props {
 }
 
 export function PollCardFooter({ poll, offersFollow, onOpen }: Props): ReactElement {
+  const isOfferDrawn = useAfterFrame(offersFollow);
   const color = poll.isDaily ? 'onBrineMuted' : 'muted';
   const total = poll.votesA + poll.votesB;
   const votes = total === 0 && poll.status === 'open' ? 'No votes yet' : formatCount(total, 'vote');
@@ -34,7 +36,7 @@ export function PollCardFooter({ poll, offersFollow, onOpen }: Props): ReactElem
         </Text>
         <Icon icon={ChevronRight} color={color} size={16} />
       </Pressable>
-      {offersFollow && poll.status === 'open' && <FollowButton poll={poll} small />}
+      {isOfferDrawn && offersFollow && poll.status === 'open' && <FollowButton poll={poll} small />}
     </View>
   );
 }

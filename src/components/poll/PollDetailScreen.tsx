@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { polls } from '../../utils/stores/polls';
 import { useWatchedPoll } from '../../utils/stores/useWatchedPoll';
 import type { ScreenProps } from '../navigation/routes';
+import { afterFrame } from '../ui/afterFrame';
 import { OfflineBanner } from '../ui/OfflineBanner';
 import { Screen, ScrollScreen } from '../ui/Screen';
 import { AbsentPoll } from './AbsentPoll';
@@ -13,7 +14,7 @@ import { PollDetail } from './PollDetail';
 export const PollDetailScreen = observer(function PollDetailScreen({ route }: ScreenProps<'PollDetail'>) {
   const { id, from, prompt } = route.params;
   const poll = useWatchedPoll(id, useIsFocused() && !polls.isMissing(id));
-  useEffect(() => void polls.load(id), [id]);
+  useEffect(() => afterFrame(() => void polls.load(id)), [id]);
 
   const frame = { title: 'Poll', back: true, banner: <OfflineBanner /> };
   if (!poll || poll.status === 'deleted') {

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { watchPoll } from '../../utils/stores/live';
 import { quickPick } from '../../utils/stores/quickPick';
 import { space } from '../../utils/theme';
+import { afterFrame } from '../ui/afterFrame';
 import { BlankCard } from './BlankCard';
 import { NoCards } from './NoCards';
 import { SwipeCard } from './SwipeCard';
@@ -22,7 +23,7 @@ export const Deck = observer(function Deck({ flying, play, children }: PropsWith
 
   // A watched card leaves the deck by itself when its poll closes or is removed.
   const watchedId = useIsFocused() ? cards[0] : undefined;
-  useEffect(() => (watchedId ? watchPoll(watchedId) : undefined), [watchedId]);
+  useEffect(() => (watchedId ? afterFrame(() => watchPoll(watchedId)) : undefined), [watchedId]);
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   useEffect(() => {
     if (scrolls) scroller.current?.scrollTo({ y: 0, animated: false });

@@ -10,7 +10,7 @@ import { optionName } from '../poll/optionView';
 import { VoterNotice } from '../poll/VoterNotice';
 import { ChoiceMark } from '../ui/ChoiceMark';
 import { Text } from '../ui/Text';
-import { useAfterFrame } from './useAfterFrame';
+import { useAfterFrame } from '../ui/afterFrame';
 import { agreementOn } from './wording';
 
 /** A strip under the deck that always keeps its height: the last vote's result, or how to begin. */

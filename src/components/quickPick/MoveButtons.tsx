@@ -13,7 +13,7 @@ import { optionName } from '../poll/optionView';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import type { Move } from './moves';
-import { useAfterFrame } from './useAfterFrame';
+import { useAfterFrame } from '../ui/afterFrame';
 import type { Play } from './usePlay';
 
 type PlayTop = (move: Move) => void;

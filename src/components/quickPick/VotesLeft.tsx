@@ -6,7 +6,7 @@ import { destinations } from '../../utils/stores/destinations';
 import { quickPick } from '../../utils/stores/quickPick';
 import { useLargeText } from '../../utils/theme';
 import { Chip } from '../ui/Chip';
-import { useAfterFrame } from './useAfterFrame';
+import { useAfterFrame } from '../ui/afterFrame';
 
 /** A free user's counter. */
 export const VotesLeft = observer(function VotesLeft() {

@@ -1,0 +1,31 @@
+import type { CSSProperties, ReactNode } from 'react';
+
+const SHOWN: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  display: 'flex',
+  flexDirection: 'column',
+  contain: 'strict',
+};
+// This keeps a list's scroll position, unlike `display`, and restyles nothing inside, unlike `visibility` and `inert`.
+const COVERED: CSSProperties = { ...SHOWN, contentVisibility: 'hidden' };
+
+interface Props {
+  isCovered: boolean;
+  isUnderSheet?: boolean;
+  children: ReactNode;
+}
+
+/** A screen in the page. One that is not on top is out of reach of the Tab key and of screen readers. */
+export function Layer({ isCovered, isUnderSheet, children }: Props): ReactNode {
+  return (
+    <div
+      aria-hidden={isCovered || undefined}
+      data-covered={isCovered || undefined}
+      inert={isUnderSheet}
+      style={isCovered ? COVERED : SHOWN}
+    >
+      {children}
+    </div>
+  );
+}
