@@ -6,9 +6,6 @@ import type { Routes } from './routes';
 import { useBrowserHistory } from './useBrowserHistory';
 import { useDestinations } from './useDestinations';
 
-/** Home is always at the bottom, so Back from a link or a push leads there. */
-const HOME = { routes: [{ name: 'Tabs' }] };
-
 export function MemberNavigation({ theme }: { theme: Theme }): ReactElement {
   const navigation = useNavigationContainerRef<Routes>();
   const [isReady, setIsReady] = useState(false);
@@ -17,8 +14,7 @@ export function MemberNavigation({ theme }: { theme: Theme }): ReactElement {
     <NavigationContainer
       ref={navigation}
       theme={theme}
-      initialState={HOME}
-      linking={useBrowserHistory()}
+      {...useBrowserHistory()}
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
     >

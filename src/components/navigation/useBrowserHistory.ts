@@ -1,7 +1,7 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import type { InitialState, LinkingOptions } from '@react-navigation/native';
 import type { Routes } from './routes';
 
-/** A phone has no address bar. Its links arrive through `destinations`, as a browser's first address does. */
-export function useBrowserHistory(): LinkingOptions<Routes> | undefined {
-  return undefined;
+/** A phone has no address bar. Its links arrive through `destinations`, as a browser's do. */
+export function useBrowserHistory(): { linking?: LinkingOptions<Routes>; initialState?: InitialState } {
+  return {};
 }

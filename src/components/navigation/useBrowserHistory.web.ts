@@ -1,5 +1,5 @@
-import type { LinkingOptions } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { getStateFromPath, type InitialState, type LinkingOptions } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import type { Routes } from './routes';
 
 const ADDRESSES: LinkingOptions<Routes> = {
@@ -23,9 +23,20 @@ const ADDRESSES: LinkingOptions<Routes> = {
   },
 };
 
-/** Gives each screen an address, so that the browser's Back button works. */
-export function useBrowserHistory(): LinkingOptions<Routes> | undefined {
+/** Home is always at the bottom, so Back from a link leads there. */
+const HOME = { routes: [{ name: 'Tabs' }] };
+
+/** An address with parameters is a link, which `destinations` checks and opens. */
+const WITHOUT_PARAMETERS = /^\/app\/[a-z-]+$/;
+
+function stateAt(path: string): InitialState {
+  return (WITHOUT_PARAMETERS.test(path) && getStateFromPath(path, ADDRESSES.config)) || HOME;
+}
+
+/** Gives each screen an address, so that the browser's Back and Reload buttons work. */
+export function useBrowserHistory(): { linking?: LinkingOptions<Routes>; initialState?: InitialState } {
+  const [initialState] = useState(() => stateAt(window.location.pathname));
   // Whoever signs in next must not inherit the last screen.
   useEffect(() => () => window.history.replaceState(null, '', '/app/'), []);
-  return ADDRESSES;
+  return { linking: ADDRESSES, initialState };
 }
