@@ -7,6 +7,7 @@ import { space } from '../../utils/theme';
 import { ChoiceMark } from '../ui/ChoiceMark';
 import { IconButton } from '../ui/IconButton';
 import { Photo } from '../ui/Photo';
+import { useCloseOnLeave } from '../ui/useCloseOnLeave';
 
 interface Props {
   choice: Choice;
@@ -17,6 +18,7 @@ interface Props {
 export function PhotoViewer({ choice, photoPath, onClose }: Props): ReactElement {
   const { top } = useSafeAreaInsets();
   const label = `Photo ${choice}`;
+  useCloseOnLeave(true, onClose);
   return (
     <Modal statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
       <StatusBar barStyle="light-content" />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Modal } from 'react-native';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
+import { useCloseOnLeave } from './useCloseOnLeave';
 
 interface Props extends SheetPanelProps {
   visible: boolean;
@@ -10,6 +11,7 @@ interface Props extends SheetPanelProps {
 
 /** A sheet over the whole app. It covers toasts, so show its errors inside it. */
 export function Sheet({ visible, onDismiss, ...panel }: Props): ReactElement {
+  useCloseOnLeave(visible, panel.onClose);
   return (
     <Modal
       visible={visible}
