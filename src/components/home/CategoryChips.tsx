@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { CATEGORIES } from '../../../domain/poll';
 import { feeds } from '../../utils/stores/feeds';
 import { space } from '../../utils/theme';
@@ -12,7 +12,8 @@ export const CategoryChips = observer(function CategoryChips() {
       horizontal
       role="group"
       aria-label="Show a category first"
-      showsHorizontalScrollIndicator={false}
+      // A mouse cannot swipe the row, so it needs the bar.
+      showsHorizontalScrollIndicator={Platform.OS === 'web'}
       style={styles.scroller}
       contentContainerStyle={styles.row}
     >
