@@ -59,3 +59,8 @@ input:not([type='checkbox']):focus-visible {
 textarea {
   field-sizing: content;
 }
+
+/* The parent of a list's cells, which FlashList gives no way to style. */
+div:has(> [style*='reading-order']) {
+  reading-flow: source-order;
+}

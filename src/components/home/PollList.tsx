@@ -10,6 +10,7 @@ import { PollSkeleton } from '../poll/PollSkeleton';
 import { useAfterFocus } from '../ui/afterFrame';
 import { ErrorState } from '../ui/ErrorState';
 import { ListFooter } from '../ui/ListFooter';
+import { ListCell } from './ListCell';
 import { useWatchesOnScreen } from './useWatchesOnScreen';
 
 interface Props {
@@ -58,6 +59,7 @@ export const PollList = observer(function PollList({ list, header, pinnedId, emp
       data={data}
       keyExtractor={id => id}
       renderItem={renderCard}
+      CellRendererComponent={ListCell}
       viewabilityConfig={IN_VIEW}
       onViewableItemsChanged={useWatchesOnScreen(data)}
       onEndReached={list.loadMore}
