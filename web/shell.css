@@ -64,3 +64,8 @@ textarea {
 div:has(> [style*='reading-order']) {
   reading-flow: source-order;
 }
+
+* {
+  scrollbar-width: thin;
+  scrollbar-color: gray transparent;
+}
