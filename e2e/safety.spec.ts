@@ -51,3 +51,22 @@ test('ruling 29: blocks of a named user and an anonymous author are listed apart
   await app.goTo('Home');
   await expect(app.card(poll)).toBeVisible();
 });
+
+test('ruling 28: a Quick Pick card can be reported without a vote, and leaves the deck', async ({
+  openApp,
+  people,
+}) => {
+  const [ada, sam] = [await people.add('Ada'), await people.add('Sam')];
+  const poll = await ada.post({ question: 'Is this rude?' });
+  const app = await openApp(sam);
+  await app.goTo('Quick Pick');
+  const topCard = app.page.getByTestId('top-card');
+  await expect(topCard).toContainText('Is this rude?');
+  await app.button('Report or block').tap();
+  await app.button('Report poll').tap();
+  await app.radio('Spam').tap();
+  await app.button('Send report').tap();
+
+  await expect(topCard).toContainText('Daily Poll');
+  expect(await sam.read(poll)).toMatchObject({ myVote: null });
+});

@@ -10,6 +10,7 @@ import { Screen } from '../ui/Screen';
 import { Deck } from './Deck';
 import { LastVote } from './LastVote';
 import { MoveButtons } from './MoveButtons';
+import { ReportButton } from './ReportButton';
 import { usePlay } from './usePlay';
 import { VotesLeft } from './VotesLeft';
 
@@ -22,6 +23,13 @@ function keepDealing(): () => void {
     { fireImmediately: true },
   );
 }
+
+const ACTIONS = (
+  <>
+    <VotesLeft />
+    <ReportButton />
+  </>
+);
 
 export function QuickPickScreen(): ReactElement {
   const { flying, play } = usePlay();
@@ -36,7 +44,7 @@ export function QuickPickScreen(): ReactElement {
   );
   return (
     <View style={styles.clip}>
-      <Screen title="Quick Pick" actions={<VotesLeft />} banner={<OfflineBanner />}>
+      <Screen title="Quick Pick" actions={ACTIONS} banner={<OfflineBanner />}>
         <Deck flying={flying} play={play}>
           {isLargeText && controls}
         </Deck>

@@ -1,0 +1,28 @@
+import Flag from 'lucide-react-native/icons/flag';
+import { observer } from 'mobx-react';
+import { computed } from 'mobx';
+import { useState } from 'react';
+import type { Poll } from '../../../domain/wire/polls';
+import { polls } from '../../utils/stores/polls';
+import { quickPick } from '../../utils/stores/quickPick';
+import { PollSafetyMenu } from '../safety/PollSafetyMenu';
+import { IconButton } from '../ui/IconButton';
+
+/** The menu stays with the card that was on top at the tap, whatever the deck does meanwhile. */
+export const ReportButton = observer(function ReportButton() {
+  const [poll, setPoll] = useState<Poll>();
+  const [isOpen, setIsOpen] = useState(false);
+  const hasCard = computed(() => quickPick.cards.length > 0).get();
+
+  function open(): void {
+    setPoll(polls.get(quickPick.cards[0] ?? ''));
+    setIsOpen(true);
+  }
+
+  return (
+    <>
+      {hasCard && <IconButton icon={Flag} label="Report or block" onPress={open} />}
+      {poll && <PollSafetyMenu poll={poll} visible={isOpen} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+});
