@@ -44,6 +44,12 @@ test.each(['1', "'", '%00', '%ff', 'x'.repeat(500), '..%2f..'])('the malformed i
     expect((await user.send('GET', path)).body.error).toBe('not_found');
 });
 
+test('a mistyped address is a page for a browser, and an error for any other client', async () => {
+  const page = await server.visitor.send('GET', '/nope', undefined, { accept: 'text/html,*/*' });
+  expect(page).toMatchObject({ status: 404, body: expect.stringContaining('href="/app/"') });
+  expect((await server.visitor.send('GET', '/nope')).body.error).toBe('not_found');
+});
+
 test('no value in any field of any route gets anything but success or a documented refusal', async () => {
   const odd = fc.oneof(
     fc.constantFrom(

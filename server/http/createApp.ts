@@ -6,6 +6,8 @@ import type { Clock } from '../clock';
 import type { Database } from '../db/database';
 import type { OnFault } from '../jobs/jobs';
 import { VERSION } from '../packageFiles';
+import { MISSING_PAGE } from '../pages/missingPage';
+import { sendPage } from '../pages/page';
 import { answerErrors } from './errorAnswers';
 import { parseJsonBodies } from './jsonBody';
 import { LIMITS } from './limits';
@@ -46,8 +48,9 @@ export async function createApp({
   app.server.maxConnections = LIMITS.connections;
   compileSchemas(app);
   app.setErrorHandler(answerError);
-  app.setNotFoundHandler(() => {
-    throw notFound();
+  app.setNotFoundHandler((request, reply) => {
+    if (!request.headers.accept?.startsWith('text/html')) throw notFound();
+    return sendPage(reply.code(404), MISSING_PAGE);
   });
   app.decorateRequest('bearer', null).decorateRequest('viewer', null);
   parseJsonBodies(app);
