@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Poll } from '../../../domain/wire/polls';
+import { formatCount } from '../../utils/format/count';
 import { makeStyles, radius, space, useLargeText } from '../../utils/theme';
 import { Pickle } from '../ui/Pickle';
 import { Text } from '../ui/Text';
@@ -10,7 +11,7 @@ import { verdictOf } from './optionView';
 function detailOf(poll: Poll): string {
   if (poll.winner === 'A' || poll.winner === 'B') {
     const option = poll[`option${poll.winner}`];
-    return option?.kind === 'text' ? option.text : `Photo ${poll.winner}`;
+    return option?.kind === 'text' ? option.text : `By ${formatCount(Math.abs(poll.votesA - poll.votesB), 'vote')}`;
   }
   return poll.votesA === 0 ? 'Nobody voted in time.' : 'Split right down the middle.';
 }

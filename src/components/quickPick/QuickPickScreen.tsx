@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { quickPick } from '../../utils/stores/quickPick';
 import { session } from '../../utils/stores/session';
-import { useLargeText } from '../../utils/theme';
+import { space, useLargeText } from '../../utils/theme';
 import { useAfterFocus } from '../ui/afterFrame';
 import { OfflineBanner } from '../ui/OfflineBanner';
 import { Screen } from '../ui/Screen';
@@ -24,13 +24,6 @@ function keepDealing(): () => void {
   );
 }
 
-const ACTIONS = (
-  <>
-    <VotesLeft />
-    <ReportButton />
-  </>
-);
-
 export function QuickPickScreen(): ReactElement {
   const { flying, play } = usePlay();
   useAfterFocus(keepDealing);
@@ -40,11 +33,22 @@ export function QuickPickScreen(): ReactElement {
     <>
       <MoveButtons play={play} />
       <LastVote />
+      {isLargeText && (
+        <View style={styles.report}>
+          <ReportButton />
+        </View>
+      )}
+    </>
+  );
+  const actions = (
+    <>
+      <VotesLeft />
+      {!isLargeText && <ReportButton />}
     </>
   );
   return (
     <View style={styles.clip}>
-      <Screen title="Quick Pick" actions={ACTIONS} banner={<OfflineBanner />}>
+      <Screen title="Quick Pick" actions={actions} banner={<OfflineBanner />}>
         <Deck flying={flying} play={play}>
           {isLargeText && controls}
         </Deck>
@@ -54,5 +58,8 @@ export function QuickPickScreen(): ReactElement {
   );
 }
 
-// A card that flies off must not widen a browser's page.
-const styles = StyleSheet.create({ clip: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  // A card that flies off must not widen a browser's page.
+  clip: { flex: 1, overflow: 'hidden' },
+  report: { alignItems: 'center', paddingBottom: space.md },
+});

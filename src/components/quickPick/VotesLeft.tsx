@@ -1,12 +1,15 @@
 import Zap from 'lucide-react-native/icons/zap';
 import { observer } from 'mobx-react';
 import { memo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { formatCount } from '../../utils/format/count';
 import { destinations } from '../../utils/stores/destinations';
 import { quickPick } from '../../utils/stores/quickPick';
 import { useLargeText } from '../../utils/theme';
 import { Chip } from '../ui/Chip';
 import { useAfterFrame } from '../ui/afterFrame';
+
+const ROOM_FOR_FULL_LABEL = 370;
 
 /** A free user's counter. */
 export const VotesLeft = observer(function VotesLeft() {
@@ -15,13 +18,14 @@ export const VotesLeft = observer(function VotesLeft() {
 });
 
 const Counter = memo(function Counter({ votesLeft }: { votesLeft: number }) {
-  const isLargeText = useLargeText();
+  const isNarrow = useWindowDimensions().width < ROOM_FOR_FULL_LABEL;
+  const isBrief = useLargeText() || isNarrow;
   return (
     <Chip
       role="button"
       label={`${formatCount(votesLeft, 'vote')} left today`}
-      title={isLargeText ? `${votesLeft} left` : `${votesLeft} left today`}
-      icon={isLargeText ? undefined : Zap}
+      title={isBrief ? `${votesLeft} left` : `${votesLeft} left today`}
+      icon={isBrief ? undefined : Zap}
       selected={false}
       onPress={() => destinations.open({ screen: 'Paywall', reason: 'quickPickVotes' })}
     />
