@@ -22,3 +22,13 @@ test('an address that names no screen opens Home', async ({ openApp, people }) =
     await expect((await openApp(ada, { path })).text('Daily Poll')).toBeVisible();
   }
 });
+
+test("a sheet leaves with its screen on the browser's Back", async ({ openApp, people }) => {
+  const app = await openApp(await people.add('Ada'));
+  await app.goTo('Profile');
+  await app.button('Settings').tap();
+  await expect(app.button('Sign out')).toBeVisible();
+  await app.page.goBack();
+  await expect(app.text('Daily Poll')).toBeVisible();
+  await expect(app.button('Sign out')).toHaveCount(0);
+});
