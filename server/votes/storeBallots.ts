@@ -44,14 +44,18 @@ export interface Outcome extends VotingRecord {
 const { placeholder } = sql;
 const now = sql`${placeholder('now')}::timestamptz`;
 
+// A poll past its time is read without a lock, or a flood of late votes would keep the closing job out.
+const votedOn = sql`select id, author_id, audience, hidden, status, closes_at, votes_a, votes_b, version
+  from polls where id = any(${placeholder('distinctPolls')}::uuid[])`;
+
 // Each lock waits on a count of the step before, which forces the order: polls, users, allowances.
 // A locked row is read as it is now, not as it was when the statement began.
 const store = statement<Record<string, unknown>, Outcome>(
   'store_ballots',
   sql`
   with poll as materialized (
-    select id, author_id, audience, hidden, status, closes_at, votes_a, votes_b, version
-    from polls where id = any(${placeholder('distinctPolls')}::uuid[]) order by id for no key update
+    select * from (${votedOn} and closes_at > ${now} order by id for no key update) running
+    union all ${votedOn} and closes_at <= ${now}
   ), ballot as materialized (
     select * from unnest(
       ${placeholder('voters')}::uuid[], ${placeholder('tokenHashes')}::text[], ${placeholder('polls')}::uuid[],

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { polls } from '../polls/tables';
-import { useServer } from '../testing/testServer';
+import { POSTGRES_URL, useServer } from '../testing/testServer';
 import { votes } from './tables';
 
 const server = useServer();
@@ -73,6 +73,20 @@ test('ruling 6: 200 simultaneous votes that race the close leave a tally equal t
   expect(new Map(stored.map(vote => [vote.voterId, vote.choice]))).toEqual(acknowledged);
   expect(stored.length).toBeGreaterThan(0);
 });
+
+// The embedded database has one connection, so nothing there can hold a lock against another.
+test.runIf(POSTGRES_URL)(
+  'ruling 6: a late vote takes no lock on its poll, so it cannot hold up the close',
+  async () => {
+    const [author, voter] = await server.signUpMany(2);
+    const poll = await author.post();
+    await server.db.transaction(async tx => {
+      await tx.select().from(polls).where(eq(polls.id, poll.id)).for('update');
+      server.clock.advance(3600_000);
+      expect((await voter.vote(poll)).body.error).toBe('closed');
+    });
+  },
+);
 
 async function manyPolls(count: number) {
   const author = await server.signUp();
