@@ -1,7 +1,8 @@
 import { sql } from 'drizzle-orm';
 import type { Status, Tally, Winner } from '../../domain/poll';
+import { isMember } from '../accounts/people';
 import { isLiveSession } from '../accounts/sessions';
-import { lastSignOut, sessions } from '../accounts/tables';
+import { lastSignOut, sessions, users } from '../accounts/tables';
 import { statement } from '../db/statement';
 import { polls } from '../polls/tables';
 import { canSee } from '../polls/visibility';
@@ -12,8 +13,8 @@ export interface PollState extends Tally {
   status: Status | null;
   version: number;
   winner: Winner | null;
-  /** Everyone may see it, so its watchers need no check. */
-  isPublic: boolean;
+  /** Everyone may see it, or it went with its author, whose friends must still hear of that. */
+  isForAllWatchers: boolean;
 }
 
 const { placeholder } = sql;
@@ -23,7 +24,8 @@ const now = sql`${placeholder('now')}::timestamptz`;
 export const readChanges = statement<{ ids: string[]; versions: number[]; statuses: string[] }, PollState>(
   'live_changes',
   sql`select known.id as "pollId", polls.status, polls.version, votes_a as "votesA", votes_b as "votesB", winner,
-        coalesce(${canSee(null)}, false) as "isPublic"
+        polls.id is null or ${canSee(null)} or (polls.status = 'deleted' and not exists (
+          select from ${users} where ${users.id} = polls.author_id and ${isMember} offset 0)) as "isForAllWatchers"
       from unnest(${placeholder('ids')}::uuid[], ${placeholder('versions')}::int[], ${placeholder('statuses')}::text[])
         as known (id, version, status)
       left join ${polls} on polls.id = known.id

@@ -50,9 +50,7 @@ export function createWatches(io: LiveServer, db: Db, clock: Clock): Watches {
 
   /** Access is read after the counts, so nobody is told of a vote that was cast after they lost it. */
   async function publish(changes: PollState[]): Promise<void> {
-    const isOpenToAll = (state: PollState): boolean =>
-      state.status === null ? published.get(state.pollId)?.isPublic === true : state.isPublic;
-    const doubtful = changes.filter(state => !isOpenToAll(state)).flatMap(state => watchersOf(state.pollId));
+    const doubtful = changes.filter(state => !state.isForAllWatchers).flatMap(state => watchersOf(state.pollId));
     const allowed = await permitted(doubtful);
     for (const watch of doubtful) if (!allowed.has(watch)) void watch.socket.leave(watch.pollId);
 
