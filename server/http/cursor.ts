@@ -5,8 +5,12 @@ export function writeCursor(parts: (string | number)[]): string {
   return Buffer.from(parts.join('/')).toString('base64url');
 }
 
+export function badCursor(): Refusal {
+  return new Refusal('invalid', 'cursor: use the nextCursor of the page before.', { field: 'cursor' });
+}
+
 export function readCursor<T>(cursor: string, parts: z.ZodType<T>): T {
   const read = parts.safeParse(Buffer.from(cursor, 'base64url').toString().split('/'));
   if (read.success) return read.data;
-  throw new Refusal('invalid', 'cursor: use the nextCursor of the page before.', { field: 'cursor' });
+  throw badCursor();
 }

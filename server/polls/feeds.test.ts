@@ -101,3 +101,8 @@ test.each(['nonsense', '%00', Buffer.from('0/1/not-an-id').toString('base64url')
     });
   },
 );
+
+test('a cursor from past the chosen category is invalid without that category', async () => {
+  const { nextCursor } = await viewer.get('/feed?scope=public&category=Work');
+  expect((await viewer.send('GET', `/feed?scope=public&cursor=${nextCursor}`)).body.error).toBe('invalid');
+});

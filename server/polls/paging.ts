@@ -2,7 +2,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { id } from '../../domain/wire/common';
 import type { Poll, PollPage } from '../../domain/wire/polls';
-import { readCursor, writeCursor } from '../http/cursor';
+import { badCursor, readCursor, writeCursor } from '../http/cursor';
 import { polls } from './tables';
 
 export const PAGE_SIZE = 20;
@@ -40,17 +40,11 @@ export const CLOSING_FIRST = order('closesAt', 'asc', 1970);
 /** One stretch of a list, such as the chosen category. */
 export type Stretch = (from: Position) => Promise<Poll[]>;
 
-const cursorParts = z.tuple([
-  z
-    .string()
-    .regex(/^[01]$/)
-    .transform(Number),
-  z
-    .string()
-    .regex(/^\d{1,14}$/)
-    .transform(ms => new Date(Number(ms))),
-  id,
-]);
+const digits = z
+  .string()
+  .regex(/^\d{1,14}$/)
+  .transform(Number);
+const cursorParts = z.tuple([digits, digits.transform(ms => new Date(ms)), id]);
 
 /** Pages through stretches in turn. A cursor is a stretch, a time and an id, so new polls shift nothing. */
 export async function pageThrough(
@@ -59,6 +53,7 @@ export async function pageThrough(
   cursor: string | undefined,
 ): Promise<PollPage> {
   const [first, time, lastId] = cursor ? readCursor(cursor, cursorParts) : [0, start.time, start.id];
+  if (first >= stretches.length) throw badCursor();
   const found: { stretch: number; poll: Poll }[] = [];
 
   for (const [stretch, read] of stretches.entries()) {
