@@ -4,7 +4,7 @@ import type { Db } from '../db/database';
 import { Refusal } from '../http/refusal';
 import { friendRequests, friends } from './tables';
 
-export const MAX_FRIENDS = 5000;
+const MAX_FRIENDS = 5000;
 
 function eitherWay(from: PgColumn, to: PgColumn, a: string, b: string): SQL | undefined {
   return or(and(eq(from, a), eq(to, b)), and(eq(from, b), eq(to, a)));

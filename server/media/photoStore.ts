@@ -3,7 +3,7 @@ import { dirname, join } from 'node:path';
 import { notFound } from '../http/refusal';
 import { openPhotoFolder, type FolderOptions } from './photoFolder';
 
-export const PHOTO_SIZES = ['full', 'card'] as const;
+const PHOTO_SIZES = ['full', 'card'] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];
 export type PhotoFiles = Record<PhotoSize, Buffer>;
 
