@@ -37,3 +37,9 @@ test('clearing takes out only what is still waiting', async () => {
   groups.add('b1');
   expect(await next()).toEqual(['b1']);
 });
+
+test('a crowd is split into even groups', async () => {
+  const { groups, next } = heldGroups();
+  for (let n = 0; n < 64; n++) groups.add(String.fromCharCode(48 + n));
+  expect([(await next())?.length, (await next())?.length]).toEqual([32, 32]);
+});

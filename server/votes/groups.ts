@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 const LARGEST_GROUP = 256;
+const TOO_FEW_TO_SPLIT = 16;
 
 export interface Groups<Item> {
   add(item: Item): void;
@@ -16,15 +17,20 @@ export interface Groups<Item> {
 export function inGroups<Item>(keyOf: (item: Item) => string, work: (group: Item[]) => Promise<void>): Groups<Item> {
   let queue: Item[] = [];
   let working = false;
+  let lastSize = 0;
 
   function takeGroup(): Item[] {
+    // Two even groups take turns best: this process answers one while the database works on the other.
+    const half = Math.ceil((queue.length + lastSize) / 2);
+    const size = Math.min(LARGEST_GROUP, Math.max(TOO_FEW_TO_SPLIT, half));
     const group = new Map<string, Item>();
     const later: Item[] = [];
     for (const item of queue) {
-      if (group.size === LARGEST_GROUP || group.has(keyOf(item))) later.push(item);
+      if (group.size === size || group.has(keyOf(item))) later.push(item);
       else group.set(keyOf(item), item);
     }
     queue = later;
+    lastSize = group.size;
     return [...group.values()];
   }
 
