@@ -1,19 +1,16 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { and, eq, isNull } from 'drizzle-orm';
 import { appleGrants } from '../accounts/apple/tables';
 import { endSessions } from '../accounts/sessions';
 import { users } from '../accounts/tables';
 import { subscriptions } from '../billing/tables';
-import { SECOND } from '../clock';
 import type { Db } from '../db/database';
 import { leaveEveryone } from '../friends/friendships';
-import { restAfter } from '../jobs/jobs';
 import { discardPhotos } from '../media/photos';
 import { photos } from '../media/tables';
 import { eraseChunk } from './erasing';
 
 /** Most accounts are gone before the answer. The job finishes a larger one, or one cut short by a crash. */
-const TIME_TO_FINISH_AT_ONCE = 2 * SECOND;
+const CHUNKS_AT_ONCE = 12;
 
 /** From this commit on, nobody can sign in as the user, find them or see their name. */
 async function closeAccount(tx: Db, userId: string, now: Date): Promise<void> {
@@ -32,10 +29,8 @@ async function closeAccount(tx: Db, userId: string, now: Date): Promise<void> {
 
 export async function deleteAccount(db: Db, userId: string, now: Date): Promise<void> {
   await db.transaction(tx => closeAccount(tx, userId, now));
-  const deadline = performance.now() + TIME_TO_FINISH_AT_ONCE;
-  for (let began = performance.now(); began < deadline; began = performance.now()) {
+  for (let chunk = 0; chunk < CHUNKS_AT_ONCE; chunk++) {
     // The account is closed whatever happens here, and the job reports a failure that lasts.
     if (!(await eraseChunk(db, userId, now).catch(() => false))) return;
-    await sleep(restAfter(began));
   }
 }

@@ -86,7 +86,7 @@ export async function eraseChunk(db: Db, userId: string, now: Date): Promise<boo
 export function erasingJob(db: Db, clock: Clock): Job {
   return {
     name: 'erase deleted accounts',
-    bulk: true,
+    restPerWork: 9,
     async run() {
       const [user] = await db
         .select({ id: users.id })

@@ -10,8 +10,8 @@ export interface Job {
   run(): Promise<boolean>;
   /** How long to wait after finding nothing to do. */
   idleMs?: number;
-  /** Work that competes with votes for rows. It rests between pieces. */
-  bulk?: boolean;
+  /** For work that competes with votes: after each piece it rests this many times as long as the piece took. */
+  restPerWork?: number;
 }
 
 export interface Jobs {
@@ -24,12 +24,6 @@ export interface Jobs {
 export type OnFault = (error: unknown, during: string) => void;
 
 const IDLE_MS = 250;
-const REST_PER_WORK = 3;
-
-/** How long bulk work that began at this `performance.now()` should now rest, in milliseconds. */
-export function restAfter(began: number): number {
-  return (performance.now() - began) * REST_PER_WORK;
-}
 
 /** Each job has its own loop, so a slow one delays no other. */
 export function createJobs(jobs: Job[], onFault: OnFault): Jobs {
@@ -64,7 +58,7 @@ export function createJobs(jobs: Job[], onFault: OnFault): Jobs {
     async function loop(): Promise<void> {
       while (!stopping.signal.aborted) {
         const began = performance.now();
-        if (await step()) await rest(job.bulk ? restAfter(began) : 0);
+        if (await step()) await rest((performance.now() - began) * (job.restPerWork ?? 0));
         else await rest(failing ? SECOND : (job.idleMs ?? IDLE_MS));
       }
     }

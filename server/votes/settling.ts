@@ -46,5 +46,5 @@ export async function settleChunk(tx: Db, among?: SQL): Promise<boolean> {
 }
 
 export function settlingJob(db: Db): Job {
-  return { name: 'settle votes', bulk: true, run: () => db.transaction(tx => settleChunk(tx)) };
+  return { name: 'settle votes', restPerWork: 6, run: () => db.transaction(tx => settleChunk(tx)) };
 }
