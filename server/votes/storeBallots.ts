@@ -45,7 +45,7 @@ const { placeholder } = sql;
 const now = sql`${placeholder('now')}::timestamptz`;
 
 // A poll past its time is read without a lock, or a flood of late votes would keep the closing job out.
-const votedOn = sql`select id, author_id, audience, hidden, status, closes_at, votes_a, votes_b, version
+const votedOn = sql`select id, author_id, audience, hidden, status, votes_a, votes_b, version
   from polls where id = any(${placeholder('distinctPolls')}::uuid[])`;
 
 // Each lock waits on a count of the step before, which forces the order: polls, users, allowances.
@@ -53,9 +53,11 @@ const votedOn = sql`select id, author_id, audience, hidden, status, closes_at, v
 const store = statement<Record<string, unknown>, Outcome>(
   'store_ballots',
   sql`
-  with poll as materialized (
-    select * from (${votedOn} and closes_at > ${now} order by id for no key update) running
-    union all ${votedOn} and closes_at <= ${now}
+  with running as materialized (
+    ${votedOn} and closes_at > ${now} order by id for no key update
+  ), poll as materialized (
+    select *, false as is_over from running
+    union all select *, true from (${votedOn} and id not in (select id from running)) late
   ), ballot as materialized (
     select * from unnest(
       ${placeholder('voters')}::uuid[], ${placeholder('tokenHashes')}::text[], ${placeholder('polls')}::uuid[],
@@ -71,7 +73,7 @@ const store = statement<Record<string, unknown>, Outcome>(
         when poll.id is null or poll.status = 'deleted'
           or not ${canSee(sql`ballot.voter_id`, alias(polls, 'poll'))} then 'not_found'
         when poll.author_id = ballot.voter_id then 'own_poll'
-        when poll.status = 'closed' or poll.closes_at <= ${now} then 'closed'
+        when poll.status = 'closed' or poll.is_over then 'closed'
         when ballot.via = 'feed' or voter.pro then 'valid'
         when allowance.resets_at is null or allowance.resets_at <= ${now} then 'no_allowance'
         when allowance.used >= ${sql.raw(String(FREE.limits.quickPickVotes))} then 'quota'
