@@ -61,8 +61,13 @@ textarea {
 }
 
 /* The parent of a list's cells, which FlashList gives no way to style. */
-div:has(> [style*='reading-order']) {
+div:has(> [data-list-cell]) {
   reading-flow: source-order;
+}
+
+/* A skeleton that pulsed out of sight would keep the browser drawing frames. */
+[data-covered] [role='progressbar'] {
+  animation: none !important;
 }
 
 * {

@@ -1,4 +1,4 @@
-import type { CDPSession, Page } from '@playwright/test';
+import type { CDPSession, Locator, Page } from '@playwright/test';
 import { setTimeout as pause } from 'node:timers/promises';
 
 const STEPS = 6;
@@ -16,7 +16,12 @@ export class Finger {
     const card = page.getByTestId('top-card');
     // A trial tap waits until the card has come to rest and nothing covers it.
     await card.tap({ trial: true });
-    const { x, y, width, height } = (await card.boundingBox())!;
+    return Finger.on(card);
+  }
+
+  static async on(target: Locator): Promise<Finger> {
+    const page = target.page();
+    const { x, y, width, height } = (await target.boundingBox())!;
     const finger = new Finger(await page.context().newCDPSession(page), x + width / 2, y + height / 2);
     await finger.touch('touchStart');
     return finger;

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SystemAppleButton } from '../../utils/platform/appleSignIn/systemButton';
 import { radius, useIsDark } from '../../utils/theme';
+import { Pressable } from '../ui/Pressable';
 
 const { BLACK, WHITE } = SystemAppleButton.Style;
 

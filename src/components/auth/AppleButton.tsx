@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { radius, space, useIsDark } from '../../utils/theme';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
 const LABEL = 'Sign in with Apple';

@@ -1,12 +1,13 @@
 import Camera from 'lucide-react-native/icons/camera';
 import { useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { PickedPhoto } from '../../utils/platform/photos/types';
 import { makeStyles, radius, space } from '../../utils/theme';
 import { Avatar } from '../ui/Avatar';
 import { Icon } from '../ui/Icon';
 import { PhotoPicker } from '../ui/PhotoPicker';
 import { Pickle } from '../ui/Pickle';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
 const SIZE = 104;

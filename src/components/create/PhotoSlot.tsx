@@ -1,13 +1,14 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { observer } from 'mobx-react';
 import { useState } from 'react';
-import { Image, Pressable, StyleSheet } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 import type { Choice } from '../../../domain/poll';
 import { draft } from '../../utils/stores/draft';
 import { EDGE, makeStyles, radius, space } from '../../utils/theme';
 import { FieldError } from '../ui/FieldError';
 import { Icon } from '../ui/Icon';
 import { PhotoPicker } from '../ui/PhotoPicker';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { allowanceOf } from './allowance';
 

@@ -13,6 +13,7 @@ import type { Remote } from '../../utils/stores/Remote';
 import { space, useLargeText } from '../../utils/theme';
 import { useAfterFocus } from '../ui/afterFrame';
 import { Button } from '../ui/Button';
+import { Deferred } from '../ui/Deferred';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
 import { Field } from '../ui/Field';
@@ -58,13 +59,15 @@ export const FriendsScreen = observer(function FriendsScreen() {
           clearButtonMode="while-editing"
         />
       </View>
-      <KeyboardAvoidingView behavior="padding" style={styles.list}>
-        <PeopleList
-          groups={groups}
-          header={search ? null : <WaysToAdd matches={matches} onMatches={setMatches} />}
-          footer={isEmpty ? <Nobody search={search} /> : null}
-        />
-      </KeyboardAvoidingView>
+      <Deferred>
+        <KeyboardAvoidingView behavior="padding" style={styles.list}>
+          <PeopleList
+            groups={groups}
+            header={search ? null : <WaysToAdd matches={matches} onMatches={setMatches} />}
+            footer={isEmpty ? <Nobody search={search} /> : null}
+          />
+        </KeyboardAvoidingView>
+      </Deferred>
     </Screen>
   );
 });

@@ -1,40 +1,49 @@
 import { useEffect, useRef, type CSSProperties, type FocusEvent, type ReactNode } from 'react';
+import { useAfterFrame } from '../ui/afterFrame';
 
-const SHOWN: CSSProperties = {
+const FILL: CSSProperties = {
   position: 'absolute',
   inset: 0,
   display: 'flex',
   flexDirection: 'column',
   contain: 'strict',
 };
-// This keeps a list's scroll position, unlike `display`, and restyles nothing inside, unlike `visibility` and `inert`.
-const COVERED: CSSProperties = { ...SHOWN, contentVisibility: 'hidden' };
 
-interface Props {
-  isCovered: boolean;
-  isUnderSheet?: boolean;
-  children: ReactNode;
-}
+const STYLES = {
+  top: FILL,
+  /** Under a sheet or a pushed screen. It stays drawn, so that going back has nothing to draw. */
+  below: FILL,
+  /** A finger is on what leads to it. It is drawn behind the top screen, ready for the release. */
+  next: { ...FILL, zIndex: -1 },
+  /** This keeps a list's scroll position, unlike `display`, and restyles nothing inside, unlike `visibility`. */
+  away: { ...FILL, zIndex: -1, contentVisibility: 'hidden' },
+} satisfies Record<string, CSSProperties>;
+
+export type Place = keyof typeof STYLES;
 
 /** A screen in the page. One that is not on top is out of reach of the Tab key and of screen readers. */
-export function Layer({ isCovered, isUnderSheet, children }: Props): ReactNode {
+export function Layer({ place, children }: { place: Place; children: ReactNode }): ReactNode {
+  const isCovered = place !== 'top';
+  // `inert` restyles all that is inside, so it waits for the frame.
+  const isInert = useAfterFrame(place === 'below');
+
   // Coming back, a keyboard carries on from the button that led away.
   const lastButton = useRef<HTMLElement | null>(null);
   const remember = ({ target }: FocusEvent<HTMLElement>): void => {
     lastButton.current = target.matches('button:focus-visible') ? target : null;
   };
-  const isOnTop = !isCovered && !isUnderSheet;
+  const takesFocus = !isCovered && !isInert;
   useEffect(() => {
-    if (isOnTop && document.activeElement === document.body) lastButton.current?.focus({ preventScroll: true });
-  }, [isOnTop]);
+    if (takesFocus && document.activeElement === document.body) lastButton.current?.focus({ preventScroll: true });
+  }, [takesFocus]);
 
   return (
     <div
       aria-hidden={isCovered || undefined}
       data-covered={isCovered || undefined}
-      inert={isUnderSheet}
+      inert={isInert}
       onFocus={remember}
-      style={isCovered ? COVERED : SHOWN}
+      style={STYLES[place]}
     >
       {children}
     </div>

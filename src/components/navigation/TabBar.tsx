@@ -3,10 +3,11 @@ import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import House from 'lucide-react-native/icons/house';
 import Smile from 'lucide-react-native/icons/smile';
 import Zap from 'lucide-react-native/icons/zap';
-import { use, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { memo, use, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { EDGE, makeStyles, radius, space } from '../../utils/theme';
 import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import type { TabRoutes } from './routes';
 
@@ -26,40 +27,55 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
-      {state.routes.map((route, index) => {
-        const { label, icon } = TABS[route.name as keyof TabRoutes];
-        const selected = index === state.index;
-
-        function press(): void {
-          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-          if (!selected) navigation.navigate(route.name);
-        }
-
-        return (
-          <Pressable
-            key={route.key}
-            role="tab"
-            aria-label={label}
-            aria-selected={selected}
-            onPress={press}
-            style={styles.tab}
-          >
-            {({ pressed }) => (
-              <>
-                <View style={[styles.pill, pressed && styles.pressed, selected && styles.selected]}>
-                  <Icon icon={icon} color={selected ? 'onAccent' : 'muted'} size={22} />
-                </View>
-                <Text variant="badge" color={selected ? 'ink' : 'muted'} numberOfLines={1}>
-                  {label}
-                </Text>
-              </>
-            )}
-          </Pressable>
-        );
-      })}
+      {state.routes.map(({ key, name }, index) => (
+        <Tab key={key} routeKey={key} name={name} selected={index === state.index} navigation={navigation} />
+      ))}
     </View>
   );
 }
+
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  routeKey: string;
+  name: string;
+  selected: boolean;
+}
+
+const Tab = memo(function Tab({ routeKey, name, selected, navigation }: TabProps) {
+  const styles = useStyles();
+  const { label, icon } = TABS[name as keyof TabRoutes];
+
+  /** The screen is built while the finger is down. */
+  function prepare(): void {
+    if (!selected) navigation.preload(name);
+  }
+
+  function press(): void {
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!selected) navigation.navigate(name);
+  }
+
+  return (
+    <Pressable
+      role="tab"
+      aria-label={label}
+      aria-selected={selected}
+      onPressIn={prepare}
+      onPress={press}
+      style={styles.tab}
+    >
+      {({ pressed }) => (
+        <>
+          <View style={[styles.pill, pressed && styles.pressed, selected && styles.selected]}>
+            <Icon icon={icon} color={selected ? 'onAccent' : 'muted'} size={22} />
+          </View>
+          <Text variant="badge" color={selected ? 'ink' : 'muted'} numberOfLines={1}>
+            {label}
+          </Text>
+        </>
+      )}
+    </Pressable>
+  );
+});
 
 const useStyles = makeStyles(colors => ({
   bar: { flexDirection: 'row', backgroundColor: colors.surface, borderTopColor: colors.line, borderTopWidth: EDGE },

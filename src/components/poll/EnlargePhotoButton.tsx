@@ -1,9 +1,10 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { memo, useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { Choice } from '../../../domain/poll';
 import { makeStyles, radius, TOUCH } from '../../utils/theme';
 import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { PhotoViewer } from './PhotoViewer';
 
 /** Sits in a photo's top right corner, since a tap on the photo itself is a vote. */

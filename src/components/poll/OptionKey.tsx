@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { EDGE, LIP, radius, useColors } from '../../utils/theme';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Option } from '../../../domain/wire/polls';
+import { EDGE, LIP, makeStyles, radius } from '../../utils/theme';
 import { Photo } from '../ui/Photo';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { EnlargePhotoButton } from './EnlargePhotoButton';
 import { OptionStrip } from './OptionStrip';
@@ -13,48 +15,69 @@ interface Props {
   isHalf: boolean;
   canVote: boolean;
   detailed?: boolean;
+  onPressIn?: () => void;
   onPress?: () => void;
 }
 
 /** One option. It stands on its lip while it can be voted for, and lies flat afterwards. */
-export function OptionKey({ view, isHalf, canVote, detailed, onPress }: Props): ReactElement {
+export function OptionKey({ view, isHalf, canVote, detailed, onPressIn, onPress }: Props): ReactElement {
   const { choice, option } = view;
-  const { soft, edge } = useColors()[choice];
-  const text = option.kind === 'text' ? option.text : undefined;
+  const styles = useStyles();
   const isTile = isHalf || option.kind === 'photo';
+  const strip = { view, canVote, showVotes: detailed };
+  const key = (
+    <Pressable
+      role="button"
+      aria-label={speakOption(view, canVote)}
+      disabled={!onPress}
+      onPressIn={onPressIn}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.key,
+        styles[choice],
+        canVote ? styles.raised : styles.flat,
+        pressed && styles.sunk,
+      ]}
+    >
+      {isTile ? (
+        <>
+          <TileFace option={option} isTall={detailed} />
+          <View>
+            <OptionStrip {...strip} />
+          </View>
+        </>
+      ) : (
+        <OptionStrip {...strip} text={option.text} />
+      )}
+    </Pressable>
+  );
+  if (!isTile) return key;
   return (
     <View style={isHalf && styles.half}>
-      <Pressable
-        role="button"
-        aria-label={speakOption(view, canVote)}
-        disabled={!onPress}
-        onPress={onPress}
-        style={({ pressed }) => [
-          styles.key,
-          { backgroundColor: soft, borderColor: edge },
-          canVote ? styles.raised : styles.flat,
-          pressed && styles.sunk,
-        ]}
-      >
-        {isTile && (
-          <View style={[styles.face, detailed && styles.tallFace]}>
-            {option.kind === 'photo' ? (
-              <Photo photoPath={option.photoPath} />
-            ) : (
-              <Text variant={option.text.length > 24 ? 'chip' : 'heading'} center>
-                {text}
-              </Text>
-            )}
-          </View>
-        )}
-        <OptionStrip view={view} text={isTile ? undefined : text} canVote={canVote} showVotes={detailed} />
-      </Pressable>
+      {key}
       {option.kind === 'photo' && <EnlargePhotoButton choice={choice} photoPath={option.photoPath} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const TileFace = memo(function TileFace({ option, isTall }: { option: Option; isTall?: boolean }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.face, isTall && styles.tallFace]}>
+      {option.kind === 'photo' ? (
+        <Photo photoPath={option.photoPath} />
+      ) : (
+        <Text variant={option.text.length > 24 ? 'chip' : 'heading'} center>
+          {option.text}
+        </Text>
+      )}
+    </View>
+  );
+});
+
+const useStyles = makeStyles(({ A, B }) => ({
+  A: { backgroundColor: A.soft, borderColor: A.edge },
+  B: { backgroundColor: B.soft, borderColor: B.edge },
   half: { flex: 1 },
   key: { flexGrow: 1, overflow: 'hidden', borderWidth: EDGE, borderRadius: radius.md },
   raised: { borderBottomWidth: LIP },
@@ -62,4 +85,4 @@ const styles = StyleSheet.create({
   sunk: { transform: [{ translateY: 2 }] },
   face: { flexGrow: 1, minHeight: 184, justifyContent: 'center', padding: 14 },
   tallFace: { minHeight: 232 },
-});
+}));

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { makeStyles, PICKLE, radius } from '../../utils/theme';
@@ -9,16 +9,13 @@ import type { OptionView } from './optionView';
 
 const CROWN = 'M3.5 14.5 2 4l5.5 4L11 1.5 14.5 8 20 4l-1.5 10.5z';
 
+type Props = Pick<OptionView, 'choice' | 'isMyPick' | 'isWinner'>;
+
 /** The option's letter. It wears a crown if it won and a tick if it is the viewer's pick, and neither moves the text. */
-export function OptionMark({
-  choice,
-  isMyPick,
-  isWinner,
-}: Pick<OptionView, 'choice' | 'isMyPick' | 'isWinner'>): ReactElement {
+export const OptionMark = memo(function OptionMark({ choice, isMyPick, isWinner }: Props) {
   const styles = useStyles();
   return (
-    <View>
-      <ChoiceMark choice={choice} />
+    <ChoiceMark choice={choice}>
       {isWinner && (
         <Svg width={22} height={16} viewBox="0 0 22 16" style={[styles.crown]} aria-hidden>
           <Path d={CROWN} fill={PICKLE.gold} stroke={PICKLE.ink} strokeWidth={1.5} strokeLinejoin="round" />
@@ -29,9 +26,9 @@ export function OptionMark({
           <Icon icon={Check} color="onAccent" size={12} />
         </View>
       )}
-    </View>
+    </ChoiceMark>
   );
-}
+});
 
 const useStyles = makeStyles(colors => ({
   crown: { position: 'absolute', top: -11, left: -3, transform: [{ rotate: '-18deg' }] },

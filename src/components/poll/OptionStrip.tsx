@@ -18,7 +18,7 @@ interface Props {
 /** Longer text than this drops a size, so that 80 characters stay a few lines. */
 const SHORT_TEXT = 36;
 
-/** An option's letter and result, over its bar. */
+/** An option's letter and result, over a bar that fills the parent's height. */
 export function OptionStrip({ view, text, canVote, showVotes }: Props): ReactElement {
   const { choice, percent, votes, isMyPick, isWinner } = view;
   const isStacked = useLargeText();
@@ -28,7 +28,7 @@ export function OptionStrip({ view, text, canVote, showVotes }: Props): ReactEle
     </Text>
   );
   return (
-    <View>
+    <>
       <ResultBar choice={choice} percent={percent ?? 0} />
       <View style={[styles.strip, words ? styles.tall : styles.short]}>
         <OptionMark choice={choice} isMyPick={isMyPick} isWinner={isWinner} />
@@ -40,7 +40,7 @@ export function OptionStrip({ view, text, canVote, showVotes }: Props): ReactEle
         </View>
         {isStacked && words}
       </View>
-    </View>
+    </>
   );
 }
 

@@ -8,13 +8,11 @@ import { Text } from '../ui/Text';
 export const OrCoin = memo(function OrCoin() {
   return (
     <View aria-hidden style={styles.gap}>
-      <View style={styles.coin}>
-        <CrinkleCoin size={32} fill={PICKLE.flesh} edge={PICKLE.shade}>
-          <Text variant="badge" allowFontScaling={false} style={styles.word}>
-            or
-          </Text>
-        </CrinkleCoin>
-      </View>
+      <CrinkleCoin size={32} fill={PICKLE.flesh} edge={PICKLE.shade} style={styles.coin}>
+        <Text variant="badge" allowFontScaling={false} style={styles.word}>
+          or
+        </Text>
+      </CrinkleCoin>
     </View>
   );
 });

@@ -1,22 +1,24 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Poll } from '../../../domain/wire/polls';
 import { formatCount } from '../../utils/format/count';
 import { space, TOUCH } from '../../utils/theme';
 import { useAfterFrame } from '../ui/afterFrame';
 import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { FollowButton } from './FollowButton';
 import { optionName, verdictOf } from './optionView';
+import type { Opening } from './useOpening';
 
 interface Props {
   poll: Poll;
   offersFollow: boolean;
-  onOpen: () => void;
+  opening: Opening;
 }
 
-export function PollCardFooter({ poll, offersFollow, onOpen }: Props): ReactElement {
+export function PollCardFooter({ poll, offersFollow, opening }: Props): ReactElement {
   const isOfferDrawn = useAfterFrame(offersFollow);
   const color = poll.isDaily ? 'onBrineMuted' : 'muted';
   const total = poll.votesA + poll.votesB;
@@ -28,7 +30,7 @@ export function PollCardFooter({ poll, offersFollow, onOpen }: Props): ReactElem
       <Pressable
         role="button"
         aria-label={`Open poll: ${name}, ${summary}`}
-        onPress={onOpen}
+        {...opening}
         style={({ pressed }) => [styles.open, pressed && styles.pressed]}
       >
         <Text variant="label" color={color} style={styles.summary}>

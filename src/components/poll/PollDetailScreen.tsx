@@ -1,20 +1,21 @@
-import { useIsFocused } from '@react-navigation/native';
 import { observer } from 'mobx-react';
-import { useEffect } from 'react';
+import { useCallback } from 'react';
 import { polls } from '../../utils/stores/polls';
-import { useWatchedPoll } from '../../utils/stores/useWatchedPoll';
 import type { ScreenProps } from '../navigation/routes';
-import { afterFrame } from '../ui/afterFrame';
+import { useAfterFocus } from '../ui/afterFrame';
+import { Deferred } from '../ui/Deferred';
 import { OfflineBanner } from '../ui/OfflineBanner';
 import { Screen, ScrollScreen } from '../ui/Screen';
 import { AbsentPoll } from './AbsentPoll';
 import { PollActions } from './PollActions';
 import { PollDetail } from './PollDetail';
+import { useWatch } from './useWatch';
 
 export const PollDetailScreen = observer(function PollDetailScreen({ route }: ScreenProps<'PollDetail'>) {
   const { id, from, prompt } = route.params;
-  const poll = useWatchedPoll(id, useIsFocused() && !polls.isMissing(id));
-  useEffect(() => afterFrame(() => void polls.load(id)), [id]);
+  const poll = polls.get(id);
+  useWatch(polls.isMissing(id) ? undefined : id);
+  useAfterFocus(useCallback(() => void polls.load(id), [id]));
 
   const frame = { title: 'Poll', back: true, banner: <OfflineBanner /> };
   if (!poll || poll.status === 'deleted') {
@@ -25,7 +26,14 @@ export const PollDetailScreen = observer(function PollDetailScreen({ route }: Sc
     );
   }
   return (
-    <Screen {...frame} actions={<PollActions poll={poll} />}>
+    <Screen
+      {...frame}
+      actions={
+        <Deferred>
+          <PollActions poll={poll} />
+        </Deferred>
+      }
+    >
       <PollDetail poll={poll} prompt={prompt} />
     </Screen>
   );

@@ -1,11 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import { observer } from 'mobx-react';
 import { useEffect, useRef, useState, type ComponentRef, type PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { watchPoll } from '../../utils/stores/live';
 import { quickPick } from '../../utils/stores/quickPick';
 import { space } from '../../utils/theme';
-import { afterFrame } from '../ui/afterFrame';
+import { useWatch } from '../poll/useWatch';
 import { BlankCard } from './BlankCard';
 import { NoCards } from './NoCards';
 import { SwipeCard } from './SwipeCard';
@@ -22,12 +20,12 @@ export const Deck = observer(function Deck({ flying, play, children }: PropsWith
   const shown = cards.slice(0, flying.size > 0 ? 1 : 2);
 
   // A watched card leaves the deck by itself when its poll closes or is removed.
-  const watchedId = useIsFocused() ? cards[0] : undefined;
-  useEffect(() => (watchedId ? afterFrame(() => watchPoll(watchedId)) : undefined), [watchedId]);
+  const [topId] = cards;
+  useWatch(topId);
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   useEffect(() => {
     if (scrolls) scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [watchedId, scrolls]);
+  }, [topId, scrolls]);
 
   return (
     <ScrollView

@@ -1,14 +1,16 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { polls } from '../../utils/stores/polls';
 import { quickPick } from '../../utils/stores/quickPick';
 import { session } from '../../utils/stores/session';
-import { useWatchedPoll } from '../../utils/stores/useWatchedPoll';
 import { space, TOUCH, useLargeText } from '../../utils/theme';
 import { FollowButton } from '../poll/FollowButton';
 import { optionName } from '../poll/optionView';
+import { useOpening } from '../poll/useOpening';
+import { useWatch } from '../poll/useWatch';
 import { VoterNotice } from '../poll/VoterNotice';
 import { ChoiceMark } from '../ui/ChoiceMark';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { useAfterFrame } from '../ui/afterFrame';
 import { agreementOn } from './wording';
@@ -31,8 +33,9 @@ const Hint = observer(function Hint() {
 });
 
 const Result = observer(function Result({ pollId }: { pollId: string }) {
-  const navigation = useNavigation();
-  const poll = useWatchedPoll(pollId, useIsFocused());
+  const opening = useOpening(pollId);
+  const poll = polls.get(pollId);
+  useWatch(pollId);
   if (!poll?.myVote) return null;
   const pick = optionName(poll[`option${poll.myVote}`]);
   return (
@@ -40,7 +43,7 @@ const Result = observer(function Result({ pollId }: { pollId: string }) {
       <Pressable
         role="button"
         aria-label={`You picked ${poll.myVote}: ${pick}, ${agreementOn(poll)}. Open poll`}
-        onPress={() => navigation.navigate('PollDetail', { id: pollId })}
+        {...opening}
         style={({ pressed }) => [styles.pick, pressed && styles.pressed]}
       >
         <ChoiceMark choice={poll.myVote} size={32} />

@@ -1,17 +1,18 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Choice } from '../../../domain/poll';
 import { useColors } from '../../utils/theme';
 import { Text } from './Text';
 
-/** A is a light circle and B a dark square, so that neither rests on hue alone. */
-export const ChoiceMark = memo(function ChoiceMark({
-  choice,
-  size = 28,
-}: {
+interface Props {
   choice: Choice;
   size?: number;
-}): ReactElement {
+  /** What it wears. */
+  children?: ReactNode;
+}
+
+/** A is a light circle and B a dark square, so that neither rests on hue alone. */
+export const ChoiceMark = memo(function ChoiceMark({ choice, size = 28, children }: Props): ReactElement {
   const { solid, onSolid } = useColors()[choice];
   const borderRadius = size / (choice === 'A' ? 2 : 4);
   return (
@@ -19,6 +20,7 @@ export const ChoiceMark = memo(function ChoiceMark({
       <Text variant="chip" allowFontScaling={false} style={{ color: onSolid, fontSize: size * 0.56, lineHeight: size }}>
         {choice}
       </Text>
+      {children}
     </View>
   );
 });

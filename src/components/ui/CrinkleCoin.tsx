@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 const RIDGES = 12;
@@ -16,17 +16,18 @@ interface Props {
   size: number;
   fill: string;
   edge: string;
+  style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
 /** A crinkle-cut pickle slice with something in its middle. */
-export function CrinkleCoin({ size, fill, edge, children }: Props): ReactElement {
+export function CrinkleCoin({ size, fill, edge, style, children }: Props): ReactElement {
   return (
-    <View style={[styles.coin, { width: size, height: size }]}>
+    <View style={[styles.coin, { width: size, height: size }, style]}>
       <Svg width={size} height={size} viewBox="0 0 100 100" style={[StyleSheet.absoluteFill]} aria-hidden>
         <Path d={OUTLINE} fill={fill} stroke={edge} strokeWidth={6} strokeLinejoin="round" />
       </Svg>
-      <View>{children}</View>
+      {children}
     </View>
   );
 }

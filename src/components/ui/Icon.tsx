@@ -10,7 +10,8 @@ interface Props {
 
 /** Icons only decorate: the control around one carries the label. */
 export const Icon = memo(function Icon({ icon: Shape, color = 'ink', size = 20 }: Props): ReactElement {
-  return <Shape color={useColors()[color]} size={size} strokeWidth={2.25} style={KEEP_SIZE} aria-hidden />;
+  return <Shape color={useColors()[color]} size={size} strokeWidth={2.25} style={AS_ON_A_PHONE} aria-hidden />;
 });
 
-const KEEP_SIZE = { flexShrink: 0 };
+/** A browser would shrink an icon, and draw it under a backdrop that comes before it. */
+const AS_ON_A_PHONE = { flexShrink: 0, position: 'relative' } as const;

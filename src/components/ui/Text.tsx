@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { TYPE, useColors, type ColorName, type TextVariant } from '../../utils/theme';
+import { COLOR_NAMES, makeStyles, TYPE, type ColorName, type TextVariant } from '../../utils/theme';
 import { directionStyle } from './direction';
 
 interface Props extends TextProps {
@@ -9,17 +9,17 @@ interface Props extends TextProps {
   center?: boolean;
 }
 
-export function Text({ variant = 'body', color = 'ink', center, style, ...rest }: Props): ReactElement {
-  const colors = useColors();
-  const face = TYPE[variant];
+export const Text = memo(function Text({ variant = 'body', color = 'ink', center, style, ...rest }: Props) {
+  const inks = useInks();
   return (
     <NativeText
-      maxFontSizeMultiplier={face.maxScale}
+      maxFontSizeMultiplier={TYPE[variant].maxScale}
       {...rest}
-      style={[faces[variant], { color: colors[color] }, directionStyle(rest.children), center && styles.center, style]}
+      style={[faces[variant], inks[color], directionStyle(rest.children), center && styles.center, style]}
     />
   );
-}
+});
 
 const faces = StyleSheet.create(Object.fromEntries(Object.entries(TYPE).map(([name, face]) => [name, face.style])));
+const useInks = makeStyles(colors => Object.fromEntries(COLOR_NAMES.map(name => [name, { color: colors[name] }])));
 const styles = StyleSheet.create({ center: { textAlign: 'center' } });

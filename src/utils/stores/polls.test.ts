@@ -88,7 +88,7 @@ test("a vote on one poll, or its removal, wakes no other poll's card", async () 
   const { polls, castVote } = await launchStores({ polls: [aPoll('one'), aPoll('two')] });
   const drawTwo = jest.fn(() => [polls.get('two'), polls.justVoted('two'), polls.isMissing('two')]);
   require('mobx').autorun(drawTwo);
-  await castVote('one', 'A');
+  void castVote('one', 'A');
   await pass();
 
   polls.forget('one');

@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { reaction } from 'mobx';
-import { useEffect, useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import type { Voter } from '../../../domain/wire/polls';
 import { api } from '../api/client';
 import { hasCode } from '../api/errors';
@@ -25,14 +26,16 @@ function votersOf(id: string): PagedList<Voter> {
   );
 }
 
-/** Who voted on the user's own poll. It keeps up with the live count. */
+/** Who voted on the user's own poll. It keeps up with the live count while its screen has the focus. */
 export function useVoters(pollId: string): PagedList<Voter> {
   const voters = useMemo(() => votersOf(pollId), [pollId]);
-  useEffect(() => {
-    void voters.load();
-    return reaction(() => `${polls.confirmed(pollId)?.version} ${connection.offline}`, voters.load, {
-      delay: RELOAD_AT_MOST_EVERY_MS,
-    });
-  }, [voters, pollId]);
+  useFocusEffect(
+    useCallback(() => {
+      void voters.load();
+      return reaction(() => `${polls.confirmed(pollId)?.version} ${connection.offline}`, voters.load, {
+        delay: RELOAD_AT_MOST_EVERY_MS,
+      });
+    }, [voters, pollId]),
+  );
   return voters;
 }

@@ -7,12 +7,14 @@ import { setOnline } from '../../../jest/phone';
 const VOTES = 'POST /polls/:id/votes';
 const poll = aPoll('one', { votesA: 2, votesB: 1, version: 3 });
 const receipt = { votesA: 3, votesB: 1, version: 4, myVote: 'A', votesCast: 1, title: 'Cucumber' };
+const settled = (voting: Promise<boolean>) => pass().then(() => voting);
 
 test('a live count that already holds the vote does not make it count twice', async () => {
   const votes = held();
   const { polls, castVote } = await launchStores({ polls: [poll], routes: { [VOTES]: votes.handler } });
   void castVote('one', 'A');
   expect(polls.get('one')).toMatchObject({ votesA: 3, myVote: 'A' });
+  await pass();
   network.socket.receive('poll:counts', { pollId: 'one', votesA: 3, votesB: 2, version: 5 });
   expect(polls.get('one')).toMatchObject({ votesA: 3, votesB: 2 });
   await votes.answer(receipt);
@@ -23,6 +25,7 @@ test('a second tap while the first is on its way sends nothing', async () => {
   const { castVote } = await launchStores({ polls: [poll], routes: { [VOTES]: never } });
   void castVote('one', 'A');
   expect(await castVote('one', 'B')).toBe(false);
+  await pass();
   expect(network.bodiesSentTo(VOTES)).toEqual([{ choice: 'A', via: 'feed' }]);
 });
 
@@ -30,8 +33,7 @@ test('a vote that came too late rolls back, says so, and shows the result', asyn
   const closed = { ...poll, status: 'closed', winner: 'A' };
   const routes = { [VOTES]: () => refusal('closed'), 'GET /polls/:id': () => closed };
   const { polls, castVote, notices } = await launchStores({ polls: [poll], routes });
-  expect(await castVote('one', 'B')).toBe(false);
-  await pass();
+  expect(await settled(castVote('one', 'B'))).toBe(false);
   expect(notices.current.message).toBe('This pickle just closed');
   expect(polls.get('one')).toEqual(closed);
 });
@@ -51,7 +53,7 @@ test('a vote whose fate stays unknown rolls back, and is not sent again', async 
     polls: [poll],
     routes: { [VOTES]: dropped, 'GET /polls/:id': dropped },
   });
-  expect(await castVote('one', 'A')).toBe(false);
+  expect(await settled(castVote('one', 'A'))).toBe(false);
   expect(polls.get('one')).toEqual(poll);
   expect(notices.current.message).toBe("We couldn't confirm your vote. Try again.");
   await pass(60_000);
@@ -73,7 +75,7 @@ test('a poll that turns out not to exist leaves the feed and the cached copy', a
   const routes = { [VOTES]: () => refusal('not_found'), 'GET /polls/:id': () => refusal('not_found') };
   const first = await launchStores({ polls: [poll, aPoll('two')], routes });
   await pass(1000);
-  await first.castVote('one', 'A');
+  void first.castVote('one', 'A');
   await pass(1000);
   expect(first.feeds.current.ids).toEqual(['two']);
 

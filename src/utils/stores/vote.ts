@@ -40,6 +40,8 @@ export async function castVote(id: string, choice: Choice, via: Via = 'feed'): P
   }
   polls.beginVote(poll, choice, via);
   haptics.tick();
+  // The vote is drawn first, since starting a request takes a good part of a frame.
+  await new Promise<void>(resume => setTimeout(resume, 0));
   try {
     const receipt = await api('POST /polls/:id/votes', { params: { id }, body: { choice, via } });
     runInAction(() => {

@@ -23,6 +23,7 @@ const light = {
 };
 
 export type ColorName = keyof typeof light;
+export const COLOR_NAMES = Object.keys(light) as ColorName[];
 
 export interface ChoiceColors {
   solid: string;

@@ -1,0 +1,4 @@
+import Animated from 'react-native-reanimated';
+
+/** A view whose style may hold CSS transitions. */
+export const TransitionView = Animated.View;
