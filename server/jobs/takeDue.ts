@@ -10,7 +10,7 @@ interface Queue {
 }
 
 /**
- * Picks the rows longest due that no other process is taking. An update that books their retry then claims them,
+ * Picks the rows longest due that no other process is taking. An update that moves their due time then claims them,
  * with no transaction held open while an outside service answers.
  */
 export function takeDue(db: Db, now: Date, { key, dueAt, limit, only }: Queue): SQL {

@@ -3,6 +3,7 @@ import { WINNERS, winnerOf } from '../../domain/poll';
 import type { Clock } from '../clock';
 import type { Db } from '../db/database';
 import type { Job } from '../jobs/jobs';
+import { takeDue } from '../jobs/takeDue';
 import { announce } from '../notifications/announce';
 import { IS_OPEN, polls } from './tables';
 
@@ -36,14 +37,8 @@ async function closeDuePolls(tx: Db, now: Date): Promise<boolean> {
 }
 
 async function nudgeQuietPolls(tx: Db, now: Date): Promise<boolean> {
-  const claimed = tx
-    .select({ id: polls.id })
-    .from(polls)
-    .where(lte(polls.nudgeAt, now))
-    .orderBy(polls.nudgeAt)
-    .limit(CHUNK)
-    .for('no key update', { skipLocked: true });
-  const due = await tx.update(polls).set({ nudgeAt: null }).where(inArray(polls.id, claimed)).returning();
+  const isDue = takeDue(tx, now, { key: polls.id, dueAt: polls.nudgeAt, limit: CHUNK });
+  const due = await tx.update(polls).set({ nudgeAt: null }).where(isDue).returning();
 
   const quiet = due.filter(
     poll => poll.closesAt > now && !poll.hidden && poll.votesA + poll.votesB < VOTES_THAT_NEED_NO_NUDGE,
