@@ -36,3 +36,13 @@ test('Escape closes the sheet on top, and only that one', async ({ openApp, peop
   await app.page.keyboard.press('Escape');
   await expect(app.button('Post')).toBeVisible();
 });
+
+test('a vote on Poll Detail keeps the focus on its option', async ({ openApp, people }) => {
+  const poll = await (await people.add('Ada')).post();
+  const app = await openApp(await people.add('Ben'));
+  await app.openCard(poll);
+  await app.option('A').press('Enter');
+  await expect(app.button('Follow result')).toBeVisible();
+  await expect(app.option('A')).toBeDisabled();
+  await expect(app.option('A')).toBeFocused();
+});

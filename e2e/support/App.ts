@@ -81,6 +81,6 @@ export class App {
   }
 
   private onTop(locator: Locator): Locator {
-    return locator.and(this.page.locator(':not([inert] *, [data-covered] *)'));
+    return locator.and(this.page.locator(':not([data-covered] *)'));
   }
 }

@@ -29,14 +29,15 @@ export function OptionKey({ view, isHalf, canVote, detailed, onPressIn, onPress 
     <Pressable
       role="button"
       aria-label={speakOption(view, canVote)}
-      disabled={!onPress}
+      // `disabled` would drop the focus of a keyboard that has just voted.
+      aria-disabled={!onPress}
       onPressIn={onPressIn}
       onPress={onPress}
       style={({ pressed }) => [
         styles.key,
         styles[choice],
         canVote ? styles.raised : styles.flat,
-        pressed && styles.sunk,
+        pressed && onPress && styles.sunk,
       ]}
     >
       {isTile ? (
