@@ -89,3 +89,14 @@ test('an expired sign-in leads back to Sign-in, and the draft waits', async ({ o
   await app.goTo('Create');
   await expect(app.field('Option A')).toHaveValue('Stay in');
 });
+
+test('the mascot is drawn over its slice', async ({ openApp }) => {
+  const app = await openApp(null);
+  const slice = app.page.locator('svg[viewBox="0 0 100 100"]');
+  await expect(slice).toBeVisible();
+  const isCovered = await slice.evaluate(drawing => {
+    const { x, y, width, height } = drawing.getBoundingClientRect();
+    return !drawing.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+  });
+  expect(isCovered).toBe(true);
+});

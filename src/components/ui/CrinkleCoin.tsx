@@ -27,7 +27,8 @@ export function CrinkleCoin({ size, fill, edge, style, children }: Props): React
       <Svg width={size} height={size} viewBox="0 0 100 100" style={[StyleSheet.absoluteFill]} aria-hidden>
         <Path d={OUTLINE} fill={fill} stroke={edge} strokeWidth={6} strokeLinejoin="round" />
       </Svg>
-      {children}
+      {/* A browser would draw a bare picture under the slice. */}
+      <View>{children}</View>
     </View>
   );
 }

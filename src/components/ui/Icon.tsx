@@ -10,8 +10,7 @@ interface Props {
 
 /** Icons only decorate: the control around one carries the label. */
 export const Icon = memo(function Icon({ icon: Shape, color = 'ink', size = 20 }: Props): ReactElement {
-  return <Shape color={useColors()[color]} size={size} strokeWidth={2.25} style={AS_ON_A_PHONE} aria-hidden />;
+  return <Shape color={useColors()[color]} size={size} strokeWidth={2.25} style={KEEP_SIZE} aria-hidden />;
 });
 
-/** A browser would shrink an icon, and draw it under a backdrop that comes before it. */
-const AS_ON_A_PHONE = { flexShrink: 0, position: 'relative' } as const;
+const KEEP_SIZE = { flexShrink: 0 };
