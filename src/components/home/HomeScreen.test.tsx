@@ -5,18 +5,21 @@ import { AccessibilityInfo } from 'react-native';
 import { network } from '../../../jest/app/network';
 import { aPoll, inMinutes } from '../../../jest/app/samples';
 import { phone, setOnline } from '../../../jest/phone';
-import * as direction from '../ui/direction';
+import * as words from '../ui/Text';
+
+// Without its memo, Text renders whenever its parent does, and so gives the parent away.
+jest.mock('../ui/Text', () => ({ __esModule: true, Text: jest.requireActual('../ui/Text').Text.type }));
 
 const receipt = { votesA: 3, votesB: 1, version: 4, myVote: 'A', votesCast: 1, title: 'Cucumber' };
 
-/** Every card is made of Text, which asks its words' direction as it renders. The words tell which parts did. */
+/** Every card is made of Text, so the words that rendered tell which parts did. */
 async function wordsRenderedBy(change: () => unknown): Promise<string[]> {
   renders.mockClear();
   await act(async () => void (await change()));
-  return renders.mock.calls.map(([words]) => String(words));
+  return renders.mock.calls.map(([{ children }]) => String(children));
 }
 
-const renders = jest.spyOn(direction, 'directionStyle');
+const renders = jest.spyOn(words, 'Text');
 
 test('a vote ticks, shows before the server answers, and is read out once', async () => {
   let acknowledge = () => {};
@@ -56,7 +59,8 @@ test('a live count renders its own card and nothing else', async () => {
   const rendered = await wordsRenderedBy(() =>
     network.socket.receive('poll:counts', { pollId: 'two', votesA: 1, votesB: 1, version: 2 }),
   );
-  expect(rendered).toEqual(['50%', '50%', '2 votes']);
+  expect(rendered.filter(text => /^(Tacos|Ramen)/.test(text))).toEqual(['Tacos two', 'Ramen two']);
+  expect(rendered.filter(text => /Public|Home|Fashion/.test(text))).toEqual([]);
 });
 
 test('a countdown tick renders only the labels whose words change', async () => {
