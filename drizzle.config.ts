@@ -1,3 +1,3 @@
 import { defineConfig } from 'drizzle-kit';
 
-export default defineConfig({ dialect: 'postgresql', schema: 'server/**/tables.ts', out: 'server/db/migrations' });
+export default defineConfig({ dialect: 'postgresql', schema: 'server/schema/*.ts', out: 'server/db/migrations' });

@@ -2,13 +2,13 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { percentages, winnerOf } from './poll';
 
-test('ruling 8: 1–7 is 12 and 88, and no votes is no percentages and a tie', () => {
+test('1–7 is 12 and 88, and no votes is no percentages and a tie', () => {
   expect(percentages({ votesA: 1, votesB: 7 })).toEqual({ A: 12, B: 88 });
   expect(percentages({ votesA: 0, votesB: 0 })).toBeNull();
   expect(winnerOf({ votesA: 0, votesB: 0 })).toBe('tie');
 });
 
-test('ruling 8: percentages add up to 100, are within half a point, and favour neither side', () => {
+test('percentages add up to 100, are within half a point, and favour neither side', () => {
   const count = fc.oneof(fc.nat(20), fc.nat(10_000_000));
   fc.assert(
     fc.property(count, count, (votesA, votesB) => {

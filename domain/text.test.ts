@@ -6,7 +6,7 @@ import { checkText, cleanText, TEXT_RULES } from './text';
 const option = (typed: string) => checkText(TEXT_RULES.optionA, typed);
 
 test.each(['a', '👨‍👩‍👧‍👦', '👩🏽‍❤️‍💋‍👨🏿', '🏴󠁧󠁢󠁳󠁣󠁴󠁿', '🇯🇵', 'e\u0301', '한', 'ع'])(
-  'ruling 18: 80 of %s fit in an option, and 81 do not',
+  '80 of %s fit in an option, and 81 do not',
   character => {
     expect(option(` ${character.repeat(80)}\n`)).toEqual({
       value: character.repeat(80).normalize('NFC'),
@@ -16,18 +16,15 @@ test.each(['a', '👨‍👩‍👧‍👦', '👩🏽‍❤️‍💋‍👨�
   },
 );
 
-test.each(['', '   ', '\u200b\u200d', '\u3164', '\u2800\u00a0', '\u202e', '\ufe0f\r\n'])(
-  'ruling 18: %j is empty',
-  typed => {
-    expect(option(typed).problem).toBe("Option A can't be empty.");
-  },
-);
+test.each(['', '   ', '\u200b\u200d', '\u3164', '\u2800\u00a0', '\u202e', '\ufe0f\r\n'])('%j is empty', typed => {
+  expect(option(typed).problem).toBe("Option A can't be empty.");
+});
 
-test.each(['a\0b', 'a\ud83d', '\udc00b'])('ruling 18: %j is refused with its cause', typed => {
+test.each(['a\0b', 'a\ud83d', '\udc00b'])('%j is refused with its cause', typed => {
   expect(option(typed).problem).toContain('broken or NUL');
 });
 
-test('ruling 18: one character under endless accents is too long', () => {
+test('one character under endless accents is too long', () => {
   expect(option(`a${'\u0301'.repeat(5000)}`).problem).toContain('at most 80');
 });
 
@@ -37,11 +34,11 @@ test.each([
   ['safe\u202egnp.exe', 'safegnp.exe'],
   ['\u001b[31mred', '[31mred'],
   ['می\u200cخواهم', 'می\u200cخواهم'],
-])('ruling 18: %j is stored as %j', (typed, stored) => {
+])('%j is stored as %j', (typed, stored) => {
   expect(cleanText(typed)).toBe(stored);
 });
 
-test('ruling 18: text that the app has cleaned is left alone by the server', () => {
+test('text that the app has cleaned is left alone by the server', () => {
   const awkward = fc.constantFrom(...' \n\t\u0085\u200b\u200d\u202e\u2066\u0301\u001b\ufeff\u2000ae👍');
   fc.assert(
     fc.property(fc.string({ unit: fc.oneof(awkward, fc.string({ unit: 'binary', maxLength: 1 })) }), typed => {
@@ -53,7 +50,7 @@ test('ruling 18: text that the app has cleaned is left alone by the server', () 
   );
 });
 
-test.each([' @Sam_1 ', 'SAM_1', '＠ｓａｍ＿１', '\u200bsam_1\n'])('ruling 19: the handle %j means sam_1', typed => {
+test.each([' @Sam_1 ', 'SAM_1', '＠ｓａｍ＿１', '\u200bsam_1\n'])('the handle %j means sam_1', typed => {
   expect(checkHandle(typed)).toEqual({ value: 'sam_1', problem: null });
 });
 

@@ -12,9 +12,6 @@ test.each([
   [100, 100, 59, 'Pickle'],
   [100, 100, 60, 'TheDecider'],
   [100, 15, 9, 'TheDecider'],
-])(
-  'ruling 16: %i votes, %i on closed polls, %i with the winner is %s',
-  (votesCast, closedVotes, majorityVotes, title) => {
-    expect(titleFor({ votesCast, closedVotes, majorityVotes })).toBe(title);
-  },
-);
+])('%i votes, %i on closed polls, %i with the winner is %s', (votesCast, closedVotes, majorityVotes, title) => {
+  expect(titleFor({ votesCast, closedVotes, majorityVotes })).toBe(title);
+});

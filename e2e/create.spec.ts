@@ -35,7 +35,10 @@ test('a posted poll opens in Poll Detail, offers its link and leads the feed', a
   await expect(app.card(poll!)).toContainText('Beach');
 });
 
-test('acceptance check 2: free text quota', async ({ openApp, people }) => {
+test('a free user who has posted three text polls today gets a paywall link and the reset time', async ({
+  openApp,
+  people,
+}) => {
   const ada = await people.add('Ada');
   for (let count = 0; count < 3; count++) await ada.post();
   const app = await openApp(ada);
@@ -46,7 +49,7 @@ test('acceptance check 2: free text quota', async ({ openApp, people }) => {
   await expect(app.button('Subscribe')).toBeVisible();
 });
 
-test('ruling 15: the draft survives the paywall, a purchase and a restart', async ({ openApp, people }) => {
+test('the draft survives the paywall, a purchase and a restart', async ({ openApp, people }) => {
   const app = await openApp(await people.add('Ada'));
   await writePoll(app);
   await app.radio('Photo').first().tap();
@@ -64,7 +67,7 @@ test('ruling 15: the draft survives the paywall, a purchase and a restart', asyn
   await expect(app.radio('5 min')).toBeChecked();
 });
 
-test('ruling 15: a subscriber out of photo polls sees the reset time and no paywall', async ({ openApp, people }) => {
+test('a subscriber out of photo polls sees the reset time and no paywall', async ({ openApp, people }) => {
   const ada = await people.add('Ada');
   await ada.subscribe();
   for (let count = 0; count < 3; count++) await ada.post({ optionA: await ada.upload() });
@@ -76,7 +79,7 @@ test('ruling 15: a subscriber out of photo polls sees the reset time and no payw
   await expect(app.button(/^(Post|Subscribe.*)$/)).toHaveCount(0);
 });
 
-test('ruling 20: with no friends, Create starts on Public and warns about Friends', async ({ openApp, people }) => {
+test('with no friends, Create starts on Public and warns about Friends', async ({ openApp, people }) => {
   const app = await openApp(await people.add('Ada'));
   await app.goTo('Create');
   await expect(app.radio('Public')).toBeChecked();
@@ -84,7 +87,7 @@ test('ruling 20: with no friends, Create starts on Public and warns about Friend
   await expect(app.text(/nobody would see this poll/)).toBeVisible();
 });
 
-test('ruling 18: bad input is named beside its field, and the draft stays', async ({ openApp, people }) => {
+test('bad input is named beside its field, and the draft stays', async ({ openApp, people }) => {
   const families = '👨‍👩‍👧‍👦'.repeat(80);
   const app = await openApp(await people.add('Ada'));
   await writePoll(app);

@@ -1,6 +1,6 @@
 import { expect, test } from './support/test';
 
-test('acceptance check 10: contacts denied', async ({ openApp, people }) => {
+test('with contacts denied, Friends says to search by handle and links to Settings', async ({ openApp, people }) => {
   const app = await openApp(await people.add('Sam'));
   await app.button('Friends').tap();
   await app.button('Find from contacts').tap();
@@ -9,7 +9,7 @@ test('acceptance check 10: contacts denied', async ({ openApp, people }) => {
   await expect(app.button('Open Settings')).toBeVisible();
 });
 
-test('ruling 21: contacts match only people who chose to be found', async ({ openApp, people }) => {
+test('contacts match only people who chose to be found', async ({ openApp, people }) => {
   await people.add('Ada', { findableByContacts: true });
   await people.add('Ben');
   const app = await openApp(await people.add('Sam'), {
@@ -52,7 +52,7 @@ test('a request is sent, cancelled and sent again; others are accepted and decli
   await expect(app.heading('Nobody has that handle')).toBeVisible();
 });
 
-test('ruling 3: removing a friend takes their polls off the screen', async ({ openApp, people }) => {
+test('removing a friend takes their polls off the screen', async ({ openApp, people }) => {
   const [ada, sam] = [await people.add('Ada'), await people.add('Sam')];
   await ada.befriend(sam);
   const poll = await ada.post({ audience: 'friends' });

@@ -15,7 +15,7 @@ function cardOrder(app: App): Promise<string[]> {
     );
 }
 
-test('acceptance check 4: public anonymity', async ({ openApp, people }) => {
+test('a public poll shows as Anonymous, and its data names no author', async ({ openApp, people }) => {
   const ada = await people.add('Adalind');
   const poll = await ada.post();
   const answers: Promise<string>[] = [];
@@ -32,7 +32,10 @@ test('acceptance check 4: public anonymity', async ({ openApp, people }) => {
   expect(data).not.toMatch(new RegExp(`authorId|adalind|${ada.id}`, 'i'));
 });
 
-test('acceptance check 5: friends-only visibility', async ({ openApp, people }) => {
+test("a friend sees a friends-only poll with its author's name, and a stranger does not see it", async ({
+  openApp,
+  people,
+}) => {
   const [ada, ben, cyd] = [await people.add('Ada'), await people.add('Ben'), await people.add('Cyd')];
   await ada.befriend(ben);
   const poll = await ada.post({ audience: 'friends' });
@@ -47,7 +50,7 @@ test('acceptance check 5: friends-only visibility', async ({ openApp, people }) 
   await expect(stranger.card(poll)).toHaveCount(0);
 });
 
-test('ruling 4: a card hides percentages until you vote, own it or it closes', async ({ openApp, people, server }) => {
+test('a card hides percentages until you vote, own it or it closes', async ({ openApp, people, server }) => {
   const [ada, ben] = [await people.add('Ada'), await people.add('Ben')];
   const [toVoteOn, toClose] = [await ada.post(), await ada.post()];
   await people.voteOn(toVoteOn, 'AAB');
@@ -69,7 +72,7 @@ test('ruling 4: a card hides percentages until you vote, own it or it closes', a
   await expect(app.option('B', toClose)).toHaveAccessibleName('B: Ramen, 100%, 1 vote, winner');
 });
 
-test('ruling 5: voters are told what the asker may see', async ({ openApp, people }) => {
+test('voters are told what the asker may see', async ({ openApp, people }) => {
   const poll = await (await people.add('Ada')).post();
   const app = await openApp(await people.add('Ben'));
   await expect(app.text(VOTER_NOTICE)).toBeVisible();
@@ -83,7 +86,7 @@ test('ruling 5: voters are told what the asker may see', async ({ openApp, peopl
   await expect(app.text(VOTER_NOTICE)).toHaveCount(0);
 });
 
-test('ruling 9: a wrong device clock changes no countdown', async ({ openApp, people, server }) => {
+test('a wrong device clock changes no countdown', async ({ openApp, people, server }) => {
   const poll = await (await people.add('Ada')).post();
   const ben = await people.add('Ben');
   for (const minutesOff of [-5, 5]) {
@@ -93,7 +96,7 @@ test('ruling 9: a wrong device clock changes no countdown', async ({ openApp, pe
   }
 });
 
-test('ruling 10: a category rises across the whole feed, and a second tap clears it', async ({ openApp, people }) => {
+test('a category rises across the whole feed, and a second tap clears it', async ({ openApp, people }) => {
   const ada = await people.add('Ada');
   await ada.subscribe();
   const oldest = await ada.post({ category: 'Fashion' });
@@ -139,7 +142,7 @@ test('a long feed pages to its end, and mounts and watches only what is near the
   await expect.poll(() => watched.size).toBe(0);
 });
 
-test('ruling 24: Follow result is offered after a vote, and brings the push', async ({ openApp, people, server }) => {
+test('Follow result is offered after a vote, and brings the push', async ({ openApp, people, server }) => {
   const poll = await (await people.add('Ada')).post();
   const ben = await people.add('Ben');
   const token = await ben.registerForPushes();

@@ -32,7 +32,7 @@ test('a friends-only link lets a newcomer ask, and opens once they are accepted'
   await expect(app.totalVotes).toHaveText('1 vote');
 });
 
-test('ruling 3: a hidden poll and a wrong link look the same', async ({ openApp, people }) => {
+test('a hidden poll and a wrong link look the same', async ({ openApp, people }) => {
   const poll = await (await people.add('Ada')).post({ audience: 'friends' });
   const ben = await people.add('Ben');
   for (const id of [poll.id, 'no-such-poll']) {

@@ -1,6 +1,6 @@
 import { expect, test } from './support/test';
 
-test('acceptance check 3: live counts', async ({ openApp, people }) => {
+test("a vote shows on the author's Poll Detail without a refresh", async ({ openApp, people }) => {
   const ada = await people.add('Ada');
   const poll = await ada.post();
   const asker = await openApp(ada, { path: `p/${poll.id}` });
@@ -14,7 +14,11 @@ test('acceptance check 3: live counts', async ({ openApp, people }) => {
   await expect(asker.option('A')).toBeDisabled();
 });
 
-test('acceptance check 6: result notification once', async ({ openApp, people, server }) => {
+test('a poll that closes names its winner and sends its author one result push', async ({
+  openApp,
+  people,
+  server,
+}) => {
   const ada = await people.add('Ada');
   const token = await ada.registerForPushes();
   const poll = await ada.post();
@@ -30,7 +34,7 @@ test('acceptance check 6: result notification once', async ({ openApp, people, s
   expect(results.map(push => push.data.pollId)).toEqual([poll.id]);
 });
 
-test('acceptance check 7: tie', async ({ openApp, people, server }) => {
+test('a poll that closes level reads Tie', async ({ openApp, people, server }) => {
   const ada = await people.add('Ada');
   const poll = await ada.post();
   await people.voteOn(poll, 'AAABBB');
@@ -41,7 +45,7 @@ test('acceptance check 7: tie', async ({ openApp, people, server }) => {
   await expect(app.text('50%')).toHaveCount(2);
 });
 
-test('acceptance check 9: voter list paywall', async ({ openApp, people, server }) => {
+test('the Voters list opens with a subscription and locks when it ends', async ({ openApp, people, server }) => {
   const [ada, ben, cyd] = [await people.add('Ada'), await people.add('Ben'), await people.add('Cyd')];
   const poll = await ada.post();
   await ben.vote(poll, 'B');
@@ -61,7 +65,7 @@ test('acceptance check 9: voter list paywall', async ({ openApp, people, server 
   await expect(app.text('Ben')).toHaveCount(0);
 });
 
-test('ruling 11: a deleted poll shows Removed, then leaves the feed', async ({ openApp, people }) => {
+test('a deleted poll shows Removed, then leaves the feed', async ({ openApp, people }) => {
   const [ada, ben] = [await people.add('Ada'), await people.add('Ben')];
   const poll = await ada.post({ question: 'Dinner tonight?' });
   const reader = await openApp(ben);
@@ -79,7 +83,7 @@ test('ruling 11: a deleted poll shows Removed, then leaves the feed', async ({ o
   await expect((await openApp(ben, { path: `p/${poll.id}` })).heading('Removed')).toBeVisible();
 });
 
-test('ruling 28: the author of a reported poll sees Under review', async ({ openApp, people }) => {
+test('the author of a reported poll sees Under review', async ({ openApp, people }) => {
   const ada = await people.add('Ada');
   const poll = await ada.post();
   for (const name of ['Ben', 'Cyd', 'Dee', 'Eli', 'Fay']) {

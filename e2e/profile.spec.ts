@@ -1,7 +1,7 @@
 import { openSetting, postMany } from './support/profile';
 import { expect, test } from './support/test';
 
-test('acceptance check 11: account deletion', async ({ openApp, people, server }) => {
+test('deleting an account erases its photo and signs the user out', async ({ openApp, people, server }) => {
   const [ben, sam] = [await people.add('Ben'), await people.add('Sam')];
   const { photoPath } = await sam.upload();
   await sam.api('PATCH /me', { body: { photoPath } });
@@ -30,7 +30,7 @@ test("the store's deletion link leads through sign-in to Delete account", async 
   await expect(app.field('Type DELETE to confirm')).toBeVisible();
 });
 
-test('ruling 17: the twentieth vote earns Pickle, and the bar runs on to 100', async ({ openApp, people }) => {
+test('the twentieth vote earns Pickle, and the bar runs on to 100', async ({ openApp, people }) => {
   const polls = await postMany(people, 20);
   const sam = await people.add('Sam');
   for (const poll of polls.slice(0, 19)) await sam.vote(poll, 'A');

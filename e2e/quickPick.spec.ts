@@ -3,7 +3,7 @@ import { text } from './support/Person';
 import { postMany } from './support/profile';
 import { expect, test } from './support/test';
 
-test('acceptance check 8: quick-pick limit', async ({ openApp, people }) => {
+test('a swipe past the daily limit opens the paywall and stores no vote', async ({ openApp, people }) => {
   const polls = await postMany(people, 31);
   const sam = await people.add('Sam');
   for (const poll of polls.slice(0, 29)) await sam.vote(poll, 'A', 'quickpick');
@@ -54,10 +54,7 @@ test('the card follows the finger and shows the choice before it is let go', asy
   await expect(app.text('28 left today')).toBeVisible();
 });
 
-test("ruling 12: friends' polls come first, buttons vote, and a skip lasts until Refresh", async ({
-  openApp,
-  people,
-}) => {
+test("friends' polls come first, buttons vote, and a skip lasts until Refresh", async ({ openApp, people }) => {
   const [ada, sam] = [await people.add('Ada'), await people.add('Sam')];
   await ada.befriend(sam);
   await ada.post();

@@ -1,7 +1,7 @@
 import { openSetting } from './support/profile';
 import { expect, test } from './support/test';
 
-test("ruling 28: a reported poll leaves the reporter's feed at once", async ({ openApp, people }) => {
+test("a reported poll leaves the reporter's feed at once", async ({ openApp, people }) => {
   const ada = await people.add('Ada');
   const [kept, reported] = [await ada.post(), await ada.post()];
   const sam = await people.add('Sam');
@@ -20,7 +20,7 @@ test("ruling 28: a reported poll leaves the reporter's feed at once", async ({ o
   await expect(app.card(reported)).toBeHidden();
 });
 
-test('ruling 29: blocks of a named user and an anonymous author are listed apart, and undone apart', async ({
+test('blocks of a named user and an anonymous author are listed apart, and undone apart', async ({
   openApp,
   people,
 }) => {
@@ -52,10 +52,7 @@ test('ruling 29: blocks of a named user and an anonymous author are listed apart
   await expect(app.card(poll)).toBeVisible();
 });
 
-test('ruling 28: a Quick Pick card can be reported without a vote, and leaves the deck', async ({
-  openApp,
-  people,
-}) => {
+test('a Quick Pick card can be reported without a vote, and leaves the deck', async ({ openApp, people }) => {
   const [ada, sam] = [await people.add('Ada'), await people.add('Sam')];
   const poll = await ada.post({ question: 'Is this rude?' });
   const app = await openApp(sam);

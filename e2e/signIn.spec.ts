@@ -1,7 +1,7 @@
 import { drawPhoto } from './support/photos';
 import { expect, test } from './support/test';
 
-test('acceptance check 1: new user setup', async ({ openApp, people }) => {
+test('a new user finishes setup and finds empty feeds with the Daily Poll', async ({ openApp, people }) => {
   const app = await openApp(null);
   await app.signInAs('Sam');
   await expect(app.field('Display name')).toHaveValue('Sam');
@@ -50,7 +50,7 @@ test('Terms and Privacy open in a sheet', async ({ openApp }) => {
   await expect(app.button('Sign in with Apple')).toBeVisible();
 });
 
-test('ruling 19: setup names each problem, keeps what was typed and cleans the handle', async ({ openApp, people }) => {
+test('setup names each problem, keeps what was typed and cleans the handle', async ({ openApp, people }) => {
   await people.add('Alex');
   const sam = await people.signIn('Sam');
   const app = await openApp(sam);

@@ -32,7 +32,7 @@ test('a vote shows at once, and rolls back when the poll has just closed', async
   expect(await ben.read(poll)).toMatchObject({ votesA: 0, myVote: null });
 });
 
-test('acceptance check 12: offline voting', async ({ openApp, people }) => {
+test('offline, a tap says Reconnect to vote and records nothing', async ({ openApp, people }) => {
   const poll = await (await people.add('Ada')).post();
   const ben = await people.add('Ben');
   const app = await openApp(ben);

@@ -30,7 +30,7 @@ test('kill -9 during votes, closes and pushes, 20 times', async () => {
   expect(errorsLogged(site)).toEqual([]);
 });
 
-test('ruling 22: a push whose answer died with the process is not sent again, and later ones are', async () => {
+test('a push whose answer died with the process is not sent again, and later ones are', async () => {
   const server = await site.serve();
   const [author, voter] = await addPeople(site, server, 2);
   const [first, second] = [await author.post(), await author.post()];
@@ -50,7 +50,7 @@ test('ruling 22: a push whose answer died with the process is not sent again, an
   expect(site.pushes().map(push => push.data.pollId)).toEqual([first.id, second.id]);
 });
 
-test("ruling 26: a large account's deletion carries on after kill -9", async () => {
+test("a large account's deletion carries on after kill -9", async () => {
   const server = await site.serve();
   const [leaver, author, stayer] = await addPeople(site, server, 3);
   const ownPoll = await leaver.post();

@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { expect, test } from 'vitest';
-import { LIMITS } from '../server/http/limits';
+import { LIMITS } from '../server/core/limits';
 import type { Client } from '../server/testing/client';
 import { aJpeg } from '../server/testing/pictures';
 import { refusal } from '../server/testing/refusal';

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, renameSync, rmSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { photoFile } from '../server/media/photoStore';
+import { photoFile } from '../server/subjects/media/photoStore';
 import { aJpeg } from '../server/testing/pictures';
 import { refusal } from '../server/testing/refusal';
 import { photoFiles } from '../server/testing/stored';
@@ -44,7 +44,7 @@ test('while the photo folder is away only photos are refused, and erasing catche
   expect(errorsLogged(site)).toEqual([]);
 });
 
-test("ruling 26: a deleted account's photos are erased through an outage, a crash and a start on the wrong folder", async () => {
+test("a deleted account's photos are erased through an outage, a crash and a start on the wrong folder", async () => {
   const server = await site.serve();
   const [leaver] = await addPeople(site, server, 1);
   await postPhotoPoll(leaver);

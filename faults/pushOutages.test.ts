@@ -6,7 +6,7 @@ import { productionStage, startTraffic } from './support/traffic';
 
 const site = useSite();
 
-test('ruling 22: FCM hangs, then answers 503, then is back, and no vote waits for it', async () => {
+test('FCM hangs, then answers 503, then is back, and no vote waits for it', async () => {
   const { fcm } = site.standIns;
   const server = await site.serve();
   const stage = await productionStage(site, [server]);

@@ -12,7 +12,7 @@ const serveTwo = () => Promise.all([site.serve(), site.serve()]);
 const postMany = (author: Client, count: number) => Promise.all(Array.from({ length: count }, () => author.post()));
 const withStatus = (status: number, answers: { status: number }[]) => answers.filter(one => one.status === status);
 
-test('ruling 25: four processes start together on an empty database, and make one Daily Poll', async () => {
+test('four processes start together on an empty database, and make one Daily Poll', async () => {
   const servers = await Promise.all([serveTwo(), serveTwo()]).then(pairs => pairs.flat());
   const voters = await Promise.all(servers.map(server => server.signUp()));
   for (const voter of voters) await site.ledger.vote(voter, (await voter.get('/feed?scope=public')).daily);
@@ -35,7 +35,7 @@ test('two processes race on the same votes, closes and pushes', async () => {
   expect(errorsLogged(site)).toEqual([]);
 });
 
-test('ruling 13: two processes share out no more than one quota', async () => {
+test('two processes share out no more than one quota', async () => {
   const servers = await serveTwo();
   const [author] = await addPeople(site, servers[0], 1);
   const polls = await postMany(author, 50);
@@ -55,7 +55,7 @@ test('ruling 13: two processes share out no more than one quota', async () => {
   await expectNothingLost(site);
 });
 
-test('ruling 7: opposite votes, and one post, sent to both processes at once count once', async () => {
+test('opposite votes, and one post, sent to both processes at once count once', async () => {
   const servers = await serveTwo();
   const [author, ...voters] = await addPeople(site, servers[0], 31);
   const posts = await Promise.all(

@@ -35,7 +35,7 @@ test("votes, closes and removals reach another process's sockets", async () => {
   expect(socket.events.filter(event => event.name === 'poll:closed')).toHaveLength(1);
 });
 
-test("ruling 3: unfriending ends a watch on another process's socket before the next vote", async () => {
+test("unfriending ends a watch on another process's socket before the next vote", async () => {
   const { people, watchFromAfar } = await twoProcesses(3);
   const [author, friend, former] = people;
   for (const other of [friend, former]) await author.befriend(other);

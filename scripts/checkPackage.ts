@@ -5,7 +5,7 @@ import { execFileSync } from 'node:child_process';
 import { existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { VERSION } from '../server/packageFiles';
+import { VERSION } from '../server/core/packageFiles';
 import { runCommand } from '../server/testing/productionCommand';
 import { checkMainJob } from './checkPackage/mainJob';
 

@@ -2,51 +2,51 @@ import type { IncomingMessage } from 'node:http';
 import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
 import type { AppConfig } from '../domain/wire/service';
-import { appleJobs } from './accounts/apple/jobs';
-import { signInRoutes } from './accounts/apple/routes';
-import { expiryJobs } from './accounts/expiry';
-import { profileRoutes } from './accounts/profileRoutes';
-import { createSessions } from './accounts/sessions';
-import { billingJobs } from './billing/jobs';
-import { billingRoutes } from './billing/routes';
-import type { Clock } from './clock';
-import { dailyPollJob } from './daily/dailyPoll';
+import { appleJobs } from './subjects/signIn/jobs';
+import { signInRoutes } from './subjects/signIn/routes';
+import { expiryJobs } from './subjects/accounts/expiry';
+import { profileRoutes } from './subjects/profile/routes';
+import { createSessions } from './sessions/sessions';
+import { billingJobs } from './subjects/billing/jobs';
+import { billingRoutes } from './subjects/billing/routes';
+import type { Clock } from './core/clock';
+import { dailyPollJob } from './subjects/daily/dailyPoll';
 import type { Database } from './db/database';
-import { erasingJob } from './deletion/erasing';
-import { deletionRoutes } from './deletion/routes';
+import { erasingJob } from './subjects/deletion/erasing';
+import { deletionRoutes } from './subjects/deletion/routes';
 import { faultHandler } from './faults';
-import { friendRoutes } from './friends/routes';
+import { friendRoutes } from './subjects/friends/routes';
 import { createRateLimits } from './http/access';
 import { routesOn } from './http/api';
 import { browserBuild } from './http/browserBuild';
 import { createApp } from './http/createApp';
 import { drainable } from './http/draining';
 import { protectPages } from './http/pageHeaders';
-import { Refusal } from './http/refusal';
+import { Refusal } from './core/refusal';
 import { serviceRoutes } from './http/serviceRoutes';
 import { createJobs, type Jobs, type OnFault } from './jobs/jobs';
-import { legalPages } from './legal/routes';
-import { serveLive } from './live/live';
-import { photoJobs } from './media/erasing';
-import { holdsPhotos } from './media/photos';
-import { openPhotoStore } from './media/photoStore';
-import { mediaRoutes } from './media/routes';
-import { safetyRoutes } from './moderation/routes';
-import { notificationJobs } from './notifications/jobs';
-import { pushRoutes } from './notifications/routes';
-import { closingJobs } from './polls/closing';
-import { pollRoutes } from './polls/routes';
-import { deriveKeys } from './secrets';
+import { legalPages } from './subjects/legal/routes';
+import { serveLive } from './subjects/live/live';
+import { photoJobs } from './subjects/media/erasing';
+import { holdsPhotos } from './subjects/media/photos';
+import { openPhotoStore } from './subjects/media/photoStore';
+import { mediaRoutes } from './subjects/media/routes';
+import { safetyRoutes } from './subjects/moderation/routes';
+import { notificationJobs } from './subjects/notifications/jobs';
+import { pushRoutes } from './subjects/notifications/routes';
+import { closingJobs } from './subjects/polls/closing';
+import { pollRoutes } from './subjects/polls/routes';
+import { deriveKeys } from './core/secrets';
 import { createAppleId } from './services/appleId/appleId';
 import { createAppStore } from './services/appStore/appStore';
 import { createErrorReports } from './services/bugsnag/bugsnag';
 import { createFcm } from './services/fcm/fcm';
 import { createPlay } from './services/play/play';
 import type { Settings } from './settings';
-import { sharePages } from './share/routes';
-import { listenFailure } from './startupError';
-import { voteRoutes } from './votes/routes';
-import { settlingJob } from './votes/settling';
+import { sharePages } from './subjects/share/routes';
+import { listenFailure } from './core/startupError';
+import { voteRoutes } from './subjects/votes/routes';
+import { settlingJob } from './subjects/votes/settling';
 
 interface Parts {
   settings: Settings;
@@ -92,28 +92,43 @@ export async function assemble({ settings, database, clock, log, allowRequest }:
     });
   }
   const limits = await createRateLimits(app, mode === 'production');
+  const services = { appleId, appStore, play, fcm, photoStore };
+  const parts = {
+    ...database,
+    ...services,
+    operator: settings.operator,
+    publicUrl,
+    settings,
+    database,
+    clock,
+    log,
+    onFault,
+    keys,
+    sessions,
+    config,
+  };
   const route = routesOn(app, sessions, limits);
-  serviceRoutes(route, { db, clock, config });
-  signInRoutes(route, { db, clock, keys, sessions, appleId });
-  profileRoutes(route, { db, clock });
-  deletionRoutes(route, { db, clock });
-  pollRoutes(route, { db, lists, clock });
-  voteRoutes(route, { database, clock, sessions });
-  friendRoutes(route, { db, lists, clock, keys });
-  safetyRoutes(route, { db, clock });
-  pushRoutes(route, { db });
-  billingRoutes(route, { db, clock, appStore, play });
+  serviceRoutes(route, parts);
+  signInRoutes(route, parts);
+  profileRoutes(route, parts);
+  deletionRoutes(route, parts);
+  pollRoutes(route, parts);
+  voteRoutes(route, parts);
+  friendRoutes(route, parts);
+  safetyRoutes(route, parts);
+  pushRoutes(route, parts);
+  billingRoutes(route, parts);
   await app.register(async scope => {
     scope.removeAllContentTypeParsers();
     scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
-    mediaRoutes(routesOn(scope, sessions, limits), { db, clock, photoStore });
+    mediaRoutes(routesOn(scope, sessions, limits), parts);
   });
   await app.register(async scope => {
     await protectPages(scope, config);
     scope.addHook('onRequest', limits.byAddress);
     scope.get('/openapi.json', () => app.swagger());
-    await legalPages(scope, { operator: settings.operator });
-    await sharePages(scope, { db, clock, photoStore, settings });
+    await legalPages(scope, parts);
+    await sharePages(scope, parts);
     await browserBuild(scope, settings.webDir);
   });
 
@@ -126,9 +141,9 @@ export async function assemble({ settings, database, clock, log, allowRequest }:
       erasingJob(db, clock),
       ...photoJobs(db, clock, photoStore),
       ...expiryJobs(db, clock),
-      ...appleJobs({ db, clock, keys, appleId }),
-      ...billingJobs({ db, clock, play }),
-      ...notificationJobs({ db, clock, fcm, log }),
+      ...appleJobs(parts),
+      ...billingJobs(parts),
+      ...notificationJobs(parts),
     ],
     onFault,
   );

@@ -1,6 +1,6 @@
 import type { Logger } from 'pino';
 import { isOutage, withoutParameters } from './db/errors';
-import { Refusal } from './http/refusal';
+import { Refusal } from './core/refusal';
 import type { OnFault } from './jobs/jobs';
 import type { ErrorReports } from './services/bugsnag/bugsnag';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { issueToken } from '../../server/accounts/tokens';
-import { deriveKeys } from '../../server/secrets';
+import { issueToken } from '../../server/sessions/tokens';
+import { deriveKeys } from '../../server/core/secrets';
 import { Client } from '../../server/testing/client';
 import type { Site } from './site';
 

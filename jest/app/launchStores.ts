@@ -47,7 +47,7 @@ export function held() {
 
 function loadStores() {
   const from = (name: string) => require(`../../src/utils/stores/${name}`);
-  const names = `clock connection destinations draft earnedTitle feeds friends live notices polls pushes quickPick
+  const names = `../api/clock connection destinations draft earnedTitle feeds friends live notices polls pushes quickPick
     safety session signIn startApp subscription vote`;
   return Object.assign({}, ...names.split(/\s+/).map(from));
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { StartupError } from '../startupError';
+import { StartupError } from '../core/startupError';
 
 export const port = z.coerce.number('must be a port number').int().min(0).max(65_535).default(3000);
 export const databaseUrl = z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://');

@@ -4,7 +4,7 @@ import { Command } from 'commander';
 import { pino } from 'pino';
 import { z } from 'zod';
 import type { DataFolder } from '../local/dataFolder';
-import { packageFile } from '../packageFiles';
+import { packageFile } from '../core/packageFiles';
 import { databaseUrl, logLevel, port, readEnvironment } from './environment';
 import { runUntilStopped } from './runUntilStopped';
 

@@ -1,8 +1,8 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { withoutParameters } from '../db/errors';
-import { VERSION } from '../packageFiles';
-import { StartupError } from '../startupError';
+import { VERSION } from '../core/packageFiles';
+import { StartupError } from '../core/startupError';
 import { localCommand } from './localCommand';
 import { moderateCommand } from './moderateCommand';
 import { serveCommand } from './serveCommand';

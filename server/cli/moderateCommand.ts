@@ -1,9 +1,9 @@
 import { Command } from 'commander';
-import { deleteAccount } from '../deletion/deleteAccount';
-import { findCase, readReports, waitingCases, type Case } from '../moderation/cases';
-import { describeCase, describeWaiting, nameOf } from '../moderation/caseText';
-import { ban, remove, restore } from '../moderation/verdicts';
-import { StartupError } from '../startupError';
+import { deleteAccount } from '../subjects/deletion/deleteAccount';
+import { findCase, readReports, waitingCases, type Case } from '../subjects/moderation/cases';
+import { describeCase, describeWaiting, nameOf } from '../subjects/moderation/caseText';
+import { ban, remove, restore } from '../subjects/moderation/verdicts';
+import { StartupError } from '../core/startupError';
 import { withStore, type Store } from './withStore';
 
 /** Does one thing to a poll or a user, and returns what to print. */

@@ -2,7 +2,7 @@ import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { z } from 'zod';
-import { packageFile } from '../packageFiles';
+import { packageFile } from '../core/packageFiles';
 import { APPLE_ISSUER } from '../services/appleId/settings';
 import { BUGSNAG_NOTIFY_URL, BUGSNAG_SESSIONS_URL } from '../services/bugsnag/bugsnag';
 import { FCM_URL } from '../services/fcm/fcm';

@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 import { pino } from 'pino';
-import { systemClock } from '../clock';
+import { systemClock } from '../core/clock';
 import { runUntilStopped } from './runUntilStopped';
 
 export function serveCommand(): Command {

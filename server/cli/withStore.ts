@@ -1,8 +1,8 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
-import { systemClock, type Clock } from '../clock';
+import { systemClock, type Clock } from '../core/clock';
 import type { Database, Db } from '../db/database';
-import { deriveKeys, type Keys } from '../secrets';
+import { deriveKeys, type Keys } from '../core/secrets';
 import { databaseUrl, readEnvironment, secret } from './environment';
 import { openLocalData } from './localCommand';
 

@@ -1,9 +1,9 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import { SECOND } from '../clock';
-import { packageFile } from '../packageFiles';
-import { StartupError } from '../startupError';
+import { SECOND } from '../core/clock';
+import { packageFile } from '../core/packageFiles';
+import { StartupError } from '../core/startupError';
 import type { Database, Db } from './database';
 import { isNotPermitted } from './errors';
 import { pooled } from './pooled';

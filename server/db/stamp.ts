@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { AppConfig } from '../../domain/wire/service';
-import { StartupError } from '../startupError';
+import { StartupError } from '../core/startupError';
 import type { Db } from './database';
 
 export type Mode = AppConfig['mode'];

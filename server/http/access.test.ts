@@ -143,7 +143,7 @@ test('the table holds every route that production serves', () => {
 });
 
 test.each(Object.entries(TABLE).flatMap(([route, cases]) => [cases].flat().map(one => [route, one] as const)))(
-  'rulings 3 and 19: %s as author, friend, former friend, stranger, unfinished account and visitor',
+  '%s as author, friend, former friend, stranger, unfinished account and visitor',
   async (route, { statuses, target, query = '', body, readers = [] }) => {
     const here = await scene();
     const [method, pattern] = route.split(' ');
@@ -165,7 +165,7 @@ test.each(Object.entries(TABLE).flatMap(([route, cases]) => [cases].flat().map(o
   },
 );
 
-test('ruling 3: only the author and a friend hear of a friends-only poll on a socket', async () => {
+test('only the author and a friend hear of a friends-only poll on a socket', async () => {
   const here = await scene();
   await expect(here.visitor.connect()).rejects.toThrow('unauthorized');
   await expect(here.unfinished.connect()).rejects.toThrow('setup_required');

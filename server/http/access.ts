@@ -1,9 +1,9 @@
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest, onRequestHookHandler } from 'fastify';
 import type { Access } from '../../domain/wire/routes';
-import { setupRequired, signedOut, type Sessions, type Viewer } from '../accounts/sessions';
-import type { Bearer } from '../accounts/tokens';
-import { LIMITS, type Rate } from './limits';
+import { setupRequired, signedOut, type Sessions, type Viewer } from '../sessions/sessions';
+import type { Bearer } from '../sessions/tokens';
+import { LIMITS, type Rate } from '../core/limits';
 import { tooManyRequests, userRate, type UserRate } from './userRate';
 
 declare module 'fastify' {

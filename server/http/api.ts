@@ -8,10 +8,10 @@ import {
   type RouteContract,
   type RouteName,
 } from '../../domain/wire/routes';
-import type { Sessions, Viewer } from '../accounts/sessions';
-import type { Bearer } from '../accounts/tokens';
+import type { Sessions, Viewer } from '../sessions/sessions';
+import type { Bearer } from '../sessions/tokens';
 import { accessHooks, type RateLimits } from './access';
-import type { Rate } from './limits';
+import type { Rate } from '../core/limits';
 
 interface Callers {
   member: { viewer: Viewer };

@@ -6,7 +6,7 @@ import { ERROR_STATUS } from '../../domain/errors';
 import { ROUTES } from '../../domain/wire/routes';
 import { A_POLL } from '../testing/client';
 import { useServer } from '../testing/testServer';
-import { LIMITS } from './limits';
+import { LIMITS } from '../core/limits';
 
 const server = useServer();
 

@@ -1,6 +1,6 @@
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import { notFound } from './refusal';
+import { notFound } from '../core/refusal';
 
 /** The app's browser build under /app/. A path that is no file is a screen, and gets the app's page. */
 export async function browserBuild(app: FastifyInstance, webDir: string): Promise<void> {

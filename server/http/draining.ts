@@ -1,7 +1,7 @@
 import type { Server } from 'node:http';
 import { Server as NetServer, type Socket } from 'node:net';
 import type { Logger } from 'pino';
-import { SECOND } from '../clock';
+import { SECOND } from '../core/clock';
 
 const LINGER_MS = 500;
 const GRACE_MS = 10 * SECOND;

@@ -3,7 +3,7 @@ import { ERROR_STATUS } from '../../domain/errors';
 import type { ErrorBody } from '../../domain/wire/common';
 import { isOutage } from '../db/errors';
 import type { OnFault } from '../jobs/jobs';
-import { notFound, Refusal, unavailable } from './refusal';
+import { notFound, Refusal, unavailable } from '../core/refusal';
 
 function invalidField({ validation, validationContext }: FastifyError): Refusal {
   const [issue] = validation ?? [];

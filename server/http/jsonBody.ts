@@ -1,7 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 import type { FastifyInstance } from 'fastify';
-import { LIMITS } from './limits';
-import { Refusal } from './refusal';
+import { LIMITS } from '../core/limits';
+import { Refusal } from '../core/refusal';
 
 function nestsTooDeeply(json: string): boolean {
   let depth = 0;

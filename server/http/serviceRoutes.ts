@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { AppConfig } from '../../domain/wire/service';
-import type { Clock } from '../clock';
+import type { Clock } from '../core/clock';
 import type { Db } from '../db/database';
 import type { Route } from './api';
 

@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
-import { SECOND } from '../clock';
-import type { Rate } from './limits';
-import { Refusal } from './refusal';
+import { SECOND } from '../core/clock';
+import type { Rate } from '../core/limits';
+import { Refusal } from '../core/refusal';
 
 const USERS_REMEMBERED = 20_000;
 

@@ -1,7 +1,7 @@
 import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pLimit from 'p-limit';
-import { MINUTE, SECOND } from '../clock';
+import { MINUTE, SECOND } from '../core/clock';
 
 /** Due work that is found from rows, so it survives restarts and can be shared by several processes. */
 export interface Job {

@@ -2,11 +2,11 @@ import { randomBytes } from 'node:crypto';
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import lockfile from 'proper-lockfile';
-import { SECOND, type Clock } from '../clock';
+import { SECOND, type Clock } from '../core/clock';
 import type { Database } from '../db/database';
 import { openEmbedded } from '../db/embedded';
 import { openPostgres } from '../db/postgres';
-import { StartupError } from '../startupError';
+import { StartupError } from '../core/startupError';
 import { keptState } from './standIns/keptState';
 
 const STALE_MS = 6 * SECOND;

@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { id } from '../../domain/wire/common';
-import { DAY, SECOND } from '../clock';
+import { DAY, SECOND } from '../core/clock';
 import type { StandIns } from './startStandIns';
 
 const name = z.string().regex(/^[^\0\p{Surrogate}]{1,255}$/u, 'Use 1 to 255 characters.');

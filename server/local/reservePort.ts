@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
-import { listenFailure } from '../startupError';
+import { listenFailure } from '../core/startupError';
 
 /** Holds a loopback port during start-up, so that a clash shows at once and port 0 has its number early. */
 export async function reservePort(wanted: number): Promise<{ port: number; release(): Promise<void> }> {

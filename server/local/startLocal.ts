@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import type { Logger } from 'pino';
 import { assemble, type QuickPollServer } from '../assemble';
-import { SECOND } from '../clock';
+import { SECOND } from '../core/clock';
 import type { Db } from '../db/database';
 import { openDataFolder, type LocalClock } from './dataFolder';
 import { localRoutes } from './localRoutes';

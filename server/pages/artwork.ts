@@ -1,4 +1,4 @@
-import { packageFile } from '../packageFiles';
+import { packageFile } from '../core/packageFiles';
 
 export const DISPLAY_FONT_FILE = packageFile('assets/fonts/Fredoka-SemiBold.ttf');
 

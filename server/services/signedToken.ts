@@ -6,8 +6,8 @@ import {
   type JWTPayload,
   type JWTVerifyGetKey,
 } from 'jose';
-import { HOUR } from '../clock';
-import { Refusal } from '../http/refusal';
+import { HOUR } from '../core/clock';
+import { Refusal } from '../core/refusal';
 
 interface Signer {
   /** As callers should read it: "Apple". */

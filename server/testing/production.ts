@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { systemClock } from '../clock';
+import { systemClock } from '../core/clock';
 import { startStandIns } from '../local/startStandIns';
 import { Client, finishSetup, signIn } from './client';
 import { runCommand, type Environment, type Running } from './productionCommand';

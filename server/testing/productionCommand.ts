@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { packageFile } from '../packageFiles';
+import { packageFile } from '../core/packageFiles';
 
 const BUILT_ENTRY = process.env.QUICK_POLL_ENTRY ?? packageFile('dist/server/cli.js');
 const ADDRESS = /(?:listening at|Open) (http:\/\/127\.0\.0\.1:\d+)/;

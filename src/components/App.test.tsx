@@ -20,7 +20,7 @@ test('a link opens its poll from a cold start, and Android’s back button leads
   expect(screen.getByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
 });
 
-test('ruling 24: a tapped nudge opens its poll and offers the link', async () => {
+test('a tapped nudge opens its poll and offers the link', async () => {
   await launchApp({ polls: [poll] });
   await press('Create', 'tab');
   await act(() => destinations.open(destinationOfPush({ type: 'nudge', pollId: 'one' })));

@@ -1,8 +1,8 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import pLimit from 'p-limit';
-import type { Clock } from '../../clock';
+import type { Clock } from '../../core/clock';
 import type { Db } from '../../db/database';
-import { Refusal } from '../../http/refusal';
+import { Refusal } from '../../core/refusal';
 import { sendPage } from '../../pages/page';
 import { testAccounts } from '../samples/accounts';
 import { addSamples, castSampleVotes } from '../samples/addSamples';

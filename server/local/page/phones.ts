@@ -1,6 +1,6 @@
 import { eq, isNotNull } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
-import { sessions, users } from '../../accounts/tables';
+import { sessions, users } from '../../schema/accounts';
 import type { Db } from '../../db/database';
 import { signInAs, type TestAccount } from '../samples/accounts';
 

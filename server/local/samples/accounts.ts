@@ -1,7 +1,7 @@
 import { and, asc, notInArray, sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
-import { isMember, person } from '../../accounts/people';
-import { users } from '../../accounts/tables';
+import { isMember, person } from '../../subjects/accounts/people';
+import { users } from '../../schema/accounts';
 import type { Db } from '../../db/database';
 import { localApi, type LocalApi } from './localApi';
 import { SAMPLE_PEOPLE } from './people';

@@ -1,7 +1,7 @@
 import type { FastifyInstance, InjectOptions } from 'fastify';
 import type { ErrorCode } from '../../../domain/errors';
 import type { Answer, RouteName } from '../../../domain/wire/routes';
-import { Refusal } from '../../http/refusal';
+import { Refusal } from '../../core/refusal';
 
 interface Parts {
   id?: string;

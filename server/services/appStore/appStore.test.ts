@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, test } from 'vitest';
-import { systemClock as clock } from '../../clock';
+import { systemClock as clock } from '../../core/clock';
 import { startAppStoreStandIn } from '../../local/standIns/appStore';
 import { serveOnLoopback } from '../../local/standIns/loopback';
 import { createAppStore } from './appStore';

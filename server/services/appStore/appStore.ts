@@ -6,7 +6,7 @@ import {
   type JWSRenewalInfoDecodedPayload,
 } from '@apple/app-store-server-library';
 import { z } from 'zod';
-import { Refusal } from '../../http/refusal';
+import { Refusal } from '../../core/refusal';
 
 export interface AppStoreSettings {
   bundleId: string;

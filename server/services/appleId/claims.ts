@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import type { JWTPayload } from 'jose';
 import { z } from 'zod';
-import { SECOND } from '../../clock';
-import { Refusal } from '../../http/refusal';
+import { SECOND } from '../../core/clock';
+import { Refusal } from '../../core/refusal';
 
 export interface AppleIdentity {
   sub: string;

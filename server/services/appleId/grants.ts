@@ -1,7 +1,7 @@
 import { createPrivateKey } from 'node:crypto';
 import { decodeJwt, SignJWT } from 'jose';
 import { z } from 'zod';
-import { SECOND } from '../../clock';
+import { SECOND } from '../../core/clock';
 import { APPLE_ISSUER, type AppleIdSettings } from './settings';
 
 /** Both calls throw when Apple is down, slow or rejects our key, and are then worth another try. */

@@ -43,7 +43,7 @@ test('simultaneous sends share one access token, which is replaced once FCM refu
   expect(await fcm.send(PUSH)).toEqual({ fate: 'accepted' });
 });
 
-describe('ruling 22: how a send ends', () => {
+describe('how a send ends', () => {
   test('an unregistered token is rejected, but a bad message is not blamed on its token', async () => {
     const { fcm, standIn } = await start();
     expect(await fcm.send({ ...PUSH, body: 'x'.repeat(5000) })).toMatchObject({ fate: 'notAccepted' });

@@ -1,5 +1,5 @@
-import { SECOND } from '../../clock';
-import { Refusal } from '../../http/refusal';
+import { SECOND } from '../../core/clock';
+import { Refusal } from '../../core/refusal';
 import { createGoogleTokens, type ServiceAccount } from '../google/google';
 import { createTokenVerifier } from '../signedToken';
 import {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { Refusal } from '../../http/refusal';
+import { Refusal } from '../../core/refusal';
 
 /** Safe as one segment of a URL's path, and short enough to be a key in the database. */
 export const PURCHASE_TOKEN = /^[\w-][\w.-]{0,1999}$/;

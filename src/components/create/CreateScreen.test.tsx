@@ -48,7 +48,7 @@ test('on iOS the library opens only once the menu has gone, and the photo is pos
   expect(screen.getByText('Your pickle is live!')).toBeOnTheScreen();
 });
 
-test('ruling 30: a filtered word is named beside its field, and the draft stays', async () => {
+test('a filtered word is named beside its field, and the draft stays', async () => {
   const refusal = { error: 'filtered', field: 'optionB', message: "Option B has a word that isn't allowed." };
   await launchApp({ routes: { 'POST /polls': () => refusal } });
   await press('Create', 'tab');

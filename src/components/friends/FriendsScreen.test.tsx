@@ -27,7 +27,7 @@ test('the button counts waiting requests, and accepting one makes a friend', asy
   expect(screen.getByRole('heading', { name: '1 friend' })).toBeOnTheScreen();
 });
 
-test('ruling 19: a search for " @Ada " looks for ada, once typing has paused', async () => {
+test('a search for " @Ada " looks for ada, once typing has paused', async () => {
   const search = jest.fn(({ query }) => ({ users: query.get('handle') === 'ada' ? [ada] : [] }));
   await openFriends({ 'GET /users': search });
   for (const typed of [' @A', ' @Ad', ' @Ada '])
@@ -37,7 +37,7 @@ test('ruling 19: a search for " @Ada " looks for ada, once typing has paused', a
   expect(search).toHaveBeenCalledTimes(1);
 });
 
-test('ruling 21: contacts are read only after consent, and only e-mail addresses leave the phone', async () => {
+test('contacts are read only after consent, and only e-mail addresses leave the phone', async () => {
   const contact = {
     givenName: 'Ada',
     phoneNumbers: [{ number: '555' }],

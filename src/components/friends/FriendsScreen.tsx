@@ -6,7 +6,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { HANDLE_MAX } from '../../../domain/handle';
 import type { Person } from '../../../domain/wire/friends';
 import { formatCount } from '../../utils/format/count';
-import { shareInvite } from '../../utils/links/shareLinks';
+import { shareInvite } from '../../utils/stores/shareLinks';
 import { useHandleSearch, type ContactMatches } from '../../utils/stores/findPeople';
 import { friends } from '../../utils/stores/friends';
 import type { Remote } from '../../utils/stores/Remote';

@@ -3,7 +3,7 @@ import { observer } from 'mobx-react';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { cleanHandle } from '../../../domain/handle';
-import { shareInvite } from '../../utils/links/shareLinks';
+import { shareInvite } from '../../utils/stores/shareLinks';
 import { useHandleSearch } from '../../utils/stores/findPeople';
 import { friends } from '../../utils/stores/friends';
 import { session } from '../../utils/stores/session';

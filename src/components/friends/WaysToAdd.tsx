@@ -2,7 +2,7 @@ import BookUser from 'lucide-react-native/icons/book-user';
 import Link from 'lucide-react-native/icons/link';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { shareInvite } from '../../utils/links/shareLinks';
+import { shareInvite } from '../../utils/stores/shareLinks';
 import { matchContacts, type ContactMatches } from '../../utils/stores/findPeople';
 import { useAction } from '../../utils/stores/useAction';
 import { space, useColors } from '../../utils/theme';

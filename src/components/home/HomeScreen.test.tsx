@@ -98,7 +98,7 @@ test('pulling to refresh watches the polls that take over the rows in view', asy
   expect([...network.socket.watched]).toEqual(['new']);
 });
 
-test('ruling 18: right-to-left text aligns by its own direction', async () => {
+test('right-to-left text aligns by its own direction', async () => {
   await launchApp({ polls: [aPoll('one', { question: '🌮 ماذا نأكل؟' })] });
   expect(screen.getByText('🌮 ماذا نأكل؟')).toHaveStyle({ textAlign: 'right', writingDirection: 'rtl' });
   expect(screen.getByText('Tacos one')).not.toHaveStyle({ textAlign: 'right' });

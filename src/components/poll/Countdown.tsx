@@ -4,7 +4,7 @@ import { observer } from 'mobx-react';
 import { View } from 'react-native';
 import type { Poll } from '../../../domain/wire/polls';
 import { formatCountdown, spokenCountdown } from '../../utils/format/countdown';
-import { clock } from '../../utils/stores/clock';
+import { clock } from '../../utils/api/clock';
 import { makeStyles, radius, space, type ColorName } from '../../utils/theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';

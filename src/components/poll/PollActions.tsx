@@ -3,7 +3,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import type { Poll } from '../../../domain/wire/polls';
-import { sharePoll } from '../../utils/links/shareLinks';
+import { sharePoll } from '../../utils/stores/shareLinks';
 import { PollSafetyMenu } from '../safety/PollSafetyMenu';
 import { IconButton } from '../ui/IconButton';
 import { DeletePollButton } from './DeletePollButton';

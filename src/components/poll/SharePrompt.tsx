@@ -2,7 +2,7 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Poll } from '../../../domain/wire/polls';
-import { sharePoll } from '../../utils/links/shareLinks';
+import { sharePoll } from '../../utils/stores/shareLinks';
 import { makeStyles, radius, space } from '../../utils/theme';
 import { Button } from '../ui/Button';
 import { Pickle } from '../ui/Pickle';

@@ -30,7 +30,7 @@ test('Profile shows the title, the votes, what comes next, and open and closed p
   expect(screen.getByText('Tacos closed')).toBeOnTheScreen();
 });
 
-test('ruling 24: Notifications says when the system has them off, and a failed change moves back', async () => {
+test('Notifications says when the system has them off, and a failed change moves back', async () => {
   jest.spyOn(push, 'permission').mockResolvedValue('denied');
   await launchApp();
   await openSetting('Notifications');
@@ -49,7 +49,7 @@ test('ruling 24: Notifications says when the system has them off, and a failed c
   expect(screen.getByText('Too busy.')).toBeOnTheScreen();
 });
 
-test('ruling 26: deletion needs DELETE typed, mentions the store, and stays signed in if it fails', async () => {
+test('deletion needs DELETE typed, mentions the store, and stays signed in if it fails', async () => {
   await launchApp({ routes: { 'DELETE /me': () => ({ error: 'unavailable', message: 'Too busy.' }) } });
   await openSetting('Delete account');
   expect(screen.getByText(/Cancel it in the App Store or Google Play/)).toBeOnTheScreen();

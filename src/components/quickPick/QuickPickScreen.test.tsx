@@ -77,7 +77,7 @@ test('a short, downward, reversed or interrupted drag does nothing', async () =>
   expectOnTop('one');
 });
 
-test('ruling 12: buttons do what swipes do, and a skip lasts until Refresh', async () => {
+test('buttons do what swipes do, and a skip lasts until Refresh', async () => {
   await openDeck(['one', 'two']);
   await press('Skip');
   await press('Vote B: Ramen two');
@@ -124,13 +124,13 @@ test('a refused vote is explained and costs nothing, and its card comes back', a
   expectOnTop('one');
 });
 
-test('ruling 12: a card leaves when its poll closes', async () => {
+test('a card leaves when its poll closes', async () => {
   await openDeck(['one', 'two']);
   await act(() => network.socket.receive('poll:closed', { pollId: 'one', winner: 'tie' }));
   expectOnTop('two');
 });
 
-test('ruling 24: Follow result is offered beside the deck, which stays ready', async () => {
+test('Follow result is offered beside the deck, which stays ready', async () => {
   await openDeck(['one', 'two'], 30, { 'PUT /polls/:id/follow': () => ({}) });
   await swipe('one', -120);
   await press('Follow result');

@@ -2,7 +2,7 @@ import type { ErrorBody } from '../../../domain/wire/common';
 import type { Answer, RouteName, Sent } from '../../../domain/wire/routes';
 import { SERVER_ADDRESS } from '../platform/serverAddress';
 import type { PhotoBody } from '../platform/photos/types';
-import { clock } from '../stores/clock';
+import { clock } from './clock';
 import { ApiError } from './errors';
 import { send, type HttpAnswer } from './transport';
 

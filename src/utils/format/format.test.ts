@@ -41,6 +41,6 @@ test.each([
   [100, 100, 40, { percent: 40, words: expect.stringContaining('Reach 60% for The Decider') }],
   [1000, 1000, 599, { percent: 59, words: expect.stringContaining('Reach 60% for The Decider') }],
   [100, 5, 3, { percent: 60, words: expect.stringContaining('remain The Decider') }],
-])('ruling 17: the bar at %i votes, %i closed, %i with the majority', (votesCast, closedVotes, majorityVotes, bar) => {
+])('the bar at %i votes, %i closed, %i with the majority', (votesCast, closedVotes, majorityVotes, bar) => {
   expect(rankProgress({ votesCast, closedVotes, majorityVotes })).toMatchObject(bar);
 });

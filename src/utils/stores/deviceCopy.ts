@@ -4,7 +4,7 @@ import { readProfile } from '../api/readProfile';
 import { deviceCache } from '../platform/deviceCache';
 import { photos } from '../platform/photos';
 import { sessionVault } from '../platform/sessionVault';
-import { clock } from './clock';
+import { clock } from '../api/clock';
 import { draft, type SavedDraft } from './draft';
 import { feeds, type FeedsSnapshot } from './feeds';
 import { session } from './session';

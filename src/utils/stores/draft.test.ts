@@ -19,7 +19,7 @@ function choosePhoto(draft: any) {
   draft.editOption('B', { kind: 'photo', photo });
 }
 
-test('ruling 7: a post sent again after a time-out and a restart has the same key and the same upload', async () => {
+test('a post sent again after a time-out and a restart has the same key and the same upload', async () => {
   const first = await withDraft({ routes: { [POST]: never, 'POST /media': () => ({ photoPath: 'b.jpg' }) } });
   choosePhoto(first.draft);
   const posting = first.draft.post();
@@ -36,7 +36,7 @@ test('ruling 7: a post sent again after a time-out and a restart has the same ke
   expect(phone.RNCImageCropPicker.cleanSingle).toHaveBeenCalledTimes(1);
 });
 
-test('ruling 30: a refusal keeps the draft and names the field, and the edited poll gets a new key', async () => {
+test('a refusal keeps the draft and names the field, and the edited poll gets a new key', async () => {
   const { draft } = await withDraft({ routes: { [POST]: () => refusal('filtered', { field: 'optionB' }) } });
   await draft.post();
   expect([draft.errors, draft.options.B.text]).toEqual([{ optionB: 'Refused: filtered.' }, 'Ramen']);
@@ -55,7 +55,7 @@ test('a failed upload makes no poll, and says which photo', async () => {
   expect(network.bodiesSentTo(POST)).toEqual([]);
 });
 
-test('ruling 15: the draft survives the paywall and a restart', async () => {
+test('the draft survives the paywall and a restart', async () => {
   const first = await withDraft({ routes: { [POST]: () => refusal('quota', { resetsAt: inMinutes(60) }) } });
   await first.draft.post();
   expect(first.destinations.take()).toEqual({ screen: 'Paywall', reason: 'textPolls' });

@@ -64,7 +64,7 @@ test('a request that hangs times out with a sentence', async () => {
 test.each([
   [0, 'public'],
   [1, 'friends'],
-])('ruling 20: with %i friends, Home and Create start on %s', async (friendCount, audience) => {
+])('with %i friends, Home and Create start on %s', async (friendCount, audience) => {
   const { feeds, draft } = await launchStores({ me: aMember({ friendCount }) });
   expect([feeds.scope, draft.audience]).toEqual([audience, audience]);
 });

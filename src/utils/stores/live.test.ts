@@ -45,7 +45,7 @@ test('a return from the background catches up without showing the banner', async
   expect(polls.get('one')).toMatchObject(result);
 });
 
-test('ruling 11: a deleted poll stays on screen as removed, and one out of sight leaves', async () => {
+test('a deleted poll stays on screen as removed, and one out of sight leaves', async () => {
   const { polls, feeds } = await launchStores({ polls: [aPoll('deleted'), aPoll('private')] });
   network.routes['GET /polls/:id'] = ({ params }) =>
     params[0] === 'deleted' ? aPoll('deleted', { status: 'deleted', optionA: null }) : refusal('not_found');

@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { billing } from '../platform/billing';
 import { push } from '../platform/push';
 import { catchUp, checkIn } from './catchUp';
-import { clock } from './clock';
+import { clock } from '../api/clock';
 import { connection } from './connection';
 import { earnedTitle } from './earnedTitle';
 import { feeds } from './feeds';

@@ -6,7 +6,7 @@ import { aPoll } from '../../../jest/app/samples';
 const choice = fc.constantFrom('A', 'B');
 const arrival = fc.record({ by: fc.constantFrom('socket', 'feed', 'receipt'), moment: fc.nat() });
 
-test('ruling 8: whatever the order of arrival, counts never fall and the own vote shows exactly once', async () => {
+test('whatever the order of arrival, counts never fall and the own vote shows exactly once', async () => {
   const { polls } = await launchStores();
   const property = fc.property(
     fc.array(choice),

@@ -24,7 +24,7 @@ const MOMENTS: Record<string, (stores: any) => Promise<unknown>> = {
   },
 };
 
-test.each(Object.keys(MOMENTS))('ruling 24: permission is asked for at %s, and not at launch', async moment => {
+test.each(Object.keys(MOMENTS))('permission is asked for at %s, and not at launch', async moment => {
   const stores = await launchStores({ hasFirebase: true, polls: [aPoll('one')], routes });
   const { requestPermission } = stores.phone.NotifeeApiModule;
   expect(requestPermission).not.toHaveBeenCalled();
@@ -33,7 +33,7 @@ test.each(Object.keys(MOMENTS))('ruling 24: permission is asked for at %s, and n
   expect(requestPermission).toHaveBeenCalledTimes(1);
 });
 
-test('ruling 24: a user who said no is not asked again', async () => {
+test('a user who said no is not asked again', async () => {
   const { polls, phone } = await launchStores({ hasFirebase: true, polls: [aPoll('one')], routes });
   phone.NotifeeApiModule.getNotificationSettings.mockResolvedValue({ authorizationStatus: 0 });
   await polls.follow('one');
@@ -54,7 +54,7 @@ test.each([
     { screen: 'Poll', pollId: 'one', offerShare: false },
   ],
   [{ type: 'request' }, { screen: 'Friends' }],
-])('ruling 24: a tap on %j opens its screen from a cold start', async (data, destination) => {
+])('a tap on %j opens its screen from a cold start', async (data, destination) => {
   const { destinations } = await launchStores({
     hasFirebase: true,
     prepare: phone => phone.NativeRNFBTurboMessaging.getInitialNotification.mockResolvedValue({ data }),

@@ -10,7 +10,7 @@ async function cachedKeys(): Promise<string[]> {
   return keys.filter((_, index) => values[index]);
 }
 
-test.each(['signOut', 'deleteAccount'])('ruling 27: %s wipes the device', async leave => {
+test.each(['signOut', 'deleteAccount'])('%s wipes the device', async leave => {
   const routes = { 'POST /auth/sign-out': dropped, 'DELETE /me': () => ({}) };
   const { session, draft, polls, phone } = await launchStores({ polls: [aPoll('one')], routes, hasFirebase: true });
   draft.edit({ question: 'Secret?' });

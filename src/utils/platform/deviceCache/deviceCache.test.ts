@@ -13,7 +13,7 @@ test('values survive a restart until they are removed', async () => {
   expect(await load().get('draft')).toBeNull();
 });
 
-test('ruling 27: a wipe empties the cache, and leaves what belongs to the install', async () => {
+test('a wipe empties the cache, and leaves what belongs to the install', async () => {
   startPhone();
   const { installFlags } = require('../storage/installFlags');
   await installFlags.set('hasAskedForPushes');

@@ -59,7 +59,7 @@ test('discarding a photo that is already gone is no error', async () => {
   await expect(photos.discard(photo)).resolves.toBeUndefined();
 });
 
-test("ruling 27: all picked photos can be erased, Android's camera originals included", async () => {
+test("all picked photos can be erased, Android's camera originals included", async () => {
   await photos.discardAll();
   expect(phone().RNCImageCropPicker.clean).toHaveBeenCalledTimes(1);
 

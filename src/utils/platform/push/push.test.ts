@@ -59,7 +59,7 @@ describe('the token', () => {
     expect(refreshed).toHaveBeenCalledWith('newer');
   });
 
-  test('ruling 23: signing out deletes it and clears the tray, and does not fail offline', async () => {
+  test('signing out deletes it and clears the tray, and does not fail offline', async () => {
     const { push, messaging, notifee } = start('ios');
     messaging.deleteToken.mockRejectedValue(nativeError('unknown'));
     await push.deleteToken();
@@ -96,7 +96,7 @@ describe('a push that arrives', () => {
   });
 });
 
-describe('ruling 24: a tap reaches the app', () => {
+describe('a tap reaches the app', () => {
   test.each([
     ['the foreground', 'app.notifee.notification-event', press],
     ['the background', 'rnfb_messaging_notification_opened', message],

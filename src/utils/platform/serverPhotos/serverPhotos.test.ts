@@ -18,7 +18,7 @@ test('shows and prefetches the same address, with the token in a header', async 
   expect(measure).toHaveBeenCalledWith(uri, headers);
 });
 
-test("ruling 27: forgetting photos empties the system's image cache", () => {
+test("forgetting photos empties the system's image cache", () => {
   serverPhotos.forget();
   expect(phone().PhotoCache.clear).toHaveBeenCalledTimes(1);
 });

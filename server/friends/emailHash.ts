@@ -1,6 +1,0 @@
-import { cleanText } from '../../domain/text';
-import { keyedHash } from '../secrets';
-
-export function emailHash(key: Buffer, email: string): string {
-  return keyedHash(key, cleanText(email).toLowerCase());
-}

@@ -1,0 +1,95 @@
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  foreignKey,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+  type PgTableExtraConfigValue,
+} from 'drizzle-orm/pg-core';
+import type { NotifPrefs } from '../../domain/pushes';
+import { key, moment } from './columns';
+import { photos } from './media';
+
+export const users = pgTable(
+  'users',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    appleSub: key('apple_sub').unique(),
+    /** Null until setup is finished, and again once deletion has begun. */
+    handle: key('handle').unique(),
+    displayName: text('display_name'),
+    photoPath: key('photo_path'),
+    timeZone: text('time_zone').notNull().default('UTC'),
+    emailHash: key('email_hash'),
+    findableByContacts: boolean('findable_by_contacts').notNull().default(false),
+    notifPrefs: jsonb('notif_prefs')
+      .$type<NotifPrefs>()
+      .notNull()
+      .default({ friendPosts: true, results: true, nudges: true, requests: true, daily: true }),
+    votesCast: integer('votes_cast').notNull().default(0),
+    closedVotes: integer('closed_votes').notNull().default(0),
+    majorityVotes: integer('majority_votes').notNull().default(0),
+    proExpiresAt: moment('pro_expires_at'),
+    createdAt: moment('created_at').notNull(),
+    /** On real time, like a session's `signedInAt`. */
+    lastSignedInAt: moment('last_signed_in_at').notNull().defaultNow(),
+    bannedAt: moment('banned_at'),
+    deletedAt: moment('deleted_at'),
+  },
+  (user): PgTableExtraConfigValue[] => [
+    check('users_named', sql`${user.handle} is null or ${user.displayName} is not null`),
+    foreignKey({
+      name: 'users_photo',
+      columns: [user.photoPath, user.id],
+      foreignColumns: [photos.path, photos.profileOf],
+    }),
+    index('users_by_zone').on(user.timeZone, user.id),
+    index('users_findable')
+      .on(user.emailHash)
+      .where(sql`${user.findableByContacts}`),
+    index('users_being_erased')
+      .on(user.deletedAt)
+      .where(sql`${user.deletedAt} is not null`),
+  ],
+);
+
+export type User = typeof users.$inferSelect;
+
+/** One signed-in device. */
+export const sessions = pgTable(
+  'sessions',
+  {
+    tokenHash: key('token_hash').primaryKey(),
+    userId: uuid('user_id')
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    pushToken: key('push_token'),
+    /** On real time, not the product clock: it is compared with the time of Apple's account events. */
+    signedInAt: moment('signed_in_at').notNull().defaultNow(),
+    createdAt: moment('created_at').notNull(),
+    expiresAt: moment('expires_at').notNull(),
+  },
+  session => [
+    index('sessions_by_user').on(session.userId),
+    index('sessions_by_expiry').on(session.expiresAt),
+    uniqueIndex('sessions_push_token').on(session.pushToken),
+  ],
+);
+
+/** One row whose mark changes whenever a sign-in ends, which tells every process to recheck its sockets. */
+export const lastSignOut = pgTable('last_sign_out', {
+  only: boolean('only').primaryKey().default(true),
+  mark: uuid('mark').notNull().defaultRandom(),
+});
+
+export const nonces = pgTable(
+  'nonces',
+  { hash: key('hash').primaryKey(), expiresAt: moment('expires_at').notNull() },
+  nonce => [index('nonces_by_expiry').on(nonce.expiresAt)],
+);

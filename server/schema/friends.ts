@@ -1,0 +1,37 @@
+import { sql } from 'drizzle-orm';
+import { check, index, pgEnum, pgTable, primaryKey, unique, uuid } from 'drizzle-orm/pg-core';
+import { users } from './accounts';
+import { moment } from './columns';
+
+const user = (name: string) =>
+  uuid(name)
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+
+/** A friendship is two rows, one from each side. */
+export const friends = pgTable('friends', { userId: user('user_id'), friendId: user('friend_id') }, friend => [
+  primaryKey({ columns: [friend.userId, friend.friendId] }),
+  index('friends_by_friend').on(friend.friendId),
+  check('friends_two_people', sql`${friend.userId} <> ${friend.friendId}`),
+]);
+
+/** To its sender, a declined request still looks pending. */
+export const requestStatus = pgEnum('request_status', ['pending', 'declined', 'accepted', 'cancelled']);
+
+/** One row per sender and addressee. It outlives the request, to remember when the phone last buzzed. */
+export const friendRequests = pgTable(
+  'friend_requests',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    requesterId: user('requester_id'),
+    addresseeId: user('addressee_id'),
+    status: requestStatus('status').notNull(),
+    createdAt: moment('created_at').notNull(),
+    notifiedAt: moment('notified_at'),
+  },
+  request => [
+    unique('friend_requests_pair').on(request.requesterId, request.addresseeId),
+    index('friend_requests_incoming').on(request.addresseeId, request.status),
+    check('friend_requests_two_people', sql`${request.requesterId} <> ${request.addresseeId}`),
+  ],
+);

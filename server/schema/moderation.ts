@@ -1,0 +1,55 @@
+import { sql } from 'drizzle-orm';
+import { boolean, check, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { users } from './accounts';
+import { key, moment } from './columns';
+import { polls } from './polls';
+
+const user = (name: string) => uuid(name).references(() => users.id, { onDelete: 'cascade' });
+
+/** About a poll or about a named user. */
+export const reports = pgTable(
+  'reports',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    reporterId: user('reporter_id').notNull(),
+    pollId: uuid('poll_id').references(() => polls.id, { onDelete: 'cascade' }),
+    userId: user('user_id'),
+    reason: text('reason').notNull(),
+    reviewed: boolean('reviewed').notNull().default(false),
+    createdAt: moment('created_at').notNull(),
+  },
+  report => [
+    check('reports_one_subject', sql`num_nonnulls(${report.pollId}, ${report.userId}) = 1`),
+    unique('reports_of_poll').on(report.pollId, report.reporterId),
+    unique('reports_of_user').on(report.userId, report.reporterId),
+    index('reports_by_reporter').on(report.reporterId),
+  ],
+);
+
+/**
+ * Of a named user, or of a public poll's anonymous author. The second kind outlives the poll and the author's
+ * account, unlinked from both: a Blocked list that shrank on the day a friend left would say who the author was.
+ */
+export const blocks = pgTable(
+  'blocks',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    blockerId: user('blocker_id').notNull(),
+    userId: user('user_id'),
+    authorId: uuid('author_id').references(() => users.id, { onDelete: 'set null' }),
+    pollId: uuid('poll_id').references(() => polls.id, { onDelete: 'set null' }),
+    createdAt: moment('created_at').notNull(),
+    /** Set when an anonymous block is undone. A named one is deleted instead. */
+    liftedAt: moment('lifted_at'),
+  },
+  block => [
+    check('blocks_one_kind', sql`${block.userId} is null or num_nonnulls(${block.authorId}, ${block.pollId}) = 0`),
+    unique('blocks_named').on(block.userId, block.blockerId),
+    index('blocks_by_blocker').on(block.blockerId, block.authorId),
+    index('blocks_by_author').on(block.authorId),
+    index('blocks_by_poll').on(block.pollId),
+  ],
+);
+
+/** Keyed hashes of banned Apple accounts. They outlive the account. */
+export const bans = pgTable('bans', { subHash: key('sub_hash').primaryKey() });

@@ -1,0 +1,118 @@
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  check,
+  date,
+  foreignKey,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { AUDIENCES, CATEGORIES, STATUSES, WINNERS } from '../../domain/poll';
+import { users } from './accounts';
+import { key, moment } from './columns';
+import { photos } from './media';
+
+export const audience = pgEnum('audience', AUDIENCES);
+export const category = pgEnum('category', CATEGORIES);
+export const status = pgEnum('poll_status', STATUSES);
+export const winner = pgEnum('winner', WINNERS);
+
+// Partial indexes serve only the queries that repeat their conditions as written.
+export const IS_OPEN = sql`"polls"."status" = 'open'`;
+export const IN_FEED = {
+  public: sql`"polls"."audience" = 'public' and "polls"."status" <> 'deleted' and "polls"."daily_date" is null`,
+  friends: sql`"polls"."audience" = 'friends' and "polls"."status" <> 'deleted'`,
+};
+
+// No index holds a count or the version, so a vote rewrites the row in place.
+export const polls = pgTable(
+  'polls',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    /** Null for a Daily Poll. */
+    authorId: uuid('author_id').references(() => users.id),
+    idempotencyKey: key('idempotency_key'),
+    dailyDate: date('daily_date'),
+    dilemmaId: key('dilemma_id'),
+    question: text('question'),
+    textA: text('text_a'),
+    textB: text('text_b'),
+    photoA: key('photo_a'),
+    photoB: key('photo_b'),
+    audience: audience('audience').notNull(),
+    category: category('category').notNull(),
+    durationMinutes: integer('duration_minutes').notNull(),
+    createdAt: moment('created_at').notNull(),
+    closesAt: moment('closes_at').notNull(),
+    /** Null once the nudge has been considered. */
+    nudgeAt: moment('nudge_at'),
+    status: status('status').notNull().default('open'),
+    hidden: boolean('hidden').notNull().default(false),
+    votesA: integer('votes_a').notNull().default(0),
+    votesB: integer('votes_b').notNull().default(0),
+    version: integer('version').notNull().default(0),
+    winner: winner('winner'),
+    /** After the close, votes past this `seq` are still to be added to their voters' totals. Otherwise null. */
+    settleAfter: bigint('settle_after', { mode: 'number' }),
+  },
+  poll => {
+    const contentPerOption = sql`(${poll.status} <> 'deleted')::int`;
+    return [
+      check('polls_option_a', sql`num_nonnulls(${poll.textA}, ${poll.photoA}) = ${contentPerOption}`),
+      check('polls_option_b', sql`num_nonnulls(${poll.textB}, ${poll.photoB}) = ${contentPerOption}`),
+      check('polls_author', sql`num_nonnulls(${poll.authorId}, ${poll.dailyDate}) = 1`),
+      check('polls_counts', sql`${poll.votesA} >= 0 and ${poll.votesB} >= 0`),
+      check('polls_result', sql`${poll.status} <> 'closed' or ${poll.winner} is not null`),
+      foreignKey({
+        name: 'polls_photo_a',
+        columns: [poll.photoA, poll.id],
+        foreignColumns: [photos.path, photos.optionAOf],
+      }),
+      foreignKey({
+        name: 'polls_photo_b',
+        columns: [poll.photoB, poll.id],
+        foreignColumns: [photos.path, photos.optionBOf],
+      }),
+      uniqueIndex('polls_idempotency')
+        .on(poll.authorId, poll.idempotencyKey)
+        .where(sql`${poll.idempotencyKey} is not null`),
+      uniqueIndex('polls_daily')
+        .on(poll.dailyDate)
+        .where(sql`${poll.dailyDate} is not null`),
+      index('polls_public_feed').on(poll.createdAt, poll.id).where(IN_FEED.public),
+      index('polls_public_category').on(poll.category, poll.createdAt, poll.id).where(IN_FEED.public),
+      index('polls_friends_feed').on(poll.authorId, poll.createdAt, poll.id).where(IN_FEED.friends),
+      index('polls_friends_category').on(poll.authorId, poll.category, poll.createdAt, poll.id).where(IN_FEED.friends),
+      index('polls_by_author').on(poll.authorId, poll.status, poll.createdAt, poll.id),
+      index('polls_closing').on(poll.closesAt, poll.id).where(IS_OPEN),
+      index('polls_to_nudge')
+        .on(poll.nudgeAt)
+        .where(sql`${poll.nudgeAt} is not null`),
+      index('polls_to_settle')
+        .on(poll.closesAt)
+        .where(sql`${poll.settleAfter} is not null`),
+    ];
+  },
+);
+
+export type PollRow = typeof polls.$inferSelect;
+
+export const follows = pgTable(
+  'follows',
+  {
+    pollId: uuid('poll_id')
+      .notNull()
+      .references(() => polls.id, { onDelete: 'cascade' }),
+    userId: uuid('user_id')
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+  },
+  follow => [primaryKey({ columns: [follow.pollId, follow.userId] }), index('follows_by_user').on(follow.userId)],
+);

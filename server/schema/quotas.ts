@@ -1,0 +1,22 @@
+import { date, integer, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import type { QuotaKind } from '../../domain/plans';
+import { users } from './accounts';
+import { key, moment } from './columns';
+
+export type AllowanceKind = QuotaKind | 'contactLookups' | 'blocks' | 'reports';
+
+/** A user's latest allowance of each kind. Change a row only while holding the user's lock. */
+export const allowances = pgTable(
+  'allowances',
+  {
+    userId: uuid('user_id')
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    kind: key('kind').$type<AllowanceKind>().notNull(),
+    /** The local date, or the Monday of the local week, that the allowance is for. */
+    period: date('period').notNull(),
+    resetsAt: moment('resets_at').notNull(),
+    used: integer('used').notNull(),
+  },
+  allowance => [primaryKey({ columns: [allowance.userId, allowance.kind] })],
+);

@@ -1,0 +1,22 @@
+import { MINUTE, type Clock } from '../../core/clock';
+import type { Db } from '../../db/database';
+import type { Job } from '../../jobs/jobs';
+import { takeDue } from '../../jobs/takeDue';
+import { nonces, sessions } from '../../schema/accounts';
+
+const CHUNK = 1000;
+
+export function expiryJobs(db: Db, clock: Clock): Job[] {
+  const kinds = [
+    { name: 'forget nonces', table: nonces, key: nonces.hash },
+    { name: 'forget sessions', table: sessions, key: sessions.tokenHash },
+  ];
+  return kinds.map(({ name, table, key }) => ({
+    name,
+    idleMs: MINUTE,
+    async run() {
+      const expired = takeDue(db, clock.now(), { key, dueAt: table.expiresAt, limit: CHUNK });
+      return (await db.delete(table).where(expired).returning({ key })).length > 0;
+    },
+  }));
+}

@@ -1,0 +1,40 @@
+import { and, inArray, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { signedOut } from '../../sessions/sessions';
+import { users, type User } from '../../schema/accounts';
+
+/** The columns that one user may see of another. */
+export const person = {
+  id: users.id,
+  handle: sql<string>`${users.handle}`,
+  displayName: sql<string>`${users.displayName}`,
+  photoPath: users.photoPath,
+};
+
+/** Someone whom others can find: set up, not banned and not being deleted. */
+export const isMember: SQL = sql`${users.handle} is not null and ${users.bannedAt} is null`;
+
+export function isPro({ proExpiresAt }: Pick<User, 'proExpiresAt'>, now: Date): boolean {
+  return proExpiresAt !== null && proExpiresAt > now;
+}
+
+export function isProAt(now: SQLWrapper): SQL {
+  return sql`coalesce(${users.proExpiresAt} > ${now}, false)`;
+}
+
+/** Locks in id order, after any polls. Banned users and those being deleted are left out. */
+export function lockUsers(tx: Db, ids: string[]): Promise<User[]> {
+  return tx
+    .select()
+    .from(users)
+    .where(and(inArray(users.id, ids), isNull(users.deletedAt), isNull(users.bannedAt)))
+    .orderBy(users.id)
+    .for('no key update');
+}
+
+/** Puts the caller's writes in single file, and stops one that races their deletion or ban. */
+export async function lockViewer(tx: Db, id: string): Promise<User> {
+  const [user] = await lockUsers(tx, [id]);
+  if (!user) throw signedOut();
+  return user;
+}

@@ -1,0 +1,42 @@
+import { PRODUCT_ID } from '../../../domain/plans';
+import type { Play } from '../../services/play/play';
+import type { PlayNotification } from '../../services/play/wire';
+import type { Statement } from './statement';
+
+const states = (...names: string[]): string[] => names.map(name => `SUBSCRIPTION_STATE_${name}`);
+const WITH_ACCESS = states('ACTIVE', 'IN_GRACE_PERIOD', 'CANCELED');
+const NEVER_PAID = states('PENDING', 'PENDING_PURCHASE_CANCELED');
+
+/** Asks Google Play for a purchase's present state. Null for an unknown purchase or another product. */
+export async function playStatement(
+  play: Play,
+  { purchaseToken, orderId }: PlayNotification,
+): Promise<Statement | null> {
+  // Dated before the call, so that a slow answer cannot overrule one that was asked for after a change.
+  const statedAt = Date.now();
+  const subscription = await play.readSubscription(purchaseToken);
+  const item = subscription?.lineItems.find(({ productId }) => productId === PRODUCT_ID);
+  if (!subscription || !item) return null;
+
+  const { subscriptionState, externalAccountIdentifiers, outOfAppPurchaseContext } = subscription;
+  const buyer = externalAccountIdentifiers ?? outOfAppPurchaseContext?.expiredExternalAccountIdentifiers;
+  const endsAt = WITH_ACCESS.includes(subscriptionState) && item.expiryTime ? Date.parse(item.expiryTime) : null;
+  return {
+    platform: 'android',
+    storeId: purchaseToken,
+    buyerId: buyer?.obfuscatedExternalAccountId,
+    replaces: NEVER_PAID.includes(subscriptionState) ? undefined : subscription.linkedPurchaseToken,
+    awaitsAcknowledgement: endsAt !== null && subscription.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING',
+    facts: {
+      // Google always describes the latest period, so its start is not needed to order the answers.
+      period: { id: item.latestSuccessfulOrderId ?? '', startsAt: 0, statedAt, endsAt },
+      renewal: {
+        startsAt: 0,
+        statedAt,
+        willRenew: item.autoRenewingPlan?.autoRenewEnabled ?? false,
+        graceEndsAt: null,
+      },
+      voidedOrders: orderId ? [orderId] : [],
+    },
+  };
+}

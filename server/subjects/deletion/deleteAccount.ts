@@ -1,0 +1,36 @@
+import { and, eq, isNull } from 'drizzle-orm';
+import { appleGrants } from '../../schema/signIn';
+import { endSessions } from '../../sessions/sessions';
+import { users } from '../../schema/accounts';
+import { subscriptions } from '../../schema/billing';
+import type { Db } from '../../db/database';
+import { leaveEveryone } from '../friends/friendships';
+import { discardPhotos } from '../media/photos';
+import { photos } from '../../schema/media';
+import { eraseChunk } from './erasing';
+
+/** Most accounts are gone before the answer. The job finishes a larger one, or one cut short by a crash. */
+const CHUNKS_AT_ONCE = 12;
+
+/** From this commit on, nobody can sign in as the user, find them or see their name. */
+async function closeAccount(tx: Db, userId: string, now: Date): Promise<void> {
+  const identity = { appleSub: null, handle: null, displayName: null, photoPath: null, emailHash: null };
+  await tx
+    .update(users)
+    .set({ ...identity, deletedAt: now })
+    .where(and(eq(users.id, userId), isNull(users.deletedAt)));
+  await discardPhotos(tx, and(eq(photos.uploaderId, userId), eq(photos.profileOf, userId)), now);
+  await leaveEveryone(tx, userId);
+  await tx.update(subscriptions).set({ userId: null }).where(eq(subscriptions.userId, userId));
+  // A grant with no user is revoked at Apple.
+  await tx.update(appleGrants).set({ userId: null }).where(eq(appleGrants.userId, userId));
+  await endSessions(tx, userId);
+}
+
+export async function deleteAccount(db: Db, userId: string, now: Date): Promise<void> {
+  await db.transaction(tx => closeAccount(tx, userId, now));
+  for (let chunk = 0; chunk < CHUNKS_AT_ONCE; chunk++) {
+    // The account is closed whatever happens here, and the job reports a failure that lasts.
+    if (!(await eraseChunk(db, userId, now).catch(() => false))) return;
+  }
+}

@@ -1,0 +1,90 @@
+import { expect, test } from 'vitest';
+import { photo } from '../../testing/client';
+import { aJpeg } from '../../testing/pictures';
+import { everyRow, photoFiles } from '../../testing/stored';
+import { useServer } from '../../testing/testServer';
+
+const server = useServer();
+
+test('after a deletion, every table and the photo store are as before the user came', async () => {
+  const [friend, asker, asked, blocked] = await server.signUpMany(4);
+  await friend.ok('PATCH', '/me', { photoPath: await friend.upload(await aJpeg()) });
+  const [open, reported] = [await friend.post(), await blocked.post()];
+  await server.advance();
+  const before = { rows: await everyRow(server.db), files: photoFiles(server.photoDir) };
+
+  const user = await server.signUp({ email: 'leaver@example.com', findableByContacts: true });
+  const [portrait, inPoll] = [
+    await user.upload(await aJpeg()),
+    await user.upload(await aJpeg()),
+    await user.upload(await aJpeg()),
+  ];
+  await user.ok('PATCH', '/me', { photoPath: portrait });
+  await user.ok('PUT', '/me/push-token', { token: 'leaver-phone' });
+  await user.subscribe();
+  await user.befriend(friend);
+  await asker.ok('POST', '/friend-requests', { userId: user.id });
+  await user.ok('POST', '/friend-requests', { userId: asked.id });
+  const own = await user.post({ audience: 'friends', optionA: photo(inPoll) });
+  await friend.vote(own);
+  await friend.ok('PUT', `/polls/${own.id}/follow`);
+  await user.vote(open);
+  await user.ok('PUT', `/polls/${open.id}/follow`);
+  await user.ok('POST', `/polls/${reported.id}/reports`, { reason: 'Spam' });
+  await user.ok('POST', `/polls/${reported.id}/block-author`);
+  await user.ok('POST', `/users/${blocked.id}/block`);
+  await server.advance();
+  const socket = await user.connect();
+
+  await user.ok('DELETE', '/me');
+  expect((await user.send('GET', '/me')).status).toBe(401);
+  for (const path of [`/media/${portrait}`, `/media/${inPoll}`, `/polls/${own.id}`])
+    expect((await friend.send('GET', path)).status).toBe(404);
+  await expect.poll(() => socket.connected).toBe(false);
+  await server.advance();
+
+  const after = await everyRow(server.db);
+  expect(photoFiles(server.photoDir)).toEqual(before.files);
+  expect(JSON.stringify(after)).not.toMatch(new RegExp([user.id, user.sub, user.handle, 'leaver'].join('|')));
+  expect(after).toEqual({
+    ...before.rows,
+    subscriptions: [expect.objectContaining({ user_id: null })],
+    last_sign_out: [expect.anything()],
+    users: before.rows.users.map(row => (row.id === friend.id ? { ...row, votes_cast: 1 } : row)),
+    polls: before.rows.polls.map(row => (row.id === open.id ? { ...row, version: 2 } : row)),
+  });
+});
+
+test("a closed poll keeps its result, and the voters of the user's polls keep their records", async () => {
+  const [user, other] = await server.signUpMany(2);
+  const [theirs, own] = [await other.post(), await user.post()];
+  await user.vote(theirs, 'B');
+  await other.vote(own, 'A');
+  await server.advance(3600);
+  await user.ok('DELETE', '/me');
+  await server.advance();
+
+  expect(await other.get(`/polls/${theirs.id}`)).toMatchObject({ votesB: 1, winner: 'B' });
+  expect(await other.get('/me')).toMatchObject({ votesCast: 1, closedVotes: 1, majorityVotes: 1 });
+  const back = await server.signUp({ sub: user.sub, handle: user.handle });
+  expect(back.id).not.toBe(user.id);
+});
+
+test('an account of many chunks is erased whole, and watchers see the recount and the removal', async () => {
+  const [user, other] = await server.signUpMany(2);
+  await Promise.all([user.subscribe(), other.subscribe()]);
+  const postMany = (author: typeof user) => Promise.all(Array.from({ length: 110 }, () => author.post()));
+  const [own, theirs] = [await postMany(user), await postMany(other)];
+  await Promise.all([...theirs.map(poll => user.vote(poll)), ...own.map(poll => other.vote(poll))]);
+  const socket = await other.connect();
+  for (const poll of [own[0], theirs[0]]) socket.watch(poll);
+  await expect.poll(() => socket.events).toHaveLength(2);
+
+  await user.ok('DELETE', '/me');
+  await server.advance();
+  await expect.poll(() => socket.about(theirs[0]).at(-1)).toMatchObject({ votesA: 0, version: 2 });
+  await expect.poll(() => socket.about(own[0]).at(-1).name).toBe('poll:removed');
+  socket.close();
+  expect((await other.allPolls('/me/polls?status=open')).map(poll => poll.votesA)).toEqual(Array(110).fill(0));
+  expect(JSON.stringify(await everyRow(server.db))).not.toContain(user.id);
+});

@@ -1,0 +1,44 @@
+import { sql, type SQL } from 'drizzle-orm';
+import { cleanHandle, HANDLE_CHARACTERS } from '../../../domain/handle';
+import { CONTACTS_PER_LOOKUP } from '../../../domain/limits';
+import type { Person } from '../../../domain/wire/friends';
+import { isMember } from '../accounts/people';
+import { users } from '../../schema/accounts';
+import type { Db } from '../../db/database';
+import { statement, type Statement } from '../../db/statement';
+import { hasBlockedByName } from '../visibility/feedConditions';
+
+const SEARCH_RESULTS = 20;
+const { placeholder } = sql;
+const viewer = sql`${placeholder('viewerId')}::uuid`;
+
+function others<Values>(name: string, which: SQL, limit: number): Statement<Values & { viewerId: string }, Person> {
+  return statement(
+    name,
+    sql`select id, handle, display_name as "displayName", photo_path as "photoPath" from ${users}
+        where ${which} and ${isMember} and id <> ${viewer} and not ${hasBlockedByName(viewer, users.id)}
+        order by handle limit ${sql.raw(String(limit))}`,
+  );
+}
+
+// A range has no wildcards. "~" sorts after every character of a handle.
+const byPrefix = others<{ prefix: string }>(
+  'search_handles',
+  sql`handle >= ${placeholder('prefix')} and handle < ${placeholder('prefix')} || '~'`,
+  SEARCH_RESULTS,
+);
+
+const byEmail = others<{ emailHashes: string[] }>(
+  'match_contacts',
+  sql`findable_by_contacts and email_hash = any(${placeholder('emailHashes')}::text[])`,
+  CONTACTS_PER_LOOKUP,
+);
+
+export async function searchHandles(db: Db, viewerId: string, typed: string): Promise<Person[]> {
+  const prefix = cleanHandle(typed);
+  return HANDLE_CHARACTERS.test(prefix) ? byPrefix(db, { viewerId, prefix }) : [];
+}
+
+export function matchContacts(db: Db, viewerId: string, emailHashes: string[]): Promise<Person[]> {
+  return byEmail(db, { viewerId, emailHashes });
+}

@@ -1,0 +1,23 @@
+import type { FastifyInstance } from 'fastify';
+import { html } from 'ghtml';
+import { sendPage } from '../../pages/page';
+import { deleteAccount } from './deleteAccount';
+import type { Operator } from './operator';
+import { privacy } from './privacy';
+import { support } from './support';
+import { terms } from './terms';
+
+const PAGES = [
+  { path: '/terms', title: 'Quick Poll terms of use', write: terms },
+  { path: '/privacy', title: 'Quick Poll privacy policy', write: privacy },
+  { path: '/support', title: 'Help with Quick Poll', write: support },
+  { path: '/delete-account', title: 'Delete your Quick Poll account', write: deleteAccount },
+];
+
+export function legalPages(scope: FastifyInstance, { operator }: { operator: Operator }): void {
+  for (const { path, title, write } of PAGES) {
+    const body = html`<h1>${title}</h1>
+      !${write(operator)}`;
+    scope.get(path, (_request, reply) => sendPage(reply, { title, body }));
+  }
+}

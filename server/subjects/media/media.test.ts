@@ -1,0 +1,140 @@
+import { randomBytes } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import sharp from 'sharp';
+import { beforeAll, expect, test } from 'vitest';
+import { users } from '../../schema/accounts';
+import { A_POLL, photo, type Client } from '../../testing/client';
+import { aJpeg, picture } from '../../testing/pictures';
+import { photoFiles } from '../../testing/stored';
+import { useServer } from '../../testing/testServer';
+
+const server = useServer();
+let user: Client;
+beforeAll(async () => void (user = await server.signUp()));
+
+const roundTrip = async (jpeg: Buffer, query = '') => user.get(`/media/${await user.upload(jpeg)}${query}`);
+const filesOf = (path: string) => photoFiles(server.photoDir).filter(file => file.endsWith(path));
+
+async function pixel(jpeg: Buffer, left: number, top: number) {
+  const raw = await sharp(jpeg, { ignoreIcc: true }).extract({ left, top, width: 1, height: 1 }).raw().toBuffer();
+  return [...raw];
+}
+
+const near = (colour: number[], within: number) =>
+  colour.map(value => expect.toSatisfy((got: number) => Math.abs(got - value) <= within));
+
+// Where the top left corner of the stored pixels belongs in the upright picture, from the EXIF standard.
+test.each([
+  [1, 80, 40, 5, 5],
+  [2, 80, 40, 75, 5],
+  [3, 80, 40, 75, 35],
+  [4, 80, 40, 5, 35],
+  [5, 40, 80, 5, 5],
+  [6, 40, 80, 35, 5],
+  [7, 40, 80, 35, 75],
+  [8, 40, 80, 5, 75],
+])('EXIF orientation %i is turned upright', async (orientation, width, height, left, top) => {
+  const corner = await picture(16, 16, '#f00').png().toBuffer();
+  const flat = await picture(80, 40, '#00f')
+    .composite([{ input: corner, left: 0, top: 0 }])
+    .png()
+    .toBuffer();
+  const served = await roundTrip(await sharp(flat).withMetadata({ orientation }).jpeg().toBuffer());
+  expect(await sharp(served).metadata()).toMatchObject({ width, height });
+  expect(await pixel(served, left, top)).toEqual(near([255, 0, 0], 30));
+});
+
+test.each([
+  ['progressive', picture().jpeg({ progressive: true }), [68, 170, 136]],
+  ['greyscale', picture(64, 48, '#888').toColourspace('b-w').jpeg(), [136, 136, 136]],
+  ['CMYK', picture(64, 48, '#b86').withIccProfile('cmyk').toColourspace('cmyk').jpeg(), [187, 136, 102]],
+  ['wide-gamut', picture().withIccProfile('p3').jpeg(), [68, 170, 136]],
+])('a %s JPEG keeps its colours, in sRGB', async (_kind, source, colour) => {
+  const served = await roundTrip(await source.toBuffer());
+  expect(await pixel(served, 9, 9)).toEqual(near(colour, 12));
+});
+
+test('a photo is held to its size and loses all metadata, at both sizes', async () => {
+  const tagged = picture(4000, 3000)
+    .withExif({ IFD0: { Artist: 'A Named Owner' }, IFD3: { GPSLatitudeRef: 'N' } })
+    .withXmp('<x>A Named Owner</x>');
+  const upload = Buffer.concat([await tagged.jpeg().toBuffer(), Buffer.from('A Named Owner')]);
+  for (const [query, width] of [
+    ['', 1600],
+    ['?size=card', 800],
+  ] as const) {
+    const served = await roundTrip(upload, query);
+    const { exif, xmp, icc, iptc, ...shape } = await sharp(served).metadata();
+    expect([exif, xmp, icc, iptc, served.includes('Named')]).toEqual([
+      undefined,
+      undefined,
+      undefined,
+      undefined,
+      false,
+    ]);
+    expect(shape).toMatchObject({ format: 'jpeg', width, height: width * 0.75 });
+  }
+});
+
+test('a photo that cannot be used is refused with its cause, and stores nothing', async () => {
+  const noise = await sharp(randomBytes(300 * 300 * 3), { raw: { width: 300, height: 300, channels: 3 } })
+    .jpeg()
+    .toBuffer();
+  const before = photoFiles(server.photoDir);
+  for (const [bytes, error, cause] of [
+    [Buffer.concat([noise, Buffer.alloc(2 * 1024 * 1024)]), 'too_large', '2 MB'],
+    [await picture(8000, 6400).jpeg().toBuffer(), 'too_large', '50 megapixels'],
+    [noise.subarray(0, noise.length / 2), 'invalid', 'cut short'],
+    [noise.subarray(0, 20), 'invalid', 'cut short'],
+    [await picture().png().toBuffer(), 'invalid', 'not a JPEG'],
+    [Buffer.alloc(0), 'invalid', 'not a JPEG'],
+  ] as const) {
+    expect((await user.send('POST', '/media', bytes)).body).toEqual({ error, message: expect.stringContaining(cause) });
+  }
+  expect(photoFiles(server.photoDir)).toEqual(before);
+});
+
+test('only its uploader can attach a photo, once, and the database holds to that', async () => {
+  const [owner, thief] = await server.signUpMany(2);
+  await owner.subscribe();
+  const path = await owner.upload(await aJpeg());
+  const attach = async (who: Client, options: object) =>
+    (await who.send('POST', '/polls', { ...A_POLL, ...options })).status;
+
+  expect(await attach(thief, { optionA: photo(path) })).toBe(400);
+  expect(await attach(owner, { optionA: photo(path), optionB: photo(path) })).toBe(400);
+  const racing = await Promise.all([attach(owner, { optionA: photo(path) }), attach(owner, { optionB: photo(path) })]);
+  expect(racing.sort()).toEqual([200, 400]);
+  expect((await owner.send('PATCH', '/me', { photoPath: path })).body.error).toBe('invalid');
+  await expect(server.db.update(users).set({ photoPath: path }).where(eq(users.id, owner.id))).rejects.toMatchObject({
+    cause: { constraint: 'users_photo' },
+  });
+});
+
+test("a deleted poll's photo, a replaced profile photo and a day-old upload are erased", async () => {
+  const owner = await server.signUp();
+  const [inPoll, replaced, kept, unused] = await Promise.all([1, 2, 3, 4].map(async () => owner.upload(await aJpeg())));
+  const poll = await owner.post({ optionA: photo(inPoll) });
+  await owner.ok('DELETE', `/polls/${poll.id}`);
+  for (const photoPath of [replaced, kept, kept]) await owner.ok('PATCH', '/me', { photoPath });
+  const state = async (path: string) => [(await owner.send('GET', `/media/${path}`)).status, filesOf(path).length];
+
+  await server.advance(23 * 3600);
+  expect(await Promise.all([inPoll, replaced, kept, unused].map(state))).toEqual([
+    [404, 0],
+    [404, 0],
+    [200, 2],
+    [200, 2],
+  ]);
+  await server.advance(3600);
+  expect(await Promise.all([kept, unused].map(state))).toEqual([
+    [200, 2],
+    [404, 0],
+  ]);
+});
+
+test('a burst of 120 uploads waits its turn, and none is refused', async () => {
+  const [owner, jpeg] = [await server.signUp(), await aJpeg()];
+  const paths = await Promise.all(Array.from({ length: 120 }, () => owner.upload(jpeg)));
+  expect(new Set(paths).size).toBe(120);
+});

@@ -1,0 +1,33 @@
+import sharp from 'sharp';
+import { PHOTO_MAX_EDGE, PHOTO_MAX_PIXELS } from '../../../domain/limits';
+import { Refusal } from '../../core/refusal';
+import type { PhotoFiles } from './photoStore';
+
+const CARD_EDGE = 800;
+const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
+
+// Every upload is new, so the cache would only hold memory.
+sharp.cache(false);
+
+function refuseDamaged(): never {
+  throw new Refusal('invalid', 'The photo is cut short or damaged. Pick it again.');
+}
+
+/** Upright, in sRGB, held to its size, and with no metadata: sharp writes none unless asked. */
+export async function preparePhoto(upload: unknown): Promise<PhotoFiles> {
+  // Checked first, so that no other decoder ever sees an upload.
+  if (!Buffer.isBuffer(upload) || !upload.subarray(0, 3).equals(JPEG_START)) {
+    throw new Refusal('invalid', 'The photo is not a JPEG. Send its raw bytes as image/jpeg.');
+  }
+  // Cameras write harmless oddities that the default, stricter level refuses.
+  const photo = sharp(upload, { failOn: 'truncated', limitInputPixels: false, autoOrient: true });
+  const { width, height } = await photo.metadata().catch(refuseDamaged);
+  if (width * height > PHOTO_MAX_PIXELS) {
+    throw new Refusal('too_large', `The photo is too large: the limit is ${PHOTO_MAX_PIXELS / 1e6} megapixels.`);
+  }
+
+  const within = (edge: number): Promise<Buffer> =>
+    photo.clone().resize(edge, edge, { fit: 'inside', withoutEnlargement: true }).jpeg({ quality: 80 }).toBuffer();
+  const [full, card] = await Promise.all([within(PHOTO_MAX_EDGE), within(CARD_EDGE)]).catch(refuseDamaged);
+  return { full, card };
+}

@@ -1,0 +1,58 @@
+import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
+import { PHOTO_MAX_BYTES } from '../../../domain/limits';
+import type { Viewer } from '../../sessions/sessions';
+import type { Clock } from '../../core/clock';
+import type { Db } from '../../db/database';
+import type { Route } from '../../http/api';
+import { LIMITS } from '../../core/limits';
+import { notFound } from '../../core/refusal';
+import { polls } from '../../schema/polls';
+import { canSee } from '../visibility/canSee';
+import type { PhotoStore } from './photoStore';
+import { photos } from '../../schema/media';
+import { keepUpload, refuseHoarding } from './upload';
+import { createUploadQueue } from './uploadQueue';
+
+async function mayView(db: Db, viewer: Viewer | null, path: string): Promise<boolean> {
+  const memberId = viewer?.isSetUp ? viewer.id : null;
+  const inVisiblePoll = sql`exists (
+    select from ${polls} where ${polls.id} = coalesce(${photos.optionAOf}, ${photos.optionBOf}) and ${canSee(memberId)})`;
+  const allowed = or(
+    inVisiblePoll,
+    viewer ? eq(photos.uploaderId, viewer.id) : undefined,
+    memberId ? isNotNull(photos.profileOf) : undefined,
+  );
+  return (await db.$count(photos, and(eq(photos.path, path), allowed))) > 0;
+}
+
+export function mediaRoutes(
+  route: Route,
+  { db, clock, photoStore }: { db: Db; clock: Clock; photoStore: PhotoStore },
+): void {
+  const queue = createUploadQueue();
+
+  route(
+    'POST /media',
+    async ({ viewer, body }, reply) => {
+      await refuseHoarding(db, viewer.id);
+      const files = await queue.prepare(body, reply.raw);
+      return { photoPath: await keepUpload(db, photoStore, viewer.id, files, clock.now()) };
+    },
+    {
+      bodyLimit: PHOTO_MAX_BYTES,
+      rate: LIMITS.uploadsPerUser,
+      preParsing: ({ viewer }, reply) => queue.admit(viewer!.id, reply.raw),
+    },
+  );
+
+  route('GET /media/:photoPath', async ({ viewer, params: { photoPath }, query }, reply) => {
+    if (!(await mayView(db, viewer, photoPath))) throw notFound();
+    const jpeg = await photoStore.read(photoPath, query.size ?? 'full');
+    reply.type('image/jpeg').headers({
+      'cache-control': 'private, max-age=86400',
+      vary: 'authorization',
+      'x-content-type-options': 'nosniff',
+    });
+    return jpeg;
+  });
+}

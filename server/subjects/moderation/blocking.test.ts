@@ -1,0 +1,148 @@
+import { describe, expect, test } from 'vitest';
+import type { Client } from '../../testing/client';
+import { useServer } from '../../testing/testServer';
+
+const server = useServer();
+
+const blockAuthor = (blocker: Client, poll: { id: string }) => blocker.send('POST', `/polls/${poll.id}/block-author`);
+const blocksOf = async (blocker: Client) => (await blocker.get('/blocks')).blocks;
+const ANONYMOUS = { id: expect.any(String), user: null, createdAt: expect.any(String) };
+
+/** Which of these polls the viewer is offered. The feeds and Quick Pick must agree. */
+async function offered(viewer: Client, ...polls: { id: string }[]) {
+  const among = (found: { id: string }[]) => polls.filter(poll => found.some(({ id }) => id === poll.id));
+  const feeds = [...(await viewer.allPolls('/feed?scope=public')), ...(await viewer.allPolls('/feed?scope=friends'))];
+  expect(among(await viewer.allPolls('/quick-pick'))).toEqual(among(feeds));
+  return among(feeds);
+}
+
+async function postLater(author: Client, changes?: object) {
+  await server.advance(1);
+  return author.post(changes);
+}
+
+describe('blocking a named user', () => {
+  test('ends the friendship, and leaves their public polls alone', async () => {
+    const [blocker, friend] = await server.signUpMany(2);
+    await blocker.befriend(friend);
+    const [earlier, amongFriends] = [await friend.post(), await friend.post({ audience: 'friends' })];
+
+    await blockAuthor(blocker, amongFriends);
+    const later = await postLater(friend);
+
+    expect((await blocker.get('/friends')).friends).toEqual([]);
+    expect((await friend.get('/friends')).friends).toEqual([]);
+    expect(await offered(blocker, earlier, amongFriends, later)).toEqual([earlier, later]);
+    expect(await blocksOf(blocker)).toMatchObject([{ user: { id: friend.id, handle: friend.handle } }]);
+  });
+
+  test('stops their requests until it is undone, and only the blocker can undo it', async () => {
+    const [blocker, pest] = await server.signUpMany(2);
+    const ask = () => pest.ok('POST', '/friend-requests', { userId: blocker.id });
+    await ask();
+
+    await Promise.all([1, 2].map(() => blocker.ok('POST', `/users/${pest.id}/block`)));
+    expect((await ask()).status).toBe('pending');
+    expect((await blocker.get('/friends')).incoming).toEqual([]);
+
+    const blocks = await blocksOf(blocker);
+    expect(blocks).toHaveLength(1);
+    expect(await blocksOf(pest)).toEqual([]);
+    expect((await pest.send('DELETE', `/blocks/${blocks[0].id}`)).status).toBe(404);
+    await blocker.ok('DELETE', `/blocks/${blocks[0].id}`);
+    await ask();
+    expect((await blocker.get('/friends')).incoming).toMatchObject([{ user: { id: pest.id } }]);
+  });
+});
+
+describe('blocking an anonymous author', () => {
+  test('hides that poll and later public ones, and changes nothing that bears their name', async () => {
+    const [blocker, friend] = await server.signUpMany(2);
+    await friend.subscribe();
+    await blocker.befriend(friend);
+    const [before, blocked, between] = [await friend.post(), await postLater(friend), await postLater(friend)];
+    const named = () => Promise.all(['/friends', `/users?handle=${friend.handle}`].map(path => blocker.get(path)));
+    const namedBefore = await named();
+
+    expect((await blockAuthor(blocker, blocked)).body).toEqual({});
+    const [later, amongFriends] = [await postLater(friend), await postLater(friend, { audience: 'friends' })];
+
+    expect(await offered(blocker, before, blocked, between, later, amongFriends)).toEqual([
+      before,
+      between,
+      amongFriends,
+    ]);
+    expect(await named()).toEqual(namedBefore);
+    expect(await blocksOf(blocker)).toEqual([ANONYMOUS]);
+  });
+
+  test('looks the same for one author twice, two authors, and an author already blocked by name', async () => {
+    const [one, other, ...blockers] = await server.signUpMany(4);
+    const [first, second, third] = [await one.post(), await one.post(), await other.post()];
+    await blockers[0].ok('POST', `/users/${one.id}/block`);
+
+    for (const [blocker, polls] of [
+      [blockers[0], [first, second, second]],
+      [blockers[1], [first, third, third]],
+    ] as const) {
+      for (const poll of polls) expect(await blockAuthor(blocker, poll)).toMatchObject({ status: 200, body: {} });
+      const anonymous = (await blocksOf(blocker)).filter(block => !block.user);
+      expect(anonymous).toEqual([ANONYMOUS, ANONYMOUS]);
+      expect(JSON.stringify(anonymous)).not.toMatch(new RegExp(`${one.id}|${other.id}`));
+    }
+  });
+
+  test('is undone without handing back a batch of polls by one author', async () => {
+    const [blocker, author] = await server.signUpMany(2);
+    await author.subscribe();
+    const [first, second] = [await author.post(), await author.post()];
+    await blockAuthor(blocker, first);
+    const [block] = await blocksOf(blocker);
+    const meanwhile = await postLater(author);
+
+    await blocker.ok('DELETE', `/blocks/${block.id}`);
+    const afterwards = await postLater(author);
+
+    expect(await offered(blocker, first, second, meanwhile, afterwards)).toEqual([first, second, afterwards]);
+    expect(await blocksOf(blocker)).toEqual([]);
+  });
+
+  test('stays on the Blocked list when the author deletes their account', async () => {
+    const [blocker, author] = await server.signUpMany(2);
+    await blockAuthor(blocker, await author.post());
+    const anonymous = await blocksOf(blocker);
+    await blocker.ok('POST', `/users/${author.id}/block`);
+
+    await author.ok('DELETE', '/me');
+    await server.advance();
+
+    expect(await blocksOf(blocker)).toEqual(anonymous);
+  });
+});
+
+test('blocks are capped per day, under simultaneous requests too, and unblocking gives none back', async () => {
+  const [blocker, author] = await server.signUpMany(2);
+  await author.subscribe();
+  const polls = await Promise.all(Array.from({ length: 22 }, () => author.post()));
+
+  const answers = await Promise.all(polls.map(poll => blockAuthor(blocker, poll)));
+
+  expect(answers.filter(({ status }) => status !== 200).map(({ body }) => body.error)).toEqual([
+    'rate_limited',
+    'rate_limited',
+  ]);
+  await blocker.ok('DELETE', `/blocks/${(await blocksOf(blocker))[0].id}`);
+  const refused = await blocker.send('POST', `/users/${author.id}/block`);
+  expect(refused.status).toBe(429);
+  await server.advance(Number(refused.headers.get('retry-after')));
+  expect((await blocker.send('POST', `/users/${author.id}/block`)).status).toBe(200);
+});
+
+test('nobody can block themselves or the Daily Poll', async () => {
+  const user = await server.signUp();
+  const { daily } = await user.get('/feed?scope=public');
+  expect((await user.send('POST', `/users/${user.id}/block`)).body.error).toBe('invalid');
+  expect((await blockAuthor(user, await user.post())).body.error).toBe('own_poll');
+  expect((await blockAuthor(user, daily)).body.error).toBe('invalid');
+  expect(await blocksOf(user)).toEqual([]);
+});

@@ -1,0 +1,67 @@
+import { and, eq, inArray, isNull, or } from 'drizzle-orm';
+import { endSessions } from '../../sessions/sessions';
+import { users } from '../../schema/accounts';
+import type { Db } from '../../db/database';
+import { leaveEveryone } from '../friends/friendships';
+import { discardPhotos } from '../media/photos';
+import { photos } from '../../schema/media';
+import { removePolls } from '../polls/removePolls';
+import { polls } from '../../schema/polls';
+import { keyedHash } from '../../core/secrets';
+import { reportsOf, type Case } from './cases';
+import { bans, reports } from '../../schema/moderation';
+
+const POLLS_PER_CHUNK = 50;
+
+async function markReviewed(tx: Db, subject: Case): Promise<void> {
+  await tx.update(reports).set({ reviewed: true }).where(reportsOf(subject));
+}
+
+async function clearProfile(tx: Db, userId: string, now: Date): Promise<void> {
+  await tx.update(users).set({ displayName: users.handle, photoPath: null }).where(eq(users.id, userId));
+  await discardPhotos(tx, and(eq(photos.uploaderId, userId), eq(photos.profileOf, userId)), now);
+}
+
+export function restore(db: Db, subject: Case): Promise<void> {
+  return db.transaction(async tx => {
+    if (subject.poll) await tx.update(polls).set({ hidden: false }).where(eq(polls.id, subject.poll.id));
+    await markReviewed(tx, subject);
+  });
+}
+
+export function remove(db: Db, subject: Case, now: Date): Promise<void> {
+  return db.transaction(async tx => {
+    if (subject.poll) await removePolls(tx, eq(polls.id, subject.poll.id), now);
+    else await clearProfile(tx, subject.user.id, now);
+    await markReviewed(tx, subject);
+  });
+}
+
+async function shutOut(tx: Db, userId: string, banKey: Buffer, now: Date): Promise<void> {
+  const [user] = await tx
+    .update(users)
+    .set({ bannedAt: now })
+    .where(and(eq(users.id, userId), isNull(users.bannedAt)))
+    .returning();
+  if (!user) return;
+  if (user.appleSub)
+    await tx
+      .insert(bans)
+      .values({ subHash: keyedHash(banKey, user.appleSub) })
+      .onConflictDoNothing();
+  await clearProfile(tx, userId, now);
+  await leaveEveryone(tx, userId);
+  await endSessions(tx, userId);
+}
+
+/** The reports are closed last, so a ban that is cut short stays on the list, and running it again finishes it. */
+export async function ban(db: Db, userId: string, banKey: Buffer, now: Date): Promise<void> {
+  await db.transaction(tx => shutOut(tx, userId, banKey, now));
+  const theirs = eq(polls.authorId, userId);
+  while ((await db.transaction(tx => removePolls(tx, theirs, now, POLLS_PER_CHUNK))) > 0);
+  const theirPolls = db.select({ id: polls.id }).from(polls).where(theirs);
+  await db
+    .update(reports)
+    .set({ reviewed: true })
+    .where(or(eq(reports.userId, userId), inArray(reports.pollId, theirPolls)));
+}

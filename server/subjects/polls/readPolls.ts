@@ -1,0 +1,94 @@
+import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Option, Poll } from '../../../domain/wire/polls';
+import { users } from '../../schema/accounts';
+import type { Db } from '../../db/database';
+import { statement } from '../../db/statement';
+import { notFound } from '../../core/refusal';
+import { votes } from '../../schema/votes';
+import { follows, polls, type PollRow } from '../../schema/polls';
+import { canSee } from '../visibility/canSee';
+
+/** The viewer's id, in a poll query. It is null for someone who is signed out. */
+export const VIEWER = sql`${sql.placeholder('viewerId')}::uuid`;
+
+type Seen = Omit<Poll, 'optionA' | 'optionB'> & Pick<PollRow, 'textA' | 'textB' | 'photoA' | 'photoB'>;
+
+const iso = (time: SQLWrapper): SQL => sql`to_char(${time} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+const SEEN = sql`
+  id, question, text_a as "textA", text_b as "textB", photo_a as "photoA", photo_b as "photoB", audience, category,
+  duration_minutes as "durationMinutes", ${iso(polls.createdAt)} as "createdAt", ${iso(polls.closesAt)} as "closesAt",
+  status, votes_a as "votesA", votes_b as "votesB", version, winner, hidden as "underReview",
+  daily_date is not null as "isDaily", (author_id = ${VIEWER}) is true as "isMine",
+  (select choice from ${votes} where voter_id = ${VIEWER} and poll_id = ${polls.id}) as "myVote",
+  exists (select from ${follows} where user_id = ${VIEWER} and poll_id = ${polls.id} offset 0) as "isFollowing",
+  case when audience = 'friends' then (
+    select json_build_object('handle', handle, 'displayName', display_name, 'photoPath', photo_path)
+    from ${users} where ${users.id} = author_id and handle is not null) end as author`;
+
+function option(text: string | null, photoPath: string | null): Option | null {
+  if (photoPath !== null) return { kind: 'photo', photoPath };
+  return text === null ? null : { kind: 'text', text };
+}
+
+const REMOVED = {
+  votesA: 0,
+  votesB: 0,
+  winner: null,
+  myVote: null,
+  author: null,
+  isFollowing: false,
+  underReview: false,
+};
+
+/** The one place where a poll takes the shape that a viewer gets. */
+function shape(seen: Seen): Poll {
+  return {
+    id: seen.id,
+    question: seen.question,
+    optionA: option(seen.textA, seen.photoA),
+    optionB: option(seen.textB, seen.photoB),
+    audience: seen.audience,
+    category: seen.category,
+    durationMinutes: seen.durationMinutes,
+    createdAt: seen.createdAt,
+    closesAt: seen.closesAt,
+    status: seen.status,
+    votesA: seen.votesA,
+    votesB: seen.votesB,
+    version: seen.version,
+    winner: seen.winner,
+    isDaily: seen.isDaily,
+    isMine: seen.isMine,
+    myVote: seen.myVote,
+    isFollowing: seen.isFollowing,
+    underReview: seen.underReview,
+    author: seen.author,
+    ...(seen.status === 'deleted' && REMOVED),
+  };
+}
+
+export type PollQuery<Values> = (db: Db, values: Values & { viewerId: string | null }) => Promise<Poll[]>;
+
+/** Those of the polls that `which` picks that the viewer may see. `page` orders and limits them. */
+export function pollQuery<Values extends object>(name: string, which: SQL | undefined, page?: SQL): PollQuery<Values> {
+  const read = statement<Values, Seen>(
+    name,
+    sql`select ${SEEN} from ${polls} where ${which} and ${canSee(VIEWER)} ${page}`,
+  );
+  return async (db, values) => (await read(db, values)).map(shape);
+}
+
+const pollById = pollQuery<{ id: string }>('poll_by_id', eq(polls.id, sql.placeholder('id')));
+
+export async function findPoll(db: Db, viewerId: string | null, id: string): Promise<Poll | undefined> {
+  const [poll] = await pollById(db, { viewerId, id });
+  return poll;
+}
+
+/** Refuses a poll that the viewer may not see exactly as one that does not exist. */
+export async function readPoll(db: Db, viewerId: string | null, id: string): Promise<Poll> {
+  const poll = await findPoll(db, viewerId, id);
+  if (!poll) throw notFound();
+  return poll;
+}

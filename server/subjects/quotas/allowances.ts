@@ -1,0 +1,73 @@
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { lockUsers } from '../accounts/people';
+import type { User } from '../../schema/accounts';
+import { SECOND } from '../../core/clock';
+import type { Db } from '../../db/database';
+import { Refusal } from '../../core/refusal';
+import { currentAllowance, inZone } from './periods';
+import { allowances, type AllowanceKind } from '../../schema/quotas';
+
+type Row = typeof allowances.$inferSelect;
+
+async function save(tx: Db, rows: Row[]): Promise<void> {
+  if (rows.length === 0) return;
+  await tx
+    .insert(allowances)
+    .values(rows)
+    .onConflictDoUpdate({
+      target: [allowances.userId, allowances.kind],
+      set: { period: sql`excluded.period`, resetsAt: sql`excluded.resets_at`, used: sql`excluded.used` },
+    });
+}
+
+async function current(tx: Db, lockedUsers: User[], kind: AllowanceKind, now: Date): Promise<Row[]> {
+  const ids = lockedUsers.map(user => user.id);
+  const stored = await tx
+    .select()
+    .from(allowances)
+    .where(and(inArray(allowances.userId, ids), eq(allowances.kind, kind)));
+  const byUser = new Map(stored.map(row => [row.userId, row]));
+  return lockedUsers.map(({ id, timeZone }) => ({
+    ...currentAllowance(kind, byUser.get(id), timeZone, now),
+    userId: id,
+    kind,
+  }));
+}
+
+/** Uses one of a locked user's allowance. When none is left, it returns the time of the reset instead. */
+export async function spend(tx: Db, user: User, kind: AllowanceKind, limit: number, now: Date): Promise<Date | null> {
+  const [allowance] = (await current(tx, [user], kind, now)) as [Row];
+  if (allowance.used >= limit) return allowance.resetsAt;
+  await save(tx, [{ ...allowance, used: allowance.used + 1 }]);
+  return null;
+}
+
+const DAILY_CAPS = {
+  contactLookups: { limit: 10, things: 'contact look-ups' },
+  blocks: { limit: 20, things: 'blocks' },
+  reports: { limit: 100, things: 'reports' },
+};
+
+/** Counts one of the acts that are capped per day for everyone, subscribers too. */
+export async function spendDailyCap(tx: Db, user: User, kind: keyof typeof DAILY_CAPS, now: Date): Promise<void> {
+  const { limit, things } = DAILY_CAPS[kind];
+  const resetsAt = await spend(tx, user, kind, limit, now);
+  if (!resetsAt) return;
+  throw new Refusal('rate_limited', `That's the limit of ${limit} ${things} a day. Try again tomorrow.`, {
+    resetsAt,
+    retryAfterSeconds: Math.ceil((resetsAt.getTime() - now.getTime()) / SECOND),
+  });
+}
+
+/** Makes sure that each user has a running allowance, for a statement that spends it in SQL. */
+export function openAllowances(db: Db, userIds: string[], kind: AllowanceKind, now: Date): Promise<void> {
+  return db.transaction(async tx => save(tx, await current(tx, await lockUsers(tx, userIds), kind, now)));
+}
+
+export async function moveAllowances(tx: Db, userId: string, zone: string): Promise<void> {
+  const stored = await tx.select().from(allowances).where(eq(allowances.userId, userId));
+  await save(
+    tx,
+    stored.map(row => ({ ...row, ...inZone(row.kind, row, zone) })),
+  );
+}

@@ -1,0 +1,124 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { photo, text } from '../../testing/client';
+import { aJpeg } from '../../testing/pictures';
+import { useServer } from '../../testing/testServer';
+
+const server = useServer();
+
+const visit = (path: string) => server.visitor.send('GET', path);
+const unescaped = (markup: string) => markup.replace(/&#(\d+);/g, (_, code) => String.fromCharCode(code));
+const tag = (page: string, name: string) => unescaped(new RegExp(`="${name}" content="([^"]*)"`).exec(page)[1]);
+const buttons = (page: string) =>
+  [...page.matchAll(/class="button[^"]*" href="([^"]*)"/g)].map(link => unescaped(link[1]));
+const wordsOf = (page: string) => unescaped(page.split('<body>')[1].replace(/<[^>]*>/g, ' ')).replace(/\s+/g, ' ');
+
+test('a public poll is shown with its link card and no script, and nothing names its author', async () => {
+  const author = await server.signUp({ displayName: 'Secret Sam', handle: 'secret_sam' });
+  const photoPath = await author.upload(await aJpeg());
+  const poll = await author.post({ question: 'Which hat?', optionA: photo(photoPath), optionB: text('No hat') });
+
+  const { body: page, headers } = await visit(`/p/${poll.id}?from=secret_sam`);
+
+  expect(wordsOf(page)).toMatch(/Anonymous Food Which hat\? A or B No hat 0 votes 1h left Sign in to vote/);
+  expect(page).toContain(`src="/media/${photoPath}?size=card"`);
+  expect((await visit(`/media/${photoPath}?size=card`)).status).toBe(200);
+  expect(tag(page, 'og:title')).toBe('Which hat?');
+  expect(tag(page, 'og:image')).toBe(`${server.url}/p/${poll.id}/preview.jpg`);
+  expect(tag(page, 'twitter:card')).toBe('summary_large_image');
+  expect(buttons(page)).toEqual([`/app/p/${poll.id}`, `quickpoll://p/${poll.id}`]);
+  expect(page).not.toMatch(new RegExp(`<script|secret.sam|${author.id}`, 'i'));
+  expect(headers.get('content-security-policy')).toContain("default-src 'none'");
+  expect((await author.send('GET', `/p/${poll.id}`)).body).toBe(page);
+});
+
+test('the split is kept back until the poll closes', async () => {
+  const [author, ...voters] = await server.signUpMany(4);
+  const poll = await author.post();
+  await Promise.all(voters.map((voter, index) => voter.vote(poll, index ? 'B' : 'A')));
+  expect(wordsOf((await visit(`/p/${poll.id}`)).body)).toContain('A Tea or B Coffee 3 votes');
+
+  await server.advanceTo(poll.closesAt);
+
+  expect(wordsOf((await visit(`/p/${poll.id}`)).body)).toContain(
+    'Winner: Coffee A Tea 33% or B Coffee 67% 3 votes Closed',
+  );
+});
+
+test("users' words stay text, in the page and in its tags", async () => {
+  const [author, voter] = await server.signUpMany(2);
+  const question = `</title><script>alert(1)</script> "&amp;' !\${x}`;
+  const poll = await author.post({ question, optionA: text('"><img src=x onerror=alert(1)>') });
+  await voter.vote(poll);
+  await server.advanceTo(poll.closesAt);
+
+  const { body: page } = await visit(`/p/${poll.id}`);
+
+  expect(page).not.toMatch(/<script|<img/);
+  expect(tag(page, 'og:title')).toBe(question);
+  expect(wordsOf(page)).toContain(`${question} Winner: ${poll.optionA.text}`);
+});
+
+test('private, hidden, deleted, missing and malformed polls get the same page, byte for byte', async () => {
+  const [author, ...reporters] = await server.signUpMany(6);
+  const [amongFriends, hidden, deleted] = [
+    await author.post({ audience: 'friends' }),
+    await author.post(),
+    await author.post(),
+  ];
+  for (const reporter of reporters) await reporter.ok('POST', `/polls/${hidden.id}/reports`, { reason: 'Spam' });
+  await author.ok('DELETE', `/polls/${deleted.id}`);
+  const missing = await visit(`/p/${randomUUID()}?from=sam_1`);
+  expect(wordsOf(missing.body)).toContain('Sign in to see it');
+
+  for (const id of [amongFriends.id, hidden.id, deleted.id, 'nonsense', '%00', '%3Cb%3E']) {
+    expect(await visit(`/p/${id}?from=sam_1`)).toMatchObject({ status: missing.status, body: missing.body });
+    expect((await visit(`/p/${id}/preview.jpg`)).status).toBe(404);
+  }
+  expect((await visit(new URL(tag(missing.body, 'og:image')).pathname)).headers.get('content-type')).toBe('image/jpeg');
+});
+
+test("the sign-in page leads on to the poll with its author's invite, and drops an invite that is no handle", async () => {
+  const id = randomUUID();
+  async function destinations(query: string) {
+    const links = buttons((await visit(`/p/${id}${query}`)).body);
+    return Promise.all(links.map(async link => (await visit(`/p/${id}${link}`)).headers.get('location')));
+  }
+
+  expect(await destinations('?from=Sam_1&utm_source=chat')).toEqual([
+    `/app/p/${id}?from=sam_1`,
+    `quickpoll://p/${id}?from=sam_1`,
+  ]);
+  for (const query of ['', '?from=%22%3E%0D%0Ax', '?from=one&from=two', '?open=elsewhere']) {
+    expect(await destinations(query)).toEqual([`/app/p/${id}`, `quickpoll://p/${id}`]);
+  }
+  expect((await visit('/p/%0D%0Ax%2F?open=browser')).headers.get('location')).toBe('/app/p/%0D%0Ax%2F');
+});
+
+test('an invite page leads to the handle, and does not say whether it exists', async () => {
+  const before = await visit('/u/@Robin_7');
+  await server.signUp({ handle: 'robin_7' });
+
+  expect((await visit('/u/robin_7')).body).toBe(before.body);
+  expect(tag(before.body, 'og:title')).toBe('Join @robin_7 on Quick Poll');
+  expect(buttons(before.body)).toEqual(['/app/u/robin_7', 'quickpoll://u/robin_7']);
+  for (const handle of ['%3Cscript%3E', 'a', 'you_faggot']) {
+    expect(await visit(`/u/${handle}`)).toMatchObject({
+      status: 404,
+      body: expect.not.stringMatching(/script>|faggot/),
+    });
+  }
+});
+
+test('both phones are told, in JSON and with no redirect, which app opens the links', async () => {
+  const { applinks } = (await visit('/.well-known/apple-app-site-association')).body;
+  expect(applinks.details).toEqual([
+    { appIDs: [expect.stringMatching(/^\w+\.app\.quickpoll$/)], components: [{ '/': '/p/*' }, { '/': '/u/*' }] },
+  ]);
+  expect((await visit('/.well-known/assetlinks.json')).body).toMatchObject([
+    {
+      relation: ['delegate_permission/common.handle_all_urls'],
+      target: { namespace: 'android_app', package_name: 'app.quickpoll' },
+    },
+  ]);
+});

@@ -1,0 +1,97 @@
+import fc from 'fast-check';
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { checkText, TEXT_RULES } from '../../../domain/text';
+import { photo, text } from '../../testing/client';
+import { picture } from '../../testing/pictures';
+import { useServer } from '../../testing/testServer';
+import { lettering } from './lettering';
+import { createPreviews } from './previews';
+
+const server = useServer();
+
+const previewOf = (poll: { id: string }) => server.visitor.send('GET', `/p/${poll.id}/preview.jpg`);
+const BOX = { left: 100, top: 100, width: 420, height: 310 };
+const letter = (words: string) => lettering(words, { colour: '#000000', size: 84 }, BOX);
+
+async function colourAt(jpeg: Buffer, left: number, top: number) {
+  const pixel = await sharp(jpeg).extract({ left, top, width: 1, height: 1 }).raw().toBuffer();
+  return [...pixel].map(level => Math.round(level / 255));
+}
+
+test('a preview has photo A on the left and photo B on the right, and goes when the poll does', async () => {
+  const author = await server.signUp();
+  const upload = async (colour: string) =>
+    photo(await author.upload(await picture(300, 400, colour).jpeg().toBuffer()));
+  const poll = await author.post({ optionA: await upload('#0f0'), optionB: await upload('#00f') });
+
+  const { body: jpeg, headers } = await previewOf(poll);
+
+  expect(await sharp(jpeg).metadata()).toMatchObject({ format: 'jpeg', width: 1200, height: 630 });
+  expect([await colourAt(jpeg, 300, 350), await colourAt(jpeg, 900, 350)]).toEqual([
+    [0, 1, 0],
+    [0, 0, 1],
+  ]);
+  expect(headers.get('cache-control')).toBe('no-store');
+  await author.ok('DELETE', `/polls/${poll.id}`);
+  expect((await previewOf(poll)).status).toBe(404);
+});
+
+test('a preview that is already drawn goes when its poll is hidden', async () => {
+  const [author, ...reporters] = await server.signUpMany(6);
+  const poll = await author.post({
+    question: 'شاي أم قهوة؟',
+    optionA: text('👨‍👩‍👧‍👦'.repeat(80)),
+    optionB: text('</span> & <b'),
+  });
+  expect((await previewOf(poll)).status).toBe(200);
+
+  for (const reporter of reporters) await reporter.ok('POST', `/polls/${poll.id}/reports`, { reason: 'Spam' });
+
+  expect((await previewOf(poll)).status).toBe(404);
+});
+
+test('markup in an option is drawn, not obeyed', async () => {
+  const [marked, plain] = [await letter('<i>I</i>'), await letter('I')];
+  expect(marked.raw.width).toBeGreaterThan(4 * plain.raw.width);
+});
+
+test('any option that can be posted is drawn inside its box', async () => {
+  const options = fc
+    .string({
+      unit: fc.oneof(fc.constantFrom(...' <>&"W\u0301'), fc.string({ unit: 'grapheme', minLength: 1, maxLength: 1 })),
+      maxLength: 80,
+      size: 'max',
+    })
+    .map(typed => checkText(TEXT_RULES.optionA, typed))
+    .filter(({ problem }) => !problem)
+    .map(({ value }) => value);
+  await fc.assert(
+    fc.asyncProperty(options, async words => {
+      const { left, top, raw } = await letter(words);
+      expect(
+        Math.min(left - BOX.left, top - BOX.top, BOX.width - raw.width, BOX.height - raw.height),
+      ).toBeGreaterThanOrEqual(0);
+    }),
+    {
+      seed: 6,
+      numRuns: 25,
+      examples: [['W'.repeat(80)], ['\u{1d159}'], ['﷽'.repeat(80)], [`z${'\u0302'.repeat(2000)}`]],
+    },
+  );
+});
+
+test('a crowd shares one drawing, and a flood of different ones is refused', async () => {
+  const preview = createPreviews();
+  let drawn = 0;
+  const matchup = async () => ({ heading: `Number ${++drawn}`, A: 'Tea', B: 'Coffee' });
+  await Promise.all(Array.from({ length: 100 }, () => preview('popular', matchup)));
+  expect(drawn).toBe(1);
+
+  const unreadable = () => Promise.reject(new Error('unreadable'));
+  const flood = await Promise.all(
+    Array.from({ length: 100 }, (_, key) => preview(`${key}`, unreadable).catch(error => error)),
+  );
+  expect(flood.filter(error => error.code === 'unavailable').length).toBeGreaterThan(60);
+  expect(await preview('0', matchup)).toBeInstanceOf(Buffer);
+});

@@ -1,0 +1,62 @@
+import type { Clock } from '../../core/clock';
+import type { Db } from '../../db/database';
+import { isDeadlock, isOutage } from '../../db/errors';
+import { LIMITS } from '../../core/limits';
+import { unavailable } from '../../core/refusal';
+import { openAllowances } from '../quotas/allowances';
+import { inGroups } from './groups';
+import { storeBallots, type Ballot, type Outcome } from './storeBallots';
+
+interface Waiting {
+  ballot: Ballot;
+  resolve(outcome: Outcome): void;
+  reject(error: unknown): void;
+}
+
+/** Resolves only after the commit that decides the ballot. */
+export type BallotBox = (ballot: Ballot) => Promise<Outcome>;
+
+const voterOf = ({ ballot }: Waiting): string => ballot.userId;
+
+/** Votes that arrive during one commit share the next, one per user, because a commit reads each quota once. */
+export function createBallotBox(db: Db, clock: Clock): BallotBox {
+  const toStore = inGroups(voterOf, group => attempt(store, group));
+  // Opening an allowance takes several queries, so it has a queue of its own and holds up no other vote.
+  const toOpen = inGroups(voterOf, group => attempt(open, group));
+
+  async function store(group: Waiting[]): Promise<void> {
+    const ballots = group.map(waiting => waiting.ballot);
+    const outcomes = await storeBallots(db, ballots, clock.now());
+    // Answering waits its turn, so that the database is already at work on the next group meanwhile.
+    setImmediate(() =>
+      group.forEach((waiting, place) => {
+        const outcome = outcomes[place] as Outcome;
+        if (outcome.verdict === 'no_allowance') toOpen.add(waiting);
+        else waiting.resolve(outcome);
+      }),
+    );
+  }
+
+  async function open(group: Waiting[]): Promise<void> {
+    await openAllowances(db, group.map(voterOf), 'quickPickVotes', clock.now());
+    group.forEach(toStore.add);
+  }
+
+  /** A group that fails is tried singly. In an outage all who wait are told at once, not one time-out apart. */
+  async function attempt(step: typeof store, group: Waiting[], isRetry = false): Promise<void> {
+    try {
+      await step(group);
+    } catch (error) {
+      if (isOutage(error))
+        for (const waiting of [...group, ...toStore.clear(), ...toOpen.clear()]) waiting.reject(error);
+      else if (isRetry && !isDeadlock(error)) group[0]?.reject(error);
+      else for (const waiting of group) await attempt(step, [waiting], true);
+    }
+  }
+
+  return ballot =>
+    new Promise((resolve, reject) => {
+      if (toStore.waiting() + toOpen.waiting() >= LIMITS.waitingVotes) throw unavailable('Too many votes are waiting.');
+      toStore.add({ ballot, resolve, reject });
+    });
+}

@@ -1,0 +1,32 @@
+import type { Sessions } from '../../sessions/sessions';
+import type { Clock } from '../../core/clock';
+import type { Database } from '../../db/database';
+import type { Route } from '../../http/api';
+import { createBallotBox } from './ballotBox';
+import { receiptFor, refuseUnlessRepeat } from './receipt';
+import type { Ballot } from './storeBallots';
+import { readVoters } from './voters';
+
+export function voteRoutes(route: Route, deps: { database: Database; clock: Clock; sessions: Sessions }): void {
+  const { database, clock, sessions } = deps;
+  const cast = createBallotBox(database.express, clock);
+
+  route('POST /polls/:id/votes', async ({ bearer, params, body }) => {
+    const ballot: Ballot = {
+      userId: bearer.userId,
+      tokenHash: bearer.tokenHash,
+      pollId: params.id,
+      choice: body.choice,
+      via: body.via,
+    };
+    const outcome = await cast(ballot);
+    if (outcome.verdict !== 'stored') await refuseUnlessRepeat(database.db, ballot, outcome);
+    // The vote is committed, so a failure here must not refuse it. The next request renews instead.
+    if (outcome.renewSession) await sessions.resume(bearer).catch(() => {});
+    return receiptFor(ballot, outcome);
+  });
+
+  route('GET /polls/:id/voters', ({ viewer, params, query }) =>
+    readVoters(database.db, { viewerId: viewer.id, pollId: params.id, cursor: query.cursor }, clock.now()),
+  );
+}

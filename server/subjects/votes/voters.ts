@@ -1,0 +1,47 @@
+import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Answer } from '../../../domain/wire/routes';
+import { isMember, isProAt, person } from '../accounts/people';
+import { users } from '../../schema/accounts';
+import type { Db } from '../../db/database';
+import { readCursor, writeCursor } from '../../core/cursor';
+import { notFound, Refusal } from '../../core/refusal';
+import { readPoll } from '../polls/readPolls';
+import { votes } from '../../schema/votes';
+
+const PAGE_SIZE = 50;
+const position = z.tuple([
+  z
+    .string()
+    .regex(/^\d{1,15}$/)
+    .transform(Number),
+]);
+
+interface VotersQuery {
+  viewerId: string;
+  pollId: string;
+  cursor: string | undefined;
+}
+
+export async function readVoters(
+  db: Db,
+  { viewerId, pollId, cursor }: VotersQuery,
+  now: Date,
+): Promise<Answer<'GET /polls/:id/voters'>> {
+  const poll = await readPoll(db, viewerId, pollId);
+  if (poll.status === 'deleted') throw notFound();
+  if (!poll.isMine) throw new Refusal('forbidden', "Only a poll's author can see who voted.");
+  if (!(await db.$count(users, and(eq(users.id, viewerId), isProAt(sql`${now}`))))) {
+    throw new Refusal('subscription', 'Seeing who voted needs a subscription.');
+  }
+
+  const rows = await db
+    .select({ ...person, choice: votes.choice, seq: votes.seq })
+    .from(votes)
+    .innerJoin(users, and(eq(users.id, votes.voterId), isMember))
+    .where(and(eq(votes.pollId, pollId), cursor ? lt(votes.seq, readCursor(cursor, position)[0]) : undefined))
+    .orderBy(desc(votes.seq))
+    .limit(PAGE_SIZE + 1);
+  const last = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
+  return { voters: rows.slice(0, PAGE_SIZE), nextCursor: last ? writeCursor([last.seq]) : null };
+}

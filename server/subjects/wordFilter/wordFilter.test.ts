@@ -1,0 +1,61 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { isOffensive, isOffensiveName } from './wordFilter';
+
+const INNOCENT = `
+  Scunthorpe, shiitake, cocktail, Penistone, Cockermouth, Clitheroe, Sussex, Middlesex, Lightwater, Slutsk, Niger,
+  Nigeria, Montenegro, Rio Negro, Pakistan, Japan, Raccoon City, therapist, grapes, drapes, scraped, trapeze, rapeseed,
+  oilseed rape, fromage râpé, rapper, rapping, rapped, rapid, parapet, sniggering, niggle, bigger, trigger, raccoon,
+  cocoon, tycoon, Maine Coon, maine coons, gobbledygook, spice, spicy, despicable, spic and span, a chink in the armour,
+  flame retardant, je suis en retard, torpedo, speedos, pedometer, encyclopedia, homophone, Homo sapiens, no molestar,
+  café negro, doo-wop, assassin, classic, analysis, cumin, magna cum laude, peacock, shuttlecock, titmouse, button,
+  Dick Van Dyke, Dykes, Hancock, Hitchcock, Babcock, Cummings, Dickinson, Fanny, Gaylord, Fagan, Fagin, Wang, Dong,
+  a Japanese garden, Kikelomo, Carrie Coon, Jung-gook, Nigel, Nigar, Nigella, Slutsky, Kuntz, Rapinoe, Yoshitaka, Dikshit,
+  Phuc, Anal Shah, Semen, Pakiza, Spicer, Chinkara, queer book club, Who're you bringing?, this lute, pass lutz or axel,
+  Hitchcock sucks, Moby Dick sucks, reaching Chongqing, Craghead, Are you queer?, girlwhoreads, chrisluther,
+  chrislutz, the_therapist, grape_99, GrapeSoda, sam_1, spice_girl_4, Plan A or B, 5 p.m. or 7 p.m., $5 or $15,
+  Встреча в Гаре, شاي أم قهوة؟, 寿司かラーメン, 🍕 or 🍔`;
+
+const SWEARING = ['Holy shit', 'This fucking printer', 'Kick-ass boots', 'Resting bitch face', 'Damn, pissed off'];
+
+const OFFENSIVE = `
+  nigger, Niggas, faggot, you fag, kikes, dirty Kike, chinks, paki, wetback, tranny, retard, so retarded, cunt, whore,
+  slutty, stupid dyke, you coon, kill all queers, Heil Hitler, rape her, rapist, child porn, paedophile, send nudes,
+  suck my dick, blow job, Paki go home, Is he a Gook?, What a dyke, Is he a coon`;
+
+const DISGUISED = `
+  N1GG3R, niiigggger, n.i.g.g.e.r, n i g g e r, f@ggot, $lut, n!gga, ｎｉｇｇｅｒ, nig\u200bger, fаggоt, nïggër, 𝐫𝐚𝐩𝐢𝐬𝐭, retard!,
+  xx_rapist_xx, rapist99, 69fag69, BigRapist, r4p1st_1, thefaggotking, n_i_g_g_a, heil_hitler_88, kike_hater`;
+
+const listed = (list: string) => list.split(',').map(entry => entry.trim());
+
+describe('the word filter', () => {
+  test('passes innocent words, places and names', () => {
+    expect(listed(INNOCENT).filter(isOffensive)).toEqual([]);
+  });
+
+  test("passes a first name that is also a slur, as someone's own name only", () => {
+    expect(['Kike Hernández', 'dirty Kike', 'kike'].map(isOffensiveName)).toEqual([false, true, true]);
+  });
+
+  test('passes everyday swearing', () => {
+    expect(SWEARING.filter(isOffensive)).toEqual([]);
+  });
+
+  test('refuses slurs and sexual abuse', () => {
+    expect(listed(OFFENSIVE).filter(text => !isOffensive(text))).toEqual([]);
+  });
+
+  test('refuses them in disguise and inside handles', () => {
+    expect(listed(DISGUISED).filter(text => !isOffensive(text))).toEqual([]);
+  });
+
+  test('an innocent neighbour does not excuse a slur', () => {
+    const innocent = fc.constantFrom(...listed(INNOCENT));
+    const slur = fc.constantFrom('nigger', 'faggot', 'cunt', 'rapist', 'kikes');
+    fc.assert(
+      fc.property(innocent, slur, innocent, (...words) => isOffensive(words.join(' '))),
+      { seed: 30 },
+    );
+  });
+});
