@@ -2,9 +2,8 @@ import Bugsnag from '@bugsnag/react-native';
 import { getCrashlytics, recordError, setUserId } from '@react-native-firebase/crashlytics';
 import { bugsnagApiKey } from '../../../../app.json';
 import { isFirebaseConfigured } from '../isFirebaseConfigured';
-import { markHandling } from './markHandling';
+import { markHandling, type ErrorReports, type ReportError } from './reports';
 import { scrub } from './scrub';
-import type { ErrorReports, ReportError } from './types';
 
 declare const HermesInternal: {
   enablePromiseRejectionTracker?(options: { allRejections: true; onUnhandled(id: number, error: unknown): void }): void;

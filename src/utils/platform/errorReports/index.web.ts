@@ -1,7 +1,6 @@
 import type { Client } from '@bugsnag/js';
-import { markHandling } from './markHandling';
+import { markHandling, type ErrorReports, type ReportError } from './reports';
 import { scrub } from './scrub';
-import type { ErrorReports, ReportError } from './types';
 
 const MAX_WAITING = 10;
 

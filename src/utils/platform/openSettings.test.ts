@@ -1,5 +1,5 @@
 import { Linking } from 'react-native';
-import { openSettings } from '.';
+import { openSettings } from './openSettings';
 
 test("says whether the system's settings opened", async () => {
   jest.mocked(Linking.openSettings).mockResolvedValueOnce().mockRejectedValueOnce(new Error('No activity'));

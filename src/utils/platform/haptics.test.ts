@@ -1,5 +1,5 @@
-import { phone } from '../../../../jest/phone';
-import { haptics } from '.';
+import { phone } from '../../../jest/phone';
+import { haptics } from './haptics';
 
 test("a vote ticks and a title celebrates, within the user's system settings", () => {
   haptics.tick();

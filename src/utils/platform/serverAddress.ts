@@ -1,4 +1,4 @@
-import { serverHost } from '../../../../app.json';
+import { serverHost } from '../../../app.json';
 
 /**
  * An origin, without a trailing slash. A debug build talks to local mode, which answers only on loopback:

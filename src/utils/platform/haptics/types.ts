@@ -1,6 +1,0 @@
-export interface Haptics {
-  /** For a vote. */
-  tick(): void;
-  /** For a new title. */
-  celebrate(): void;
-}

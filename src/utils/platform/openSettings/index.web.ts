@@ -1,3 +1,0 @@
-import type { OpenSettings } from './types';
-
-export const openSettings: OpenSettings = async () => false;
