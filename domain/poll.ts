@@ -3,6 +3,7 @@ export const AUDIENCES = ['friends', 'public'] as const;
 export const CHOICES = ['A', 'B'] as const;
 export const WINNERS = ['A', 'B', 'tie'] as const;
 export const STATUSES = ['open', 'closed', 'deleted'] as const;
+export const DECISIONS = ['A', 'B', 'neither'] as const;
 export const VIAS = ['feed', 'quickpick'] as const;
 /** In minutes. */
 export const DURATIONS = [5, 15, 60, 360, 1440, 4320] as const;
@@ -12,8 +13,23 @@ export type Audience = (typeof AUDIENCES)[number];
 export type Choice = (typeof CHOICES)[number];
 export type Winner = (typeof WINNERS)[number];
 export type Status = (typeof STATUSES)[number];
+export type Decision = (typeof DECISIONS)[number];
 export type Via = (typeof VIAS)[number];
 export type Duration = (typeof DURATIONS)[number];
+
+/** What an operator may give as the reason for a removal. The author reads the sentence, and never a reporter's words. */
+export const REMOVAL_REASONS = {
+  spam: 'It was spam or a scam.',
+  harassment: 'It bullied or harassed someone.',
+  hate: 'It was hateful.',
+  sexual: 'It was sexual content.',
+  violence: 'It showed or encouraged violence or self-harm.',
+  privacy: "It shared someone's private information or photo.",
+  illegal: 'It was about something illegal.',
+  terms: 'It broke the Terms of Use.',
+} as const;
+
+export type RemovalReason = keyof typeof REMOVAL_REASONS;
 
 export interface Tally {
   votesA: number;

@@ -11,6 +11,8 @@ export const TEXT_RULES = {
   question: { label: 'The question', min: 0, max: 120 },
   optionA: { label: 'Option A', min: 1, max: 80 },
   optionB: { label: 'Option B', min: 1, max: 80 },
+  captionA: { label: 'Caption A', min: 0, max: 80 },
+  captionB: { label: 'Caption B', min: 0, max: 80 },
   displayName: { label: 'Your name', min: 2, max: 30 },
   reportReason: { label: 'The reason', min: 1, max: 500 },
 } as const satisfies Record<string, TextRule>;

@@ -1,6 +1,18 @@
 import { z } from 'zod';
-import { AUDIENCES, CATEGORIES, CHOICES, DURATIONS, STATUSES, VIAS, WINNERS } from '../poll';
-import { checkText, TEXT_RULES, type TextRule } from '../text';
+import {
+  AUDIENCES,
+  CATEGORIES,
+  CHOICES,
+  DECISIONS,
+  DURATIONS,
+  REMOVAL_REASONS,
+  STATUSES,
+  VIAS,
+  WINNERS,
+  type Choice,
+  type RemovalReason,
+} from '../poll';
+import { checkText, TEXT_RULES } from '../text';
 import { TITLES } from '../titles';
 import { quota } from './accounts';
 import { byId, checked, cursor, done, nextCursor, omissible, photoPath, time } from './common';
@@ -8,10 +20,18 @@ import { person } from './friends';
 
 const option = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('text'), text: z.string() }),
-  z.object({ kind: z.literal('photo'), photoPath: z.string() }),
+  z.object({
+    kind: z.literal('photo'),
+    photoPath: z.string(),
+    caption: z.string().optional(),
+    width: z.number().optional().describe('In pixels, like height. Both are absent until the photo has been measured.'),
+    height: z.number().optional(),
+  }),
 ]);
 
 export type Option = z.output<typeof option>;
+
+const named = person.pick({ handle: true, displayName: true, photoPath: true });
 
 const counts = { votesA: z.number(), votesB: z.number(), version: z.number() };
 
@@ -29,26 +49,37 @@ export const poll = z
     status: z.enum(STATUSES),
     ...counts,
     winner: z.enum(WINNERS).nullable(),
+    decision: z.enum(DECISIONS).nullable().describe('What the author went with.'),
     isDaily: z.boolean(),
     isMine: z.boolean(),
     myVote: z.enum(CHOICES).nullable(),
     isFollowing: z.boolean(),
     underReview: z.boolean().describe('Hidden after reports. Only its author ever sees true.'),
-    author: person.omit({ id: true }).nullable().describe('Null on every public poll.'),
+    removal: z
+      .enum(Object.keys(REMOVAL_REASONS) as RemovalReason[])
+      .nullable()
+      .describe('Why an operator removed the poll. Only its author ever sees a reason.'),
+    author: named
+      .extend({ title: z.enum(TITLES) })
+      .nullable()
+      .describe('Null on every public poll.'),
   })
   .meta({ id: 'Poll' });
 
-function newOption(rule: TextRule): z.ZodType<Option, Option> {
+export type NewOption = { kind: 'text'; text: string } | { kind: 'photo'; photoPath: string; caption?: string | null };
+
+function newOption(side: Choice): z.ZodType<NewOption, NewOption> {
+  const caption = checked(typed => checkText(TEXT_RULES[`caption${side}`], typed)).nullish();
   return z.discriminatedUnion('kind', [
-    z.object({ kind: z.literal('text'), text: checked(typed => checkText(rule, typed)) }),
-    z.object({ kind: z.literal('photo'), photoPath }),
+    z.object({ kind: z.literal('text'), text: checked(typed => checkText(TEXT_RULES[`option${side}`], typed)) }),
+    z.object({ kind: z.literal('photo'), photoPath, caption }),
   ]);
 }
 
 const newPoll = z.object({
   question: checked(typed => checkText(TEXT_RULES.question, typed)).nullish(),
-  optionA: newOption(TEXT_RULES.optionA),
-  optionB: newOption(TEXT_RULES.optionB),
+  optionA: newOption('A'),
+  optionB: newOption('B'),
   audience: z.enum(AUDIENCES),
   category: z.enum(CATEGORIES),
   durationMinutes: z.literal(DURATIONS),
@@ -62,15 +93,29 @@ const voteReceipt = z.object({
   quickPickVotes: quota.optional().describe("What is left after a free user's new Quick Pick vote."),
 });
 
-const voter = person.extend({ choice: z.enum(CHOICES) });
+const voter = named.extend({
+  id: z.string(),
+  choice: z.enum(CHOICES),
+  isBlocked: z.boolean().describe('You have blocked this person by name.'),
+});
+
+const idempotencyKey = z.string().min(1).max(255);
 const pollPage = z.object({ polls: z.array(poll), nextCursor });
 
 export const pollRoutes = {
   'GET /feed': {
     summary: 'Read a page of the Friends or Public feed',
     access: 'member',
-    query: z.object({ scope: z.enum(AUDIENCES), category: omissible(z.enum(CATEGORIES)), cursor }),
-    answer: pollPage.extend({ daily: poll.nullable() }),
+    query: z.object({
+      scope: z.enum(AUDIENCES),
+      category: omissible(z.enum(CATEGORIES)),
+      status: omissible(z.enum(['open'])),
+      cursor,
+    }),
+    answer: pollPage.extend({
+      daily: poll.nullable(),
+      previousDailyId: z.string().nullable().describe('The Daily Poll before this one.'),
+    }),
   },
   'GET /quick-pick': {
     summary: 'Deal polls to vote on',
@@ -84,10 +129,22 @@ export const pollRoutes = {
     query: z.object({ status: z.enum(['open', 'closed']), cursor }),
     answer: pollPage,
   },
+  'GET /me/votes': {
+    summary: 'List the polls that you voted on, latest vote first',
+    access: 'member',
+    query: z.object({ cursor }),
+    answer: pollPage,
+  },
+  'GET /me/post': {
+    summary: 'Find the poll that you posted with an Idempotency-Key, if any',
+    access: 'member',
+    query: z.object({ key: idempotencyKey }),
+    answer: z.object({ poll: poll.nullable() }),
+  },
   'POST /polls': {
     summary: 'Post a poll',
     access: 'member',
-    headers: z.object({ 'idempotency-key': z.string().min(1).max(255).optional() }),
+    headers: z.object({ 'idempotency-key': idempotencyKey.optional() }),
     body: newPoll,
     answer: poll,
   },
@@ -108,6 +165,14 @@ export const pollRoutes = {
     answer: z.object({ voters: z.array(voter), nextCursor }),
   },
   'PUT /polls/:id/follow': { summary: "Follow a poll's result", access: 'member', params: byId, answer: done },
+  'DELETE /polls/:id/follow': { summary: 'Stop following a poll', access: 'member', params: byId, answer: done },
+  'PUT /polls/:id/decision': {
+    summary: 'Say what you went with',
+    access: 'member',
+    params: byId,
+    body: z.object({ decision: z.enum(DECISIONS) }),
+    answer: poll,
+  },
 } as const;
 
 export type Poll = z.output<typeof poll>;

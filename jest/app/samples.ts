@@ -44,6 +44,8 @@ export function aPoll(id: string, change: Partial<Poll> = {}): Poll {
     votesB: 0,
     version: 0,
     winner: null,
+    decision: null,
+    removal: null,
     isDaily: false,
     isMine: false,
     myVote: null,

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { Refusal } from './refusal';
 
 export function writeCursor(parts: (string | number)[]): string {
@@ -13,4 +13,16 @@ export function readCursor<T>(cursor: string, parts: z.ZodType<T>): T {
   const read = parts.safeParse(Buffer.from(cursor, 'base64url').toString().split('/'));
   if (read.success) return read.data;
   throw badCursor();
+}
+
+const seq = z.tuple([
+  z
+    .string()
+    .regex(/^\d{1,15}$/)
+    .transform(Number),
+]);
+
+/** For a list in falling order of a serial number: the number that the page's rows are below. */
+export function readSeqCursor(cursor: string | undefined): number {
+  return cursor ? readCursor(cursor, seq)[0] : Number.MAX_SAFE_INTEGER;
 }

@@ -14,7 +14,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { AUDIENCES, CATEGORIES, STATUSES, WINNERS } from '../../domain/poll';
+import { AUDIENCES, CATEGORIES, STATUSES, WINNERS, type Decision, type RemovalReason } from '../../domain/poll';
 import { users } from './accounts';
 import { key, moment } from './columns';
 import { photos } from './media';
@@ -31,6 +31,24 @@ export const IN_FEED = {
   friends: sql`"polls"."audience" = 'friends' and "polls"."status" <> 'deleted'`,
 };
 
+export const OPEN_IN_FEED = {
+  public: sql`"polls"."audience" = 'public' and ${IS_OPEN} and "polls"."daily_date" is null`,
+  friends: sql`"polls"."audience" = 'friends' and ${IS_OPEN}`,
+};
+/** A poll that an operator removed keeps its place among its author's closed ones. */
+export const HAS_ENDED = sql`("polls"."status" = 'closed' or "polls"."removal" is not null)`;
+
+// All that an author writes or uploads. Reading, erasing, filtering and moderation follow from these two lists.
+// Beside a photo, an option's text is its caption.
+const words = { question: text('question'), textA: text('text_a'), textB: text('text_b') };
+const pictures = { photoA: key('photo_a'), photoB: key('photo_b') };
+
+export type WordField = keyof typeof words;
+export type PhotoField = keyof typeof pictures;
+export type PollContent = Record<WordField | PhotoField, string | null>;
+export const WORD_FIELDS = Object.keys(words) as WordField[];
+export const PHOTO_FIELDS = Object.keys(pictures) as PhotoField[];
+
 // No index holds a count or the version, so a vote rewrites the row in place.
 export const polls = pgTable(
   'polls',
@@ -41,11 +59,8 @@ export const polls = pgTable(
     idempotencyKey: key('idempotency_key'),
     dailyDate: date('daily_date'),
     dilemmaId: key('dilemma_id'),
-    question: text('question'),
-    textA: text('text_a'),
-    textB: text('text_b'),
-    photoA: key('photo_a'),
-    photoB: key('photo_b'),
+    ...words,
+    ...pictures,
     audience: audience('audience').notNull(),
     category: category('category').notNull(),
     durationMinutes: integer('duration_minutes').notNull(),
@@ -59,14 +74,17 @@ export const polls = pgTable(
     votesB: integer('votes_b').notNull().default(0),
     version: integer('version').notNull().default(0),
     winner: winner('winner'),
+    decision: text('decision').$type<Decision>(),
+    /** Set when an operator, and not the author, deleted it. */
+    removal: text('removal').$type<RemovalReason>(),
     /** After the close, votes past this `seq` are still to be added to their voters' totals. Otherwise null. */
     settleAfter: bigint('settle_after', { mode: 'number' }),
   },
   poll => {
-    const contentPerOption = sql`(${poll.status} <> 'deleted')::int`;
+    const stands = sql`(${poll.status} <> 'deleted')`;
     return [
-      check('polls_option_a', sql`num_nonnulls(${poll.textA}, ${poll.photoA}) = ${contentPerOption}`),
-      check('polls_option_b', sql`num_nonnulls(${poll.textB}, ${poll.photoB}) = ${contentPerOption}`),
+      check('polls_has_option_a', sql`(num_nonnulls(${poll.textA}, ${poll.photoA}) > 0) = ${stands}`),
+      check('polls_has_option_b', sql`(num_nonnulls(${poll.textB}, ${poll.photoB}) > 0) = ${stands}`),
       check('polls_author', sql`num_nonnulls(${poll.authorId}, ${poll.dailyDate}) = 1`),
       check('polls_counts', sql`${poll.votesA} >= 0 and ${poll.votesB} >= 0`),
       check('polls_result', sql`${poll.status} <> 'closed' or ${poll.winner} is not null`),
@@ -90,6 +108,9 @@ export const polls = pgTable(
       index('polls_public_category').on(poll.category, poll.createdAt, poll.id).where(IN_FEED.public),
       index('polls_friends_feed').on(poll.authorId, poll.createdAt, poll.id).where(IN_FEED.friends),
       index('polls_friends_category').on(poll.authorId, poll.category, poll.createdAt, poll.id).where(IN_FEED.friends),
+      index('polls_public_open').on(poll.createdAt, poll.id).where(OPEN_IN_FEED.public),
+      index('polls_friends_open').on(poll.authorId, poll.createdAt, poll.id).where(OPEN_IN_FEED.friends),
+      index('polls_ended_by_author').on(poll.authorId, poll.createdAt, poll.id).where(HAS_ENDED),
       index('polls_by_author').on(poll.authorId, poll.status, poll.createdAt, poll.id),
       index('polls_closing').on(poll.closesAt, poll.id).where(IS_OPEN),
       index('polls_to_nudge')

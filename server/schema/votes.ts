@@ -22,5 +22,9 @@ export const votes = pgTable(
     choice: choice('choice').notNull(),
     via: via('via').notNull(),
   },
-  vote => [primaryKey({ columns: [vote.voterId, vote.pollId] }), index('votes_by_poll').on(vote.pollId, vote.seq)],
+  vote => [
+    primaryKey({ columns: [vote.voterId, vote.pollId] }),
+    index('votes_by_poll').on(vote.pollId, vote.seq),
+    index('votes_by_voter').on(vote.voterId, vote.seq),
+  ],
 );

@@ -1,12 +1,13 @@
 import { and, eq, gte, ne, sql, type SQL } from 'drizzle-orm';
 import type { Audience, Category } from '../../../domain/poll';
-import type { Poll, PollPage } from '../../../domain/wire/polls';
+import type { PollPage } from '../../../domain/wire/polls';
+import type { Answer } from '../../../domain/wire/routes';
 import type { Db } from '../../db/database';
 import { friends } from '../../schema/friends';
 import { isWelcome } from '../visibility/feedConditions';
 import { NEWEST_FIRST, PAGE_LIMIT, PAGE_SIZE, pageThrough, type Position } from './paging';
 import { pollQuery, VIEWER, type PollQuery } from './readPolls';
-import { IN_FEED, polls } from '../../schema/polls';
+import { IN_FEED, OPEN_IN_FEED, polls } from '../../schema/polls';
 import { canSee } from '../visibility/canSee';
 
 const { orderBy, isPast } = NEWEST_FIRST;
@@ -40,13 +41,13 @@ function amongNewestOfCircle(listed: SQL | undefined, wanted: SQL | undefined): 
 
 type FeedStretch = PollQuery<Position & { category: Category | undefined }>;
 
-function feed(scope: Audience): Record<'whole' | 'chosen' | 'others', FeedStretch> {
+function feed(scope: Audience, status: 'any' | 'open'): Record<'whole' | 'chosen' | 'others', FeedStretch> {
   // An index finds the `listed` polls in order. `wanted` has to be checked poll by poll.
   const stretch = (name: string, only: { listed?: SQL; wanted?: SQL }): FeedStretch => {
-    const listed = and(IN_FEED[scope], only.listed, isPast);
+    const listed = and((status === 'open' ? OPEN_IN_FEED : IN_FEED)[scope], only.listed, isPast);
     const wanted = and(only.wanted, isWelcome(VIEWER));
     const which = scope === 'public' ? and(listed, wanted) : amongNewestOfCircle(listed, wanted);
-    return pollQuery(`${scope}_${name}`, which, PAGE);
+    return pollQuery(`${scope}_${status}_${name}`, which, PAGE);
   };
   const category = sql.placeholder('category');
   return {
@@ -56,44 +57,34 @@ function feed(scope: Audience): Record<'whole' | 'chosen' | 'others', FeedStretc
   };
 }
 
-const FEEDS = { public: feed('public'), friends: feed('friends') };
+const FEEDS = {
+  public: { any: feed('public', 'any'), open: feed('public', 'open') },
+  friends: { any: feed('friends', 'any'), open: feed('friends', 'open') },
+};
 
 interface FeedQuery {
   scope: Audience;
   category?: Category;
+  status?: 'open';
   cursor?: string;
 }
 
-export function readFeed(db: Db, viewerId: string, { scope, category, cursor }: FeedQuery): Promise<PollPage> {
-  const { whole, chosen, others } = FEEDS[scope];
+export function readFeed(db: Db, viewerId: string, { scope, category, status, cursor }: FeedQuery): Promise<PollPage> {
+  const { whole, chosen, others } = FEEDS[scope][status ?? 'any'];
   const stretches = (category ? [chosen, others] : [whole]).map(
     read => (from: Position) => read(db, { viewerId, category, ...from }),
   );
   return pageThrough(stretches, NEWEST_FIRST, cursor);
 }
 
-const latestDaily = pollQuery(
-  'daily_poll',
-  sql`${polls.dailyDate} = (select max(${polls.dailyDate}) from ${polls})
+const latestDailies = pollQuery(
+  'daily_polls',
+  sql`${polls.dailyDate} >= (select max(${polls.dailyDate}) - 1 from ${polls})
     and ${polls.status} <> 'deleted' and ${isWelcome(VIEWER)}`,
+  sql`order by ${polls.dailyDate} desc`,
 );
 
-export async function readDaily(db: Db, viewerId: string): Promise<Poll | null> {
-  const [daily] = await latestDaily(db, { viewerId });
-  return daily ?? null;
-}
-
-interface OwnQuery {
-  status: 'open' | 'closed';
-  cursor?: string;
-}
-
-const ownPolls = pollQuery<Position & Pick<OwnQuery, 'status'>>(
-  'own_polls',
-  and(eq(polls.authorId, VIEWER), eq(polls.status, sql.placeholder('status')), isPast),
-  PAGE,
-);
-
-export function readOwnPolls(db: Db, viewerId: string, { status, cursor }: OwnQuery): Promise<PollPage> {
-  return pageThrough([from => ownPolls(db, { viewerId, status, ...from })], NEWEST_FIRST, cursor);
+export async function readDaily(db: Db, viewerId: string): Promise<Omit<Answer<'GET /feed'>, keyof PollPage>> {
+  const [daily, previous] = await latestDailies(db, { viewerId });
+  return { daily: daily ?? null, previousDailyId: previous?.id ?? null };
 }

@@ -1,21 +1,23 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray } from 'drizzle-orm';
 import { planFor, quotaForPoll } from '../../../domain/plans';
-import type { NewPoll, Option } from '../../../domain/wire/polls';
+import { STATUSES } from '../../../domain/poll';
+import type { NewPoll } from '../../../domain/wire/polls';
 import { isPro, lockViewer } from '../accounts/people';
-import { after, MINUTE, type Clock } from '../../core/clock';
+import { after, HOUR, MINUTE, type Clock } from '../../core/clock';
 import type { Db } from '../../db/database';
 import { Refusal } from '../../core/refusal';
 import { attachPhoto } from '../media/photos';
 import { refuseOffensive } from '../wordFilter/refuseOffensive';
 import { announce } from '../notifications/announce';
+import { limitReached } from '../quotas/allowances';
 import { spendQuota } from '../quotas/quotas';
 import { polls } from '../../schema/polls';
+import { contentToStore, wordsOf } from './content';
 
 const SHARE_OF_TIME_BEFORE_NUDGE = 0.75;
 
-const textOf = (option: Option): string | null => (option.kind === 'text' ? option.text : null);
-const photoOf = (option: Option): string | null => (option.kind === 'photo' ? option.photoPath : null);
+const POLLS_PER_HOUR = 60;
 
 interface Post {
   authorId: string;
@@ -23,13 +25,28 @@ interface Post {
   idempotencyKey: string | undefined;
 }
 
+/** Deleted polls count, so the limit cannot be reset. Naming every status lets the author's index find the hour. */
+async function refuseFlood(tx: Db, authorId: string, now: Date): Promise<void> {
+  const [oldest] = await tx
+    .select({ createdAt: polls.createdAt })
+    .from(polls)
+    .where(
+      and(eq(polls.authorId, authorId), inArray(polls.status, [...STATUSES]), gt(polls.createdAt, after(now, -HOUR))),
+    )
+    .orderBy(desc(polls.createdAt))
+    .offset(POLLS_PER_HOUR - 1)
+    .limit(1);
+  if (!oldest) return;
+  const message = `That's the limit of ${POLLS_PER_HOUR} polls an hour. Try again a little later.`;
+  throw limitReached(message, after(oldest.createdAt, HOUR), now);
+}
+
 /** Returns the id of the new poll, or of the one that this key already made. */
 export async function postPoll(db: Db, clock: Clock, { authorId, poll, idempotencyKey }: Post): Promise<string> {
   const { optionA, optionB, audience, category, durationMinutes } = poll;
-  const content = { question: poll.question || null, textA: textOf(optionA), textB: textOf(optionB) };
-  const [photoA, photoB] = [photoOf(optionA), photoOf(optionB)];
-  if (audience === 'public')
-    refuseOffensive({ question: content.question, optionA: content.textA, optionB: content.textB });
+  const content = contentToStore(poll);
+  const { photoA, photoB } = content;
+  if (audience === 'public') refuseOffensive(wordsOf(content));
 
   return db.transaction(async tx => {
     const author = await lockViewer(tx, authorId);
@@ -47,6 +64,7 @@ export async function postPoll(db: Db, clock: Clock, { authorId, poll, idempoten
         field: 'durationMinutes',
       });
     }
+    await refuseFlood(tx, authorId, now);
     const id = randomUUID();
     if (photoA) await attachPhoto(tx, authorId, photoA, { optionAOf: id }, 'optionA');
     if (photoB) await attachPhoto(tx, authorId, photoB, { optionBOf: id }, 'optionB');
@@ -57,8 +75,6 @@ export async function postPoll(db: Db, clock: Clock, { authorId, poll, idempoten
       id,
       authorId,
       idempotencyKey,
-      photoA,
-      photoB,
       audience,
       category,
       durationMinutes,

@@ -1,40 +1,49 @@
 import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { Option, Poll } from '../../../domain/wire/polls';
+import { titleFor, type VotingRecord } from '../../../domain/titles';
+import type { Poll } from '../../../domain/wire/polls';
 import { users } from '../../schema/accounts';
 import type { Db } from '../../db/database';
 import { statement } from '../../db/statement';
 import { notFound } from '../../core/refusal';
 import { votes } from '../../schema/votes';
-import { follows, polls, type PollRow } from '../../schema/polls';
+import { follows, polls } from '../../schema/polls';
+import { CONTENT, contentToShow, type SelectedContent } from './content';
 import { canSee } from '../visibility/canSee';
 
 /** The viewer's id, in a poll query. It is null for someone who is signed out. */
 export const VIEWER = sql`${sql.placeholder('viewerId')}::uuid`;
 
-type Seen = Omit<Poll, 'optionA' | 'optionB'> & Pick<PollRow, 'textA' | 'textB' | 'photoA' | 'photoB'>;
+type Author = Omit<NonNullable<Poll['author']>, 'title'> & VotingRecord;
+type Seen = Omit<Poll, 'optionA' | 'optionB' | 'author'> & SelectedContent & { author: Author | null };
 
 const iso = (time: SQLWrapper): SQL => sql`to_char(${time} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 const SEEN = sql`
-  id, question, text_a as "textA", text_b as "textB", photo_a as "photoA", photo_b as "photoB", audience, category,
+  id, ${CONTENT}, audience, category, decision, case when author_id = ${VIEWER} then removal end as removal,
   duration_minutes as "durationMinutes", ${iso(polls.createdAt)} as "createdAt", ${iso(polls.closesAt)} as "closesAt",
   status, votes_a as "votesA", votes_b as "votesB", version, winner, hidden as "underReview",
   daily_date is not null as "isDaily", (author_id = ${VIEWER}) is true as "isMine",
   (select choice from ${votes} where voter_id = ${VIEWER} and poll_id = ${polls.id}) as "myVote",
   exists (select from ${follows} where user_id = ${VIEWER} and poll_id = ${polls.id} offset 0) as "isFollowing",
   case when audience = 'friends' then (
-    select json_build_object('handle', handle, 'displayName', display_name, 'photoPath', photo_path)
+    select json_build_object('handle', handle, 'displayName', display_name, 'photoPath', photo_path,
+      'votesCast', votes_cast, 'closedVotes', closed_votes, 'majorityVotes', majority_votes)
     from ${users} where ${users.id} = author_id and handle is not null) end as author`;
 
-function option(text: string | null, photoPath: string | null): Option | null {
-  if (photoPath !== null) return { kind: 'photo', photoPath };
-  return text === null ? null : { kind: 'text', text };
+function byline(author: Author): Poll['author'] {
+  return {
+    handle: author.handle,
+    displayName: author.displayName,
+    photoPath: author.photoPath,
+    title: titleFor(author),
+  };
 }
 
 const REMOVED = {
   votesA: 0,
   votesB: 0,
   winner: null,
+  decision: null,
   myVote: null,
   author: null,
   isFollowing: false,
@@ -45,9 +54,7 @@ const REMOVED = {
 function shape(seen: Seen): Poll {
   return {
     id: seen.id,
-    question: seen.question,
-    optionA: option(seen.textA, seen.photoA),
-    optionB: option(seen.textB, seen.photoB),
+    ...contentToShow(seen),
     audience: seen.audience,
     category: seen.category,
     durationMinutes: seen.durationMinutes,
@@ -58,12 +65,14 @@ function shape(seen: Seen): Poll {
     votesB: seen.votesB,
     version: seen.version,
     winner: seen.winner,
+    decision: seen.decision,
     isDaily: seen.isDaily,
     isMine: seen.isMine,
     myVote: seen.myVote,
     isFollowing: seen.isFollowing,
     underReview: seen.underReview,
-    author: seen.author,
+    removal: seen.removal,
+    author: seen.author && byline(seen.author),
     ...(seen.status === 'deleted' && REMOVED),
   };
 }

@@ -1,26 +1,31 @@
 import { eq } from 'drizzle-orm';
-import { POLL_CLOSED_MESSAGE } from '../../../domain/errors';
-import { lockViewer } from '../accounts/people';
 import type { Clock } from '../../core/clock';
 import type { Db } from '../../db/database';
 import type { Route } from '../../http/api';
-import { notFound, Refusal } from '../../core/refusal';
-import { readDaily, readFeed, readOwnPolls } from './feeds';
+import { Refusal } from '../../core/refusal';
+import { decide } from './decision';
+import { readDaily, readFeed } from './feeds';
+import { follow, unfollow } from './following';
+import { findPost, readOwnPolls, readVotedPolls } from './history';
 import { postPoll } from './post';
 import { dealQuickPick } from './quickPick';
 import { readPoll } from './readPolls';
 import { removePolls } from './removePolls';
-import { follows, polls } from '../../schema/polls';
+import { polls } from '../../schema/polls';
 
 export function pollRoutes(route: Route, { db, lists, clock }: { db: Db; lists: Db; clock: Clock }): void {
   route('GET /feed', async ({ viewer, query }) => {
     const [daily, page] = await Promise.all([readDaily(lists, viewer.id), readFeed(lists, viewer.id, query)]);
-    return { daily, ...page };
+    return { ...daily, ...page };
   });
 
   route('GET /quick-pick', ({ viewer, query }) => dealQuickPick(lists, viewer.id, query.cursor, clock.now()));
 
-  route('GET /me/polls', ({ viewer, query }) => readOwnPolls(lists, viewer.id, query));
+  route('GET /me/polls', ({ viewer, query }) => readOwnPolls(lists, viewer.id, query.status, query.cursor));
+
+  route('GET /me/votes', ({ viewer, query }) => readVotedPolls(lists, viewer.id, query.cursor));
+
+  route('GET /me/post', async ({ viewer, query }) => ({ poll: await findPost(db, viewer.id, query.key) }));
 
   route('POST /polls', async ({ viewer, body, headers }) => {
     const id = await postPoll(db, clock, {
@@ -40,16 +45,18 @@ export function pollRoutes(route: Route, { db, lists, clock }: { db: Db; lists: 
     return readPoll(db, viewer.id, params.id);
   });
 
-  route('PUT /polls/:id/follow', ({ viewer, params }) =>
-    db.transaction(async tx => {
-      // Holds the close back, so an accepted follow always gets the result.
-      await tx.select({ id: polls.id }).from(polls).where(eq(polls.id, params.id)).for('key share');
-      const { status, isFollowing } = await readPoll(tx, viewer.id, params.id);
-      if (status === 'deleted') throw notFound();
-      if (status === 'closed' && !isFollowing) throw new Refusal('closed', POLL_CLOSED_MESSAGE);
-      await lockViewer(tx, viewer.id);
-      await tx.insert(follows).values({ pollId: params.id, userId: viewer.id }).onConflictDoNothing();
-      return {};
-    }),
-  );
+  route('PUT /polls/:id/follow', async ({ viewer, params }) => {
+    await db.transaction(tx => follow(tx, viewer.id, params.id));
+    return {};
+  });
+
+  route('DELETE /polls/:id/follow', async ({ viewer, params }) => {
+    await unfollow(db, viewer.id, params.id);
+    return {};
+  });
+
+  route('PUT /polls/:id/decision', async ({ viewer, params, body }) => {
+    await db.transaction(tx => decide(tx, viewer.id, params.id, body.decision));
+    return readPoll(db, viewer.id, params.id);
+  });
 }

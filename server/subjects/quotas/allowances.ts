@@ -46,17 +46,34 @@ const DAILY_CAPS = {
   contactLookups: { limit: 10, things: 'contact look-ups' },
   blocks: { limit: 20, things: 'blocks' },
   reports: { limit: 100, things: 'reports' },
+  pollReports: { limit: 10, things: 'poll reports' },
+  friendRequests: { limit: 100, things: 'friend requests' },
 };
 
+type DailyCap = keyof typeof DAILY_CAPS;
+
+/** Like `spendDailyCap`, for an act that goes on without its capped part. Tells whether there was room. */
+export async function trySpendDailyCap(tx: Db, user: User, kind: DailyCap, now: Date): Promise<boolean> {
+  return (await spend(tx, user, kind, DAILY_CAPS[kind].limit, now)) === null;
+}
+
+/** The refusal of an act whose limit has room again at `resetsAt`. */
+export function limitReached(message: string, resetsAt: Date, now: Date): Refusal {
+  const retryAfterSeconds = Math.ceil((resetsAt.getTime() - now.getTime()) / SECOND);
+  return new Refusal('rate_limited', message, { resetsAt, retryAfterSeconds });
+}
+
 /** Counts one of the acts that are capped per day for everyone, subscribers too. */
-export async function spendDailyCap(tx: Db, user: User, kind: keyof typeof DAILY_CAPS, now: Date): Promise<void> {
+export async function spendDailyCap(
+  tx: Db,
+  user: User,
+  kind: DailyCap,
+  now: Date,
+  advice = 'Try again tomorrow.',
+): Promise<void> {
   const { limit, things } = DAILY_CAPS[kind];
   const resetsAt = await spend(tx, user, kind, limit, now);
-  if (!resetsAt) return;
-  throw new Refusal('rate_limited', `That's the limit of ${limit} ${things} a day. Try again tomorrow.`, {
-    resetsAt,
-    retryAfterSeconds: Math.ceil((resetsAt.getTime() - now.getTime()) / SECOND),
-  });
+  if (resetsAt) throw limitReached(`That's the limit of ${limit} ${things} a day. ${advice}`, resetsAt, now);
 }
 
 /** Makes sure that each user has a running allowance, for a statement that spends it in SQL. */

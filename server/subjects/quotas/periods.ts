@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { DateTime } from 'luxon';
 import type { AllowanceKind } from '../../schema/quotas';
 
@@ -16,6 +17,21 @@ function endOf(kind: AllowanceKind, period: string, zone: string): Date {
   return new Date(Math.min(...midnights.map(midnight => midnight.toMillis())));
 }
 
+type Period = Omit<Allowance, 'used'>;
+
+// Working out a zone's midnight takes longer than all the rest of reading a profile.
+const periods = new LRUCache<string, { since: Date; current: Period }>({ max: 2000 });
+
+function periodAt(kind: AllowanceKind, zone: string, now: Date): Period {
+  const key = `${unitOf(kind)} ${zone}`;
+  const known = periods.get(key);
+  if (known && known.since <= now && now < known.current.resetsAt) return known.current;
+  const period = DateTime.fromJSDate(now, { zone }).startOf(unitOf(kind)).toFormat('yyyy-MM-dd');
+  const current = { period, resetsAt: endOf(kind, period, zone) };
+  periods.set(key, { since: now, current });
+  return current;
+}
+
 /** The stored allowance while it lasts, and then an unused one for the local day or week. */
 export function currentAllowance(
   kind: AllowanceKind,
@@ -24,8 +40,7 @@ export function currentAllowance(
   now: Date,
 ): Allowance {
   if (stored && stored.resetsAt > now) return stored;
-  const period = DateTime.fromJSDate(now, { zone }).startOf(unitOf(kind)).toFormat('yyyy-MM-dd');
-  return { period, resetsAt: endOf(kind, period, zone), used: 0 };
+  return { ...periodAt(kind, zone, now), used: 0 };
 }
 
 /** Moving east never ends an allowance sooner. Moving west prolongs it, so its date gets no second one. */

@@ -7,7 +7,7 @@ import type { Db } from '../../db/database';
 import { Refusal } from '../../core/refusal';
 import { spend } from './allowances';
 import { currentAllowance, type Allowance } from './periods';
-import { allowances } from '../../schema/quotas';
+import { allowances, type AllowanceKind } from '../../schema/quotas';
 
 const USED_UP: Record<QuotaKind, string> = {
   textPolls: "You've used today's text polls.",
@@ -24,8 +24,15 @@ export function quotaLeft(limit: number | null, { used, resetsAt }: Omit<Allowan
 }
 
 export async function quotasOf(db: Db, user: User, now: Date): Promise<Me['quota']> {
+  return quotasFrom(user, await db.select().from(allowances).where(eq(allowances.userId, user.id)), now);
+}
+
+export function quotasFrom(
+  user: Pick<User, 'timeZone' | 'proExpiresAt'>,
+  rows: (Allowance & { kind: AllowanceKind })[],
+  now: Date,
+): Me['quota'] {
   const { limits } = planFor(isPro(user, now));
-  const rows = await db.select().from(allowances).where(eq(allowances.userId, user.id));
   const left = (kind: QuotaKind): Quota => {
     const stored = rows.find(row => row.kind === kind);
     return quotaLeft(limits[kind], currentAllowance(kind, stored, user.timeZone, now));

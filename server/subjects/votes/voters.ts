@@ -1,21 +1,15 @@
 import { and, desc, eq, lt, sql } from 'drizzle-orm';
-import { z } from 'zod';
 import type { Answer } from '../../../domain/wire/routes';
 import { isMember, isProAt, person } from '../accounts/people';
 import { users } from '../../schema/accounts';
 import type { Db } from '../../db/database';
-import { readCursor, writeCursor } from '../../core/cursor';
+import { readSeqCursor, writeCursor } from '../../core/cursor';
 import { notFound, Refusal } from '../../core/refusal';
+import { hasBlockedByName } from '../visibility/feedConditions';
 import { readPoll } from '../polls/readPolls';
 import { votes } from '../../schema/votes';
 
 const PAGE_SIZE = 50;
-const position = z.tuple([
-  z
-    .string()
-    .regex(/^\d{1,15}$/)
-    .transform(Number),
-]);
 
 interface VotersQuery {
   viewerId: string;
@@ -36,10 +30,15 @@ export async function readVoters(
   }
 
   const rows = await db
-    .select({ ...person, choice: votes.choice, seq: votes.seq })
+    .select({
+      ...person,
+      choice: votes.choice,
+      seq: votes.seq,
+      isBlocked: sql<boolean>`${hasBlockedByName(viewerId, users.id)}`,
+    })
     .from(votes)
     .innerJoin(users, and(eq(users.id, votes.voterId), isMember))
-    .where(and(eq(votes.pollId, pollId), cursor ? lt(votes.seq, readCursor(cursor, position)[0]) : undefined))
+    .where(and(eq(votes.pollId, pollId), lt(votes.seq, readSeqCursor(cursor))))
     .orderBy(desc(votes.seq))
     .limit(PAGE_SIZE + 1);
   const last = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;

@@ -1,0 +1,19 @@
+import { eq, sql } from 'drizzle-orm';
+import type { Decision } from '../../../domain/poll';
+import { notFound, Refusal } from '../../core/refusal';
+import type { Db } from '../../db/database';
+import { polls } from '../../schema/polls';
+import { readPoll } from './readPolls';
+
+/** Records what the author went with. It closes nothing, and may be corrected. */
+export async function decide(tx: Db, viewerId: string, pollId: string, decision: Decision): Promise<void> {
+  await tx.select({ id: polls.id }).from(polls).where(eq(polls.id, pollId)).for('no key update');
+  const poll = await readPoll(tx, viewerId, pollId);
+  if (poll.status === 'deleted') throw notFound();
+  if (!poll.isMine) throw new Refusal('forbidden', 'Only its author can say what they went with.');
+  if (poll.decision === decision) return;
+  await tx
+    .update(polls)
+    .set({ decision, version: sql`${polls.version} + 1` })
+    .where(eq(polls.id, pollId));
+}

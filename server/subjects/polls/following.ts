@@ -1,0 +1,22 @@
+import { and, eq } from 'drizzle-orm';
+import { POLL_CLOSED_MESSAGE } from '../../../domain/errors';
+import { notFound, Refusal } from '../../core/refusal';
+import type { Db } from '../../db/database';
+import { follows, polls } from '../../schema/polls';
+import { lockViewer } from '../accounts/people';
+import { readPoll } from './readPolls';
+
+export async function follow(tx: Db, userId: string, pollId: string): Promise<void> {
+  // Holds the close back, so an accepted follow always gets the result.
+  await tx.select({ id: polls.id }).from(polls).where(eq(polls.id, pollId)).for('key share');
+  const { status, isFollowing } = await readPoll(tx, userId, pollId);
+  if (status === 'deleted') throw notFound();
+  if (status === 'closed' && !isFollowing) throw new Refusal('closed', POLL_CLOSED_MESSAGE);
+  await lockViewer(tx, userId);
+  await tx.insert(follows).values({ pollId, userId }).onConflictDoNothing();
+}
+
+/** Works on a poll that the user can no longer see, and answers the same for one that never existed. */
+export async function unfollow(db: Db, userId: string, pollId: string): Promise<void> {
+  await db.delete(follows).where(and(eq(follows.pollId, pollId), eq(follows.userId, userId)));
+}
