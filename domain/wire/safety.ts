@@ -3,6 +3,9 @@ import { checkText, TEXT_RULES } from '../text';
 import { byId, checked, done, time } from './common';
 import { person } from './friends';
 
+/** The message of the 401 that a banned user's sign-in gets, by which the app tells a ban from an expiry. */
+export const BANNED_MESSAGE = "This account is banned for breaking Quick Poll's terms.";
+
 const report = z.object({ reason: checked(typed => checkText(TEXT_RULES.reportReason, typed)) });
 
 const block = z.object({
@@ -14,7 +17,14 @@ const block = z.object({
 export const safetyRoutes = {
   'POST /polls/:id/reports': { summary: 'Report a poll', access: 'member', params: byId, body: report, answer: done },
   'POST /users/:id/reports': { summary: 'Report a user', access: 'member', params: byId, body: report, answer: done },
-  'POST /polls/:id/block-author': { summary: "Block a poll's author", access: 'member', params: byId, answer: done },
+  'POST /polls/:id/block-author': {
+    summary: "Block a poll's author, which reports a public poll too",
+    access: 'member',
+    params: byId,
+    answer: z.object({
+      unreported: z.literal(true).optional().describe("The block stands, but the day's poll reports are used up."),
+    }),
+  },
   'POST /users/:id/block': { summary: 'Block a user', access: 'member', params: byId, answer: done },
   'GET /blocks': { summary: 'List your blocks', access: 'member', answer: z.object({ blocks: z.array(block) }) },
   'DELETE /blocks/:id': { summary: 'Unblock', access: 'member', params: byId, answer: done },

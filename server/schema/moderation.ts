@@ -15,7 +15,12 @@ export const reports = pgTable(
     pollId: uuid('poll_id').references(() => polls.id, { onDelete: 'cascade' }),
     userId: user('user_id'),
     reason: text('reason').notNull(),
+    /** A reviewed report no longer counts towards hiding its poll. */
     reviewed: boolean('reviewed').notNull().default(false),
+    /** For the operator to see although it does not count: it was sent again after a review, or is of a Daily Poll. */
+    relisted: boolean('relisted').notNull().default(false),
+    /** Filed by a block, so the poll returns to its reporter's feeds when the block is lifted. */
+    byBlock: boolean('by_block').notNull().default(false),
     createdAt: moment('created_at').notNull(),
   },
   report => [
@@ -41,6 +46,10 @@ export const blocks = pgTable(
     createdAt: moment('created_at').notNull(),
     /** Set when an anonymous block is undone. A named one is deleted instead. */
     liftedAt: moment('lifted_at'),
+    /** When an operator removed the poll. Its author's public polls are withheld from then until `liftedAt`. */
+    upheldAt: moment('upheld_at'),
+    /** A block made in 1.0.0 withheld its author's polls at once. Those posted up to this time stay withheld. */
+    withheldUntil: moment('withheld_until'),
   },
   block => [
     check('blocks_one_kind', sql`${block.userId} is null or num_nonnulls(${block.authorId}, ${block.pollId}) = 0`),

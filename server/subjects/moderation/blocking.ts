@@ -6,7 +6,7 @@ import type { Db } from '../../db/database';
 import { partWays } from '../friends/friendships';
 import { notFound, Refusal } from '../../core/refusal';
 import { spendDailyCap } from '../quotas/allowances';
-import { lockOthersPoll, lockViewerAndUser } from './subjects';
+import { lockOthersPoll, lockViewerAndUser } from './locks';
 import { blocks } from '../../schema/moderation';
 
 const standingBlocksOf = (blockerId: string) => and(eq(blocks.blockerId, blockerId), isNull(blocks.liftedAt));

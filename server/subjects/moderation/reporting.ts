@@ -3,7 +3,7 @@ import { lockViewer } from '../accounts/people';
 import type { Db } from '../../db/database';
 import { polls } from '../../schema/polls';
 import { spendDailyCap } from '../quotas/allowances';
-import { lockOthersPoll, lockViewerAndUser } from './subjects';
+import { lockOthersPoll, lockViewerAndUser } from './locks';
 import { reports } from '../../schema/moderation';
 
 export const REPORTS_THAT_HIDE = 5;

@@ -1,22 +1,27 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { polls } from '../../schema/polls';
 import { blocks, reports } from '../../schema/moderation';
+import { polls } from '../../schema/polls';
 
 /**
- * Whether a poll belongs in this viewer's feeds. Polls that vanished together, or came back together, would be
- * linked to one author. So a block spares what was posted before it, and lifting it returns only its own poll.
+ * Whether a poll belongs in this viewer's feeds, pushes and Activity: they have not reported it or blocked it, and
+ * it is not withheld from them. Polls that vanished together, or came back together, would be linked to one author.
+ * So nothing is withheld that was posted before the operator's verdict, and lifting a block returns only its own poll.
  */
-export function isWelcome(viewerId: SQLWrapper): SQL {
-  // OFFSET 0 keeps each of these one look-up per poll.
-  return sql`(
-    not exists (
-      select from ${reports} where ${reports.pollId} = ${polls.id} and ${reports.reporterId} = ${viewerId} offset 0)
-    and not (${polls.audience} = 'public' and exists (
-      select from ${blocks}
-      where ${blocks.blockerId} = ${viewerId} and ${blocks.authorId} = ${polls.authorId}
-        and ((${blocks.pollId} = ${polls.id} and ${blocks.liftedAt} is null)
-          or (${polls.createdAt} > ${blocks.createdAt} and ${polls.createdAt} <= coalesce(${blocks.liftedAt}, 'infinity')))
-      offset 0)))`;
+export function isWelcome(viewerId: SQLWrapper | string): SQL {
+  const ownBlocks = sql`${blocks} where ${blocks.blockerId} = ${viewerId}`;
+  // PostgreSQL reads an IN list once per query, so most polls cost two look-ups in memory and none in an index.
+  const isDismissed = sql`${polls.id} in (
+    select ${reports.pollId} from ${reports}
+    where ${reports.reporterId} = ${viewerId} and ${reports.pollId} is not null and not ${reports.byBlock}
+    union all
+    select ${blocks.pollId} from ${ownBlocks} and ${blocks.pollId} is not null and ${blocks.liftedAt} is null)`;
+  const isWithheld = sql`${polls.audience} = 'public' and exists (
+    select from ${ownBlocks} and ${blocks.authorId} = ${polls.authorId}
+      and (${polls.createdAt} > ${blocks.upheldAt} and ${polls.createdAt} <= coalesce(${blocks.liftedAt}, 'infinity')
+        or ${polls.createdAt} > ${blocks.createdAt} and ${polls.createdAt} <= ${blocks.withheldUntil})
+    offset 0)`;
+  const byBlockedAuthor = sql`${polls.authorId} in (select ${blocks.authorId} from ${ownBlocks} and ${blocks.authorId} is not null)`;
+  return sql`(case when ${isDismissed} then false when ${byBlockedAuthor} then not (${isWithheld}) else true end)`;
 }
 
 export function hasBlockedByName(blocker: SQLWrapper | string, blocked: SQLWrapper | string): SQL {

@@ -1,0 +1,42 @@
+/** What a link to Quick Poll points at. `from` is the handle in an author's link to a friends-only poll. */
+export type Link =
+  | { kind: 'poll'; pollId: string; from?: string }
+  | { kind: 'invite'; handle: string }
+  | { kind: 'invitation'; token: string }
+  | { kind: 'deleteAccount' };
+
+// React Native's URL cannot parse the app's own scheme.
+const PARTS = /^(?:quickpoll:\/\/\/?|(?:https?:\/\/[^/]+)?\/(?:app\/)?)([^?#]*)(\?[^#]*)?/;
+
+/** A slash, and whatever a sentence leaves stuck to a link: full stops, brackets, quotes of any language, emoji. */
+const STUCK = /[^\p{L}\p{N}_]+$/u;
+
+// An id and a token have a fixed length, so they are whole even when the next sentence follows with no space.
+const POLL = /^p\/(?:([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})(?![\da-z])|([\w-]+)$)/;
+const INVITATION = /^i\/(?:([\da-f]{32})(?![\da-z])|(\w+)$)/;
+const INVITE = /^u\/@?(\w+)$/;
+
+function unstuck(part: string): string {
+  try {
+    return decodeURIComponent(part).toLowerCase().replace(STUCK, '');
+  } catch {
+    // A stray "%" is punctuation too.
+    return part.replace(STUCK, '');
+  }
+}
+
+/** Reads a whole address or a path, as the server, the app and the search box all do. */
+export function readLink(address: string): Link | null {
+  const [, rawPath = '', query = ''] = PARTS.exec(address.trim().toLowerCase()) ?? [];
+  const path = unstuck(rawPath);
+  const found = (pattern: RegExp): string | undefined => pattern.exec(path)?.slice(1).find(Boolean);
+  const [pollId, token, handle] = [found(POLL), found(INVITATION), found(INVITE)];
+
+  if (pollId) {
+    const from = unstuck(/[?&]from=([^&]*)/.exec(query)?.[1] ?? '');
+    return /^\w+$/.test(from) ? { kind: 'poll', pollId, from } : { kind: 'poll', pollId };
+  }
+  if (token) return { kind: 'invitation', token };
+  if (handle) return { kind: 'invite', handle };
+  return path === 'delete-account' ? { kind: 'deleteAccount' } : null;
+}
