@@ -2,6 +2,10 @@ ALTER TABLE "polls" DROP CONSTRAINT "polls_option_a";--> statement-breakpoint
 ALTER TABLE "polls" DROP CONSTRAINT "polls_option_b";--> statement-breakpoint
 ALTER TABLE "photos" ADD COLUMN "width" integer;--> statement-breakpoint
 ALTER TABLE "photos" ADD COLUMN "height" integer;--> statement-breakpoint
+ALTER TABLE "blocks" ADD COLUMN "upheld_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "blocks" ADD COLUMN "withheld_until" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "reports" ADD COLUMN "relisted" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "reports" ADD COLUMN "by_block" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "polls" ADD COLUMN "decision" text;--> statement-breakpoint
 ALTER TABLE "polls" ADD COLUMN "removal" text;--> statement-breakpoint
 CREATE INDEX "polls_public_open" ON "polls" USING btree ("created_at","id") WHERE "polls"."audience" = 'public' and "polls"."status" = 'open' and "polls"."daily_date" is null;--> statement-breakpoint
