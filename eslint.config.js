@@ -30,7 +30,7 @@ const noDeviceService = {
 const wireTypesOnly = {
   regex: '(domain/wire|^zod$)',
   allowTypeImports: true,
-  message: 'The app takes only types from the wire schemas, which keeps Zod out of its bundle.',
+  message: 'Components take only types from the wire schemas. Checking data is for src/utils.',
 };
 const noIconBarrel = {
   regex: '^lucide-react-native$',
@@ -38,7 +38,7 @@ const noIconBarrel = {
   message: 'Import icons one by one: the barrel adds 2 MB.',
 };
 const noPlatform = { regex: '^(node:|react|fastify|drizzle)', message: 'domain/ holds pure rules.' };
-const APP = [noServer, wireTypesOnly, noIconBarrel];
+const APP = [noServer, noIconBarrel];
 
 const restrict = (files, patterns) => ({
   files: [files],
@@ -69,7 +69,7 @@ export default defineConfig(
   },
   { files: ['**/*.cjs', ...TESTS], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: TESTS, languageOptions: { globals: globals.jest }, rules: { '@typescript-eslint/no-explicit-any': 'off' } },
-  restrict('src/components/**', [...APP, noDeviceService]),
+  restrict('src/components/**', [...APP, noDeviceService, wireTypesOnly]),
   restrict('src/utils/**', [...APP, noDeviceService, noComponents]),
   restrict('src/utils/platform/**', [...APP, noComponents]),
   restrict('domain/**', [noApp, noServer, noPlatform]),

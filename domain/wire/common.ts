@@ -34,7 +34,10 @@ export const errorBody = z
     message: z.string(),
     field: z.string().optional().describe('The request field at fault, such as optionA or handle.'),
     resetsAt: time.optional(),
-    reason: z.enum(['ended']).optional().describe('ended: the purchase has expired or was refunded.'),
+    reason: z
+      .enum(['ended', 'banned'])
+      .optional()
+      .describe('ended: the purchase has expired or was refunded. banned: the account is.'),
   })
   .meta({ id: 'Error' });
 

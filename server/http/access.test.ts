@@ -152,11 +152,14 @@ test('the table holds every route that production serves', () => {
   expect(production).toEqual(expect.arrayContaining(Object.keys(ROUTES)));
 });
 
+// Reading changes nothing, so those cases share a scene.
+let unchanged: Scene | undefined;
+
 test.each(Object.entries(TABLE).flatMap(([route, cases]) => [cases].flat().map(one => [route, one] as const)))(
   '%s as author, friend, former friend, stranger, unfinished account and visitor',
   async (route, { statuses, target, query = '', body, readers = [] }) => {
-    const here = await scene();
     const [method, pattern] = route.split(' ');
+    const here = method === 'GET' ? (unchanged ??= await scene()) : await scene();
     const value = (await target?.(here)) ?? '';
     const absent = value.endsWith('.jpg') ? `${'0'.repeat(32)}.jpg` : randomUUID();
     const call = async (role: Role, filler: string) =>

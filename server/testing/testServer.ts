@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
 import { pino } from 'pino';
-import { afterAll, beforeAll, expect } from 'vitest';
+import { afterAll, beforeAll, expect, inject } from 'vitest';
 import { startLocal, type LocalServer } from '../local/startLocal';
 import { Client, finishSetup, signIn } from './client';
 
@@ -67,6 +67,8 @@ export function useServer() {
 
   beforeAll(async () => {
     tools.dataDir = mkdtempSync(join(tmpdir(), 'quick-poll-'));
+    const template = inject('templateDir');
+    if (template) cpSync(template, tools.dataDir, { recursive: true });
     database = POSTGRES_URL ? await createDatabase(POSTGRES_URL) : undefined;
     tools.databaseUrl = database?.url;
     const registered: any[] = [];
