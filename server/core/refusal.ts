@@ -2,6 +2,8 @@ import type { ErrorCode } from '../../domain/errors';
 
 interface Details {
   field?: string;
+  /** Tells a purchase that has expired or was refunded from any other refusal. */
+  reason?: 'ended';
   resetsAt?: Date;
   retryAfterSeconds?: number;
 }

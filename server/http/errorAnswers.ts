@@ -42,7 +42,13 @@ export function answerErrors(onFault: OnFault): ErrorHandler {
     if (!refusal) onFault(error, `${request.method} ${request.routeOptions.url}`);
     const { code, message, details } = refusal ?? new Refusal('internal', 'Something went wrong on our side.');
     if (code === 'rate_limited' || code === 'unavailable') reply.header('retry-after', details.retryAfterSeconds ?? 1);
-    const body: ErrorBody = { error: code, message, field: details.field, resetsAt: details.resetsAt?.toISOString() };
+    const body: ErrorBody = {
+      error: code,
+      message,
+      field: details.field,
+      reason: details.reason,
+      resetsAt: details.resetsAt?.toISOString(),
+    };
     void reply.code(ERROR_STATUS[code]).type('application/json').send(body);
   };
 }

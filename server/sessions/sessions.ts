@@ -1,9 +1,10 @@
-import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { BANNED_MESSAGE } from '../../domain/wire/safety';
 import { after, DAY, type Clock } from '../core/clock';
 import type { Database, Db } from '../db/database';
 import { statement } from '../db/statement';
 import { Refusal } from '../core/refusal';
-import { lastSignOut, sessions, users } from '../schema/accounts';
+import { sessions, users } from '../schema/accounts';
 import { issueToken, readToken, type Bearer } from './tokens';
 
 const LIFETIME = 90 * DAY;
@@ -25,6 +26,12 @@ export interface Sessions {
 export const signedOut = (): Refusal => new Refusal('unauthorized', 'Your sign-in has ended. Sign in again.');
 export const setupRequired = (): Refusal => new Refusal('setup_required', 'Choose a name and a handle first.');
 
+/** The refusal for a genuine token whose sign-in has ended. Someone who was banned is told so. */
+export async function signInEnded(db: Db, userId: string): Promise<Refusal> {
+  const isBanned = await db.$count(users, and(eq(users.id, userId), isNotNull(users.bannedAt)));
+  return isBanned ? new Refusal('unauthorized', BANNED_MESSAGE) : signedOut();
+}
+
 export function isLiveSession(tokenHash: SQLWrapper, now: SQLWrapper): SQL {
   return sql`${sessions.tokenHash} = ${tokenHash} and ${sessions.expiresAt} > ${now}`;
 }
@@ -41,6 +48,19 @@ const findSession = statement<{ tokenHash: string; now: Date }, { isSetUp: boole
       where ${isLiveSession(sql.placeholder('tokenHash'), sql.placeholder('now'))}`,
 );
 
+/** A sign-in that is locked is being renewed or ended already, so it is not waited for. */
+export async function renewSessions(db: Db, tokenHashes: string[], now: Date): Promise<void> {
+  const free = db
+    .select({ tokenHash: sessions.tokenHash })
+    .from(sessions)
+    .where(sql`${sessions.tokenHash} = any(${sql.param(tokenHashes)})`)
+    .for('no key update', { skipLocked: true });
+  await db
+    .update(sessions)
+    .set({ expiresAt: after(now, LIFETIME) })
+    .where(inArray(sessions.tokenHash, free));
+}
+
 export function createSessions({ db }: Database, clock: Clock, key: Buffer): Sessions {
   return {
     async begin(tx, userId) {
@@ -55,13 +75,8 @@ export function createSessions({ db }: Database, clock: Clock, key: Buffer): Ses
     async resume({ userId, tokenHash }) {
       const now = clock.now();
       const [session] = await findSession(db, { tokenHash, now });
-      if (!session) throw signedOut();
-      if (session.renew) {
-        await db
-          .update(sessions)
-          .set({ expiresAt: after(now, LIFETIME) })
-          .where(eq(sessions.tokenHash, tokenHash));
-      }
+      if (!session) throw await signInEnded(db, userId);
+      if (session.renew) await renewSessions(db, [tokenHash], now);
       return { id: userId, tokenHash, isSetUp: session.isSetUp };
     },
   };
@@ -69,11 +84,5 @@ export function createSessions({ db }: Database, clock: Clock, key: Buffer): Ses
 
 /** Ends a user's sign-ins, or those that `only` picks, with their push tokens and their sockets in every process. */
 export async function endSessions(db: Db, userId: string, only?: SQL): Promise<void> {
-  await db.transaction(async tx => {
-    await tx.delete(sessions).where(and(eq(sessions.userId, userId), only));
-    await tx
-      .insert(lastSignOut)
-      .values({})
-      .onConflictDoUpdate({ target: lastSignOut.only, set: { mark: sql`default` } });
-  });
+  await db.delete(sessions).where(and(eq(sessions.userId, userId), only));
 }

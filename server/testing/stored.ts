@@ -10,10 +10,10 @@ export function photoFiles(photoDir: string) {
     .sort();
 }
 
-/** Every row of every table, whatever tables there are. */
+/** Every row of every table, whatever tables there are, but for the passing notes that sockets are told from. */
 export async function everyRow(db: Db) {
   const { rows: tables } = await db.execute<{ name: string }>(
-    sql`select tablename as name from pg_tables where schemaname = 'public'`,
+    sql`select tablename as name from pg_tables where schemaname = 'public' and tablename <> 'changes'`,
   );
   const all: Record<string, any[]> = {};
   for (const { name } of tables) {

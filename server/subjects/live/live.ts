@@ -1,17 +1,22 @@
 import type { IncomingMessage, Server as HttpServer } from 'node:http';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Server } from 'socket.io';
 import { z } from 'zod';
 import { id } from '../../../domain/wire/common';
-import type { Sessions } from '../../sessions/sessions';
 import { SECOND, type Clock } from '../../core/clock';
-import type { Db } from '../../db/database';
 import { LIMITS } from '../../core/limits';
+import type { Db } from '../../db/database';
 import type { OnFault } from '../../jobs/jobs';
-import { admitMembers, endedSignIns } from './signIns';
-import type { LiveServer, LiveSocket } from './types';
+import type { Sessions } from '../../sessions/sessions';
+import { followChanges } from './changeLog';
+import { createMembers } from './members';
+import { createRelay } from './relay';
+import type { LiveServer, LiveSocket } from './sockets';
 import { createWatches } from './watches';
 
-const PUBLISH_EVERY_MS = 100;
+const ROUND_EVERY_MS = 100;
+/** A hundred apps a second can catch up unnoticed, and nobody waits long however large the crowd. */
+const SPREAD = { msPerSocket: 10, longestMs: 10 * SECOND };
 const pollRef = z.object({ pollId: id });
 
 interface LiveOptions {
@@ -20,6 +25,11 @@ interface LiveOptions {
   sessions: Sessions;
   onFault: OnFault;
   allowRequest(request: IncomingMessage): boolean;
+}
+
+export interface Live {
+  socketCount(): number;
+  close(): Promise<void>;
 }
 
 function limitEvents(socket: LiveSocket): void {
@@ -32,27 +42,30 @@ function limitEvents(socket: LiveSocket): void {
 }
 
 /**
- * Live counts over Socket.IO. They are read from the database and coalesced, so a crash loses
- * no event and several processes need no broker.
+ * Events over Socket.IO. They follow from the database's table of changes, so a crash loses none, several processes
+ * need no broker, and sockets cost nothing while nothing changes. One loop does all the work, which keeps it in order.
  */
-export function serveLive(
-  server: HttpServer,
-  { db, clock, sessions, onFault, allowRequest }: LiveOptions,
-): { close(): Promise<void> } {
+export function serveLive(server: HttpServer, { db, clock, sessions, onFault, allowRequest }: LiveOptions): Live {
+  let closed = false;
+  let failing = false;
+  let roundDueAt = 0;
+  let wake = (): void => {};
+
   const io: LiveServer = new Server(server, {
     serveClient: false,
     maxHttpBufferSize: LIMITS.socketMessageBytes,
     connectTimeout: 10 * SECOND,
     allowRequest: (request, decide) => decide(null, !closed && allowRequest(request)),
   });
-  admitMembers(io, sessions);
+  const changeLog = followChanges(db);
+  const members = createMembers(io, { db, clock, sessions, onArrival: hurry });
   const watches = createWatches(io, db, clock);
-  const disconnectEnded = endedSignIns(io, db, clock);
+  const relay = createRelay(io, members, watches, clock);
 
-  let closed = false;
-  let failing = false;
-  let hasNewWatches = false;
-  let wake = (): void => {};
+  /** Handshakes and new watches do not wait for the next round. */
+  function hurry(): void {
+    if (!failing) wake();
+  }
 
   io.on('connection', socket => {
     limitEvents(socket);
@@ -61,40 +74,63 @@ export function serveLive(
         const poll = pollRef.safeParse(sent);
         if (!poll.success) return;
         watches[act](socket, poll.data.pollId);
-        hasNewWatches ||= act === 'watch';
-        if (hasNewWatches && !failing) wake();
+        hurry();
       });
     }
+    socket.on('crowd:spread', (answer: unknown) => {
+      if (typeof answer === 'function')
+        answer(Math.min(SPREAD.longestMs, SPREAD.msPerSocket * io.sockets.sockets.size));
+    });
+    socket.on('disconnect', () => watches.ofSocket(socket).forEach(({ pollId }) => watches.unwatch(socket, pollId)));
   });
 
+  async function step(): Promise<void> {
+    const isRound = performance.now() >= roundDueAt;
+    if (isRound) roundDueAt = performance.now() + ROUND_EVERY_MS;
+    const arrivals = members.arrivals.splice(0);
+    if (arrivals.length === 0 && io.sockets.sockets.size === 0) return changeLog.skip();
+    try {
+      // Reading before a socket is let in means that it hears of all that commits later, and of nothing earlier.
+      if (isRound || arrivals.length > 0) relay.take(await changeLog.read());
+      await members.admit(arrivals);
+    } catch (error) {
+      for (const arrival of [...arrivals, ...members.arrivals.splice(0)]) arrival.answer('unavailable');
+      throw error;
+    }
+    await watches.refresh([...watches.unanswered]);
+    if (isRound) await relay.sendRound();
+  }
+
+  async function rest(): Promise<void> {
+    const isAwaited = members.arrivals.length > 0 || watches.unanswered.size > 0;
+    if (closed || (isAwaited && !failing)) return;
+    let timer: NodeJS.Timeout | undefined;
+    await new Promise<void>(resolve => {
+      wake = resolve;
+      timer = setTimeout(resolve, Math.max(0, Math.ceil(roundDueAt - performance.now())));
+    });
+    clearTimeout(timer);
+  }
+
   async function run(): Promise<void> {
-    let publishAt = 0;
     while (!closed) {
       try {
-        hasNewWatches = false;
-        await watches.answerNew();
-        if (performance.now() >= publishAt) {
-          if (io.sockets.sockets.size > 0) await watches.publishChanges(disconnectEnded);
-          publishAt = performance.now() + PUBLISH_EVERY_MS;
-        }
+        await step();
         failing = false;
       } catch (error) {
-        if (!failing) onFault(error, 'live counts');
+        if (!failing) onFault(error, 'live events');
         failing = true;
-        publishAt = performance.now() + PUBLISH_EVERY_MS;
+        roundDueAt = performance.now() + ROUND_EVERY_MS;
       }
-      if (closed || (hasNewWatches && !failing)) continue;
-      let timer: NodeJS.Timeout | undefined;
-      await new Promise<void>(resolve => {
-        wake = resolve;
-        timer = setTimeout(resolve, Math.ceil(publishAt - performance.now()));
-      });
-      clearTimeout(timer);
+      await rest();
+      // Gathers all that arrived in this turn, and lets Socket.IO finish connecting those that were admitted.
+      await nextTurn();
     }
   }
 
   const running = run();
   return {
+    socketCount: () => io.sockets.sockets.size,
     async close() {
       closed = true;
       wake();

@@ -1,116 +1,155 @@
+import { sql } from 'drizzle-orm';
 import { WATCHES_PER_SOCKET } from '../../../domain/limits';
+import type { Decision, Status, Tally, Winner } from '../../../domain/poll';
 import type { Clock } from '../../core/clock';
+import { tagOf } from '../../db/changes';
 import type { Db } from '../../db/database';
-import { readChanges, readPermitted, type PollState } from './queries';
-import type { LiveServer, LiveSocket } from './types';
+import { statement } from '../../db/statement';
+import { sessions, users } from '../../schema/accounts';
+import { polls } from '../../schema/polls';
+import { isLiveSession } from '../../sessions/sessions';
+import { isMember } from '../accounts/people';
+import { canSee } from '../visibility/canSee';
+import { Groups, inTurns, type LiveServer, type LiveSocket } from './sockets';
 
-interface Watch {
+interface PollState extends Tally {
+  pollId: string;
+  status: Status;
+  version: number;
+  winner: Winner | null;
+  decision: Decision | null;
+  isForAnyone: boolean;
+}
+
+/** A poll as one watcher knows it. */
+type View = PollState | 'gone' | 'removed';
+
+export interface Watch {
   socket: LiveSocket;
   pollId: string;
+  /** Nothing, until the watch has been answered. */
+  told?: View;
 }
 
-/** Who watches which poll in this process. A poll's watchers are the Socket.IO room named by its id. */
+const { placeholder } = sql;
+
+const readPolls = statement<{ ids: string[] }, PollState>(
+  'live_polls',
+  sql`select id as "pollId", status, version, votes_a as "votesA", votes_b as "votesB", winner, decision,
+        ${canSee(null)} as "isForAnyone"
+      from ${polls} where id = any(${placeholder('ids')}::uuid[])`,
+);
+
+/** The places, counted from 0, of the pairs whose sign-in has ended or may not see the poll. */
+const readDenied = statement<{ tokenHashes: string[]; ids: string[]; now: Date }, { place: number; isErased: boolean }>(
+  'live_denied',
+  sql`select (place - 1)::int as place, not exists (
+          select from ${polls} join ${users} on ${users.id} = ${polls.authorId} and ${isMember}
+          where ${polls.id} = watch.poll_id offset 0) as "isErased"
+      from unnest(${placeholder('tokenHashes')}::text[], ${placeholder('ids')}::uuid[])
+        with ordinality as watch (token_hash, poll_id, place)
+      where not exists (
+        select from ${sessions}, ${polls}
+        where ${isLiveSession(sql`watch.token_hash`, sql`${placeholder('now')}::timestamptz`)}
+          and ${polls.id} = watch.poll_id and ${canSee(sessions.userId)} offset 0)`,
+);
+
+/** Only someone who could see a poll learns that it went with its author's account. To all others it is just gone. */
+function viewWithoutAccess({ told }: Watch, isErased: boolean): View {
+  return told === 'removed' || (typeof told === 'object' && isErased) ? 'removed' : 'gone';
+}
+
+function tell(audience: Pick<LiveSocket, 'emit'>, pollId: string, view: View, told: View | undefined): void {
+  if (typeof view === 'string') return void audience.emit(`poll:${view}`, { pollId });
+  const known = typeof told === 'object' ? told : undefined;
+  const { votesA, votesB, version, winner, decision } = view;
+  if (version !== known?.version || winner !== known.winner) {
+    audience.emit('poll:counts', { pollId, votesA, votesB, version });
+  }
+  if (winner && winner !== known?.winner) audience.emit('poll:closed', { pollId, winner });
+  if (decision && decision !== known?.decision) audience.emit('poll:decided', { pollId, decision });
+}
+
+/** Who watches which poll in this process, and what each has been told of it. */
 export interface Watches {
+  /** Watches that wait for their first answer. `refresh` takes them out. */
+  unanswered: Set<Watch>;
   watch(socket: LiveSocket, pollId: string): void;
   unwatch(socket: LiveSocket, pollId: string): void;
-  /** Answers new watches. Neither this nor `publishChanges` may overlap the other: that keeps counts in order. */
-  answerNew(): Promise<void>;
-  /** Emits once for each poll that changed. `beforeEmit` runs after the changes have been read. */
-  publishChanges(beforeEmit: () => Promise<void>): Promise<void>;
-}
-
-function tell(
-  audience: Pick<LiveSocket, 'emit'>,
-  { pollId, status, votesA, votesB, version, winner }: PollState,
-): void {
-  if (status === null || status === 'deleted') return void audience.emit('poll:removed', { pollId });
-  audience.emit('poll:counts', { pollId, votesA, votesB, version });
-  if (winner) audience.emit('poll:closed', { pollId, winner });
+  ofSocket(socket: LiveSocket): Watch[];
+  ofPoll(pollTag: string): Watch[];
+  /** Reads these polls, and tells each watcher what is news to them. Calls must not overlap, or counts could go back. */
+  refresh(watches: Watch[]): Promise<void>;
 }
 
 export function createWatches(io: LiveServer, db: Db, clock: Clock): Watches {
-  const { adapter, sockets } = io.sockets;
-  const published = new Map<string, PollState>();
-  const asked = new Map<LiveSocket, Set<string>>();
-  adapter.on('delete-room', (pollId: string) => published.delete(pollId));
+  const bySocket = new WeakMap<LiveSocket, Map<string, Watch>>();
+  const byPoll = new Groups<string, Watch>();
+  const unanswered = new Set<Watch>();
+  const isStanding = (watch: Watch): boolean => bySocket.get(watch.socket)?.get(watch.pollId) === watch;
 
-  async function permitted(watches: Watch[]): Promise<Set<Watch | undefined>> {
-    if (watches.length === 0) return new Set();
-    const tokenHashes = watches.map(watch => watch.socket.data.tokenHash);
-    const rows = await readPermitted(db, { tokenHashes, ids: watches.map(watch => watch.pollId), now: clock.now() });
-    return new Set(rows.map(row => watches[row.place]));
-  }
-
-  function watchersOf(pollId: string): Watch[] {
-    return [...(adapter.rooms.get(pollId) ?? [])].flatMap(id => {
-      const socket = sockets.get(id);
-      return socket ? [{ socket, pollId }] : [];
-    });
+  function unwatch(socket: LiveSocket, pollId: string): void {
+    const watch = bySocket.get(socket)?.get(pollId);
+    if (!watch) return;
+    bySocket.get(socket)?.delete(pollId);
+    byPoll.remove(tagOf(pollId), watch);
+    unanswered.delete(watch);
   }
 
   /** Access is read after the counts, so nobody is told of a vote that was cast after they lost it. */
-  async function publish(changes: PollState[]): Promise<void> {
-    const doubtful = changes.filter(state => !state.isForAllWatchers).flatMap(state => watchersOf(state.pollId));
-    const allowed = await permitted(doubtful);
-    for (const watch of doubtful) if (!allowed.has(watch)) void watch.socket.leave(watch.pollId);
+  async function readViews(watches: Watch[]): Promise<(watch: Watch) => View> {
+    const rows = await readPolls(db, { ids: [...new Set(watches.map(watch => watch.pollId))] });
+    const states = new Map(rows.map(state => [state.pollId, state]));
 
-    for (const state of changes) {
-      if (!published.has(state.pollId)) continue;
-      published.set(state.pollId, state);
-      tell(io.to(state.pollId), state);
-      if (state.status === null) io.socketsLeave(state.pollId);
-    }
+    const doubtful = watches.filter(watch => !states.get(watch.pollId)?.isForAnyone);
+    const tokenHashes = doubtful.map(watch => watch.socket.data.tokenHash);
+    const ids = doubtful.map(watch => watch.pollId);
+    const refusals = doubtful.length === 0 ? [] : await readDenied(db, { tokenHashes, ids, now: clock.now() });
+    const denied = new Map(refusals.map(refusal => [doubtful[refusal.place], refusal]));
+
+    return watch => {
+      const state = states.get(watch.pollId);
+      const refusal = denied.get(watch);
+      if (!state || refusal) return viewWithoutAccess(watch, refusal?.isErased ?? false);
+      return state.status === 'deleted' ? 'removed' : state;
+    };
   }
 
   return {
+    unanswered,
+    unwatch,
+
     watch(socket, pollId) {
-      const waiting = asked.get(socket) ?? new Set();
-      // A socket is also in a room of its own.
-      if (socket.rooms.size - 1 + waiting.size >= WATCHES_PER_SOCKET && !socket.rooms.has(pollId)) return;
-      asked.set(socket, waiting.add(pollId));
+      // Asking again is answered again.
+      unwatch(socket, pollId);
+      const own = bySocket.get(socket) ?? new Map<string, Watch>();
+      if (own.size >= WATCHES_PER_SOCKET) return;
+      const watch: Watch = { socket, pollId, told: undefined };
+      bySocket.set(socket, own.set(pollId, watch));
+      byPoll.add(tagOf(pollId), watch);
+      unanswered.add(watch);
     },
 
-    unwatch(socket, pollId) {
-      asked.get(socket)?.delete(pollId);
-      void socket.leave(pollId);
-    },
+    ofSocket: socket => [...(bySocket.get(socket)?.values() ?? [])],
+    ofPoll: pollTag => [...(byPoll.get(pollTag) ?? [])],
 
-    async answerNew() {
-      for (const [socket, ids] of asked) if (ids.size === 0 || !socket.connected) asked.delete(socket);
-      const watches = [...asked].flatMap(([socket, ids]) => [...ids].map(pollId => ({ socket, pollId })));
+    async refresh(watches) {
       if (watches.length === 0) return;
-
-      const ids = [...new Set(watches.map(watch => watch.pollId))];
-      const states = await readChanges(db, { ids, versions: ids.map(() => -1), statuses: ids.map(() => '') });
-      // Present watchers hear of a close before the new ones join, or those would hear of it twice.
-      await publish(
-        states.filter(({ pollId, status }) => published.has(pollId) && published.get(pollId)?.status !== status),
-      );
-      const allowed = await permitted(watches);
-
-      const stateOf = new Map(states.map(state => [state.pollId, state]));
-      for (const watch of watches) {
-        const { socket, pollId } = watch;
-        const state = stateOf.get(pollId);
-        if (!asked.get(socket)?.delete(pollId) || !socket.connected || !state || !allowed.has(watch)) continue;
-        void socket.join(pollId);
-        if (!published.has(pollId)) published.set(pollId, state);
-        tell(socket, state);
-      }
-    },
-
-    async publishChanges(beforeEmit) {
-      const known = [...published.values()];
-      const changes =
-        known.length === 0
-          ? []
-          : await readChanges(db, {
-              ids: known.map(state => state.pollId),
-              versions: known.map(state => state.version),
-              statuses: known.map(state => state.status ?? ''),
-            });
-      await beforeEmit();
-      await publish(changes);
+      const viewOf = await readViews(watches);
+      await inTurns(watches, few => {
+        // Neighbours mostly need the same events, which a broadcast encodes once.
+        const runs: { pollId: string; view: View; told: View | undefined; socketIds: string[] }[] = [];
+        for (const watch of few.filter(isStanding)) {
+          const { pollId, socket, told } = watch;
+          const view = viewOf(watch);
+          const run = runs.at(-1);
+          if (run?.pollId === pollId && run.view === view && run.told === told) run.socketIds.push(socket.id);
+          else if (view !== told) runs.push({ pollId, view, told, socketIds: [socket.id] });
+          watch.told = view;
+          unanswered.delete(watch);
+        }
+        for (const { pollId, view, told, socketIds } of runs) tell(io.to(socketIds), pollId, view, told);
+      });
     },
   };
 }

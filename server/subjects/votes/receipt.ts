@@ -3,7 +3,7 @@ import { POLL_CLOSED_MESSAGE } from '../../../domain/errors';
 import { FREE } from '../../../domain/plans';
 import { titleFor } from '../../../domain/titles';
 import type { VoteReceipt } from '../../../domain/wire/polls';
-import { setupRequired, signedOut } from '../../sessions/sessions';
+import { setupRequired, signInEnded } from '../../sessions/sessions';
 import type { Db } from '../../db/database';
 import { notFound, Refusal } from '../../core/refusal';
 import { quotaLeft, quotaUsedUp } from '../quotas/quotas';
@@ -23,7 +23,7 @@ export function receiptFor({ choice }: Ballot, outcome: Outcome): VoteReceipt {
 export async function refuseUnlessRepeat(db: Db, ballot: Ballot, outcome: Outcome): Promise<void> {
   switch (outcome.verdict) {
     case 'signed_out':
-      throw signedOut();
+      throw await signInEnded(db, ballot.userId);
     case 'setup_required':
       throw setupRequired();
     case 'not_found':

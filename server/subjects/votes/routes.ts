@@ -20,7 +20,7 @@ export function voteRoutes(route: Route, deps: { database: Database; clock: Cloc
       via: body.via,
     };
     const outcome = await cast(ballot);
-    if (outcome.verdict !== 'stored') await refuseUnlessRepeat(database.db, ballot, outcome);
+    if (outcome.verdict !== 'stored') await refuseUnlessRepeat(database.express, ballot, outcome);
     // The vote is committed, so a failure here must not refuse it. The next request renews instead.
     if (outcome.renewSession) await sessions.resume(bearer).catch(() => {});
     return receiptFor(ballot, outcome);

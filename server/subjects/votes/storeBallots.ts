@@ -2,10 +2,11 @@ import { sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { FREE } from '../../../domain/plans';
 import type { Choice, Via } from '../../../domain/poll';
-import type { VotingRecord } from '../../../domain/titles';
+import { PERSONALITY_VOTES, PICKLE_VOTES, type VotingRecord } from '../../../domain/titles';
 import { isProAt } from '../accounts/people';
 import { isDueForRenewal, isLiveSession } from '../../sessions/sessions';
 import type { Bearer } from '../../sessions/tokens';
+import { changeOf } from '../../db/changes';
 import type { Db } from '../../db/database';
 import { statement } from '../../db/statement';
 import { polls } from '../../schema/polls';
@@ -47,6 +48,18 @@ const now = sql`${placeholder('now')}::timestamptz`;
 // A poll past its time is read without a lock, or a flood of late votes would keep the closing job out.
 const votedOn = sql`select id, author_id, audience, hidden, status, votes_a, votes_b, version
   from polls where id = any(${placeholder('distinctPolls')}::uuid[])`;
+
+const counted = sql`from judged where voter_id in (select voter_id from stored)`;
+// The device that voted learns from its receipt. Telling it too would bring a read of the profile after every vote.
+const tellOtherDevices = changeOf(
+  sql`select voter_id ${counted}`,
+  ['profile', 'votes'],
+  sql`select token_hash ${counted}`,
+);
+const tellOfNewTitles = changeOf(
+  sql`select voter_id ${counted} and votes_cast + 1 in (${sql.raw(`${PICKLE_VOTES}, ${PERSONALITY_VOTES}`)})`,
+  ['profile'],
+);
 
 // Each lock waits on a count of the step before, which forces the order: polls, users, allowances.
 // A locked row is read as it is now, not as it was when the statement began.
@@ -108,7 +121,7 @@ const store = statement<Record<string, unknown>, Outcome>(
   ), spent as (
     update allowances set used = used + 1 where kind = 'quickPickVotes' and user_id = any(array(
       select voter_id from judged where used is not null and voter_id in (select voter_id from stored)))
-  )
+  ), voted as (${tellOtherDevices}), promoted as (${tellOfNewTitles})
   select case when verdict <> 'valid' then verdict when added = 1 then 'stored' else 'repeat' end as verdict,
     coalesce(tally.votes_a, result.votes_a) as "votesA", coalesce(tally.votes_b, result.votes_b) as "votesB",
     coalesce(tally.version, result.version) as version,

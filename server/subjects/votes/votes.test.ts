@@ -86,9 +86,10 @@ test.runIf(POSTGRES_URL)('a late vote takes no lock on its poll, so it cannot ho
 });
 
 async function manyPolls(count: number) {
-  const author = await server.signUp();
-  await author.subscribe();
-  return { author, posted: await Promise.all(Array.from({ length: count }, () => author.post())) };
+  const authors = await server.signUpMany(2);
+  for (const author of authors) await author.subscribe();
+  const posted = await Promise.all(Array.from({ length: count }, (_, n) => authors[n % 2].post()));
+  return { author: authors[0], posted };
 }
 
 test('simultaneous Quick Pick votes stop at 30, and repeats and feed votes still pass', async () => {

@@ -1,0 +1,64 @@
+import { TOPICS, type Topic } from '../../../domain/wire/events';
+import { MINUTE, type Clock } from '../../core/clock';
+import { tagOf } from '../../db/changes';
+import type { Change } from './changeLog';
+import type { Members } from './members';
+import { Groups, inTurns, type LiveServer, type LiveSocket } from './sockets';
+import type { Watches } from './watches';
+
+/** Told all at once to read everything again, the apps would swamp a database that has only just come back. */
+const CATCHING_UP_PER_ROUND = 50;
+
+/** Turns changes into events. What it has taken in stays until it has been sent, so a failure loses nothing. */
+export interface Relay {
+  take(changes: Change[] | 'unknown'): void;
+  /** Sends all that the changes since the last round call for, once per socket and poll. */
+  sendRound(): Promise<void>;
+}
+
+export function createRelay(io: LiveServer, members: Members, watches: Watches, clock: Clock): Relay {
+  const changedPolls = new Set<string>();
+  const changedAccess = new Set<LiveSocket>();
+  const news = new Groups<LiveSocket, Topic>();
+  let behind: LiveSocket[] = [];
+  let expiryCheckedAt = 0;
+  const everySocket = (): LiveSocket[] => [...io.sockets.sockets.values()];
+
+  function takeOne({ pollTags, userTags, topics, sessionTags }: Change): void {
+    for (const pollTag of pollTags) changedPolls.add(pollTag);
+    for (const socket of userTags.flatMap(members.socketsOf)) {
+      if (topics.length === 0) changedAccess.add(socket);
+      else if (!sessionTags.includes(tagOf(socket.data.tokenHash))) for (const topic of topics) news.add(socket, topic);
+    }
+  }
+
+  /** A sign-in that runs out changes no row, so all of them are looked at once a minute. */
+  async function dismissEnded(): Promise<void> {
+    const now = clock.now().getTime();
+    const isDue = now - expiryCheckedAt >= MINUTE;
+    await members.dismissEnded(isDue ? everySocket() : [...changedAccess]);
+    if (isDue) expiryCheckedAt = now;
+  }
+
+  return {
+    take(changes) {
+      if (changes !== 'unknown') return changes.forEach(takeOne);
+      behind = everySocket();
+      for (const socket of behind) changedAccess.add(socket);
+    },
+
+    async sendRound() {
+      await dismissEnded();
+      const stale = [...changedPolls].flatMap(watches.ofPoll).concat([...changedAccess].flatMap(watches.ofSocket));
+      await watches.refresh(stale);
+      changedPolls.clear();
+      changedAccess.clear();
+
+      for (const socket of behind.splice(0, CATCHING_UP_PER_ROUND)) news.set(socket, new Set(TOPICS));
+      await inTurns([...news], few => {
+        for (const [socket, topics] of few) socket.emit('me:changed', { topics: TOPICS.filter(t => topics.has(t)) });
+      });
+      news.clear();
+    },
+  };
+}
