@@ -1,3 +1,12 @@
+CREATE TABLE "changes" (
+	"xid" "xid8" DEFAULT pg_current_xact_id() NOT NULL,
+	"noted_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"poll_tags" text[] DEFAULT '{}' NOT NULL,
+	"user_tags" text[] DEFAULT '{}' NOT NULL,
+	"topics" text[] DEFAULT '{}' NOT NULL,
+	"session_tags" text[] DEFAULT '{}' NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "polls" DROP CONSTRAINT "polls_option_a";--> statement-breakpoint
 ALTER TABLE "polls" DROP CONSTRAINT "polls_option_b";--> statement-breakpoint
 ALTER TABLE "photos" ADD COLUMN "width" integer;--> statement-breakpoint
@@ -8,6 +17,7 @@ ALTER TABLE "reports" ADD COLUMN "relisted" boolean DEFAULT false NOT NULL;--> s
 ALTER TABLE "reports" ADD COLUMN "by_block" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "polls" ADD COLUMN "decision" text;--> statement-breakpoint
 ALTER TABLE "polls" ADD COLUMN "removal" text;--> statement-breakpoint
+CREATE INDEX "changes_by_transaction" ON "changes" USING btree ("xid");--> statement-breakpoint
 CREATE INDEX "polls_public_open" ON "polls" USING btree ("created_at","id") WHERE "polls"."audience" = 'public' and "polls"."status" = 'open' and "polls"."daily_date" is null;--> statement-breakpoint
 CREATE INDEX "polls_friends_open" ON "polls" USING btree ("author_id","created_at","id") WHERE "polls"."audience" = 'friends' and "polls"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "polls_ended_by_author" ON "polls" USING btree ("author_id","created_at","id") WHERE ("polls"."status" = 'closed' or "polls"."removal" is not null);--> statement-breakpoint
