@@ -13,8 +13,7 @@ export default defineConfig(({ mode }) => ({
     babel({ include: /[\\/]src[\\/]components[\\/].*\.tsx?$/, plugins: ['react-native-worklets/plugin'] }),
   ],
   define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
-  // Lucide's browser package draws the same icons without a component for each stroke.
-  resolve: { alias: { 'react-native': 'react-native-web', 'lucide-react-native': 'lucide-react' }, extensions },
+  resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
   build: { outDir: '../dist/web', emptyOutDir: true, chunkSizeWarningLimit: 2000 },
 }));

@@ -7,6 +7,7 @@ import { startApp } from '../utils/stores/startApp';
 import { DarkMode } from '../utils/theme';
 import { Navigation } from './navigation/Navigation';
 import { ErrorBoundary } from './ui/ErrorBoundary';
+import { TapShield } from './ui/Tappable';
 import { Toast } from './ui/Toast';
 
 export function App(): ReactElement {
@@ -21,6 +22,7 @@ export function App(): ReactElement {
             <ErrorBoundary>
               <Navigation />
               <Toast />
+              <TapShield />
             </ErrorBoundary>
           </DarkMode>
         </KeyboardProvider>

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SystemAppleButton } from '../../utils/platform/appleSignIn/systemButton';
 import { radius, useIsDark } from '../../utils/theme';
-import { Pressable } from '../ui/Pressable';
+import { Tappable } from '../ui/Tappable';
 
 const { BLACK, WHITE } = SystemAppleButton.Style;
 
-/** App Review wants Apple's own artwork. That has no busy state, so it only draws, and the Pressable takes the taps. */
+/** App Review wants Apple's own artwork. That has no busy state, so it only draws, and the Tappable takes the taps. */
 export function AppleButton({ busy, onPress }: { busy: boolean; onPress: () => void }): ReactElement {
   const isDark = useIsDark();
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label="Sign in with Apple"
       aria-busy={busy}
@@ -28,7 +28,7 @@ export function AppleButton({ busy, onPress }: { busy: boolean; onPress: () => v
         />
         {busy && <ActivityIndicator color={isDark ? 'black' : 'white'} style={styles.spinner} />}
       </View>
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { radius, space, useIsDark } from '../../utils/theme';
-import { Pressable } from '../ui/Pressable';
+import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 
 const LABEL = 'Sign in with Apple';
@@ -13,7 +13,7 @@ const LOGO =
 export function AppleButton({ busy, onPress }: { busy: boolean; onPress: () => void }): ReactElement {
   const [backgroundColor, color] = useIsDark() ? ['white', 'black'] : ['black', 'white'];
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={LABEL}
       aria-busy={busy}
@@ -31,7 +31,7 @@ export function AppleButton({ busy, onPress }: { busy: boolean; onPress: () => v
       <Text variant="strong" center style={[styles.title, { color }]}>
         {LABEL}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { pageUrl } from '../../utils/links/pages';
 import type { LegalPage, ScreenProps } from '../navigation/routes';
-import { SheetScreen } from '../ui/SheetScreen';
+import { SheetScreen } from '../ui/Sheet';
 import { WebPage } from './WebPage';
 
 const TITLES: Record<LegalPage, string> = { terms: 'Terms', privacy: 'Privacy', support: 'Support' };

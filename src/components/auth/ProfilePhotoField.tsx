@@ -7,7 +7,7 @@ import { Avatar } from '../ui/Avatar';
 import { Icon } from '../ui/Icon';
 import { PhotoPicker } from '../ui/PhotoPicker';
 import { Pickle } from '../ui/Pickle';
-import { Pressable } from '../ui/Pressable';
+import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 
 const SIZE = 104;
@@ -26,7 +26,7 @@ export function ProfilePhotoField({ savedPath, picked, onChange }: Props): React
   const label = hasPhoto ? 'Change photo' : 'Add a photo';
   return (
     <>
-      <Pressable
+      <Tappable
         role="button"
         aria-label={label}
         onPress={() => setIsChoosing(true)}
@@ -45,7 +45,7 @@ export function ProfilePhotoField({ savedPath, picked, onChange }: Props): React
         <Text variant="chip" color="accent">
           {label}
         </Text>
-      </Pressable>
+      </Tappable>
       <PhotoPicker
         title="Profile photo"
         visible={isChoosing}

@@ -5,10 +5,10 @@ import { Image, StyleSheet } from 'react-native';
 import type { Choice } from '../../../domain/poll';
 import { draft } from '../../utils/stores/draft';
 import { EDGE, makeStyles, radius, space } from '../../utils/theme';
-import { FieldError } from '../ui/FieldError';
+import { FieldError } from '../ui/Field';
 import { Icon } from '../ui/Icon';
 import { PhotoPicker } from '../ui/PhotoPicker';
-import { Pressable } from '../ui/Pressable';
+import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { allowanceOf } from './allowance';
 
@@ -19,7 +19,7 @@ export const PhotoSlot = observer(function PhotoSlot({ choice }: { choice: Choic
   const error = draft.errors[`option${choice}`];
   return (
     <>
-      <Pressable
+      <Tappable
         role="button"
         aria-label={`${photo ? 'Change' : 'Add'} photo for option ${choice}`}
         disabled={draft.posting}
@@ -39,7 +39,7 @@ export const PhotoSlot = observer(function PhotoSlot({ choice }: { choice: Choic
             </Text>
           </>
         )}
-      </Pressable>
+      </Tappable>
       {!!error && <FieldError message={error} />}
       <PhotoPicker
         title={`Photo for option ${choice}`}

@@ -1,6 +1,6 @@
-import { formatCount } from '../../utils/format/count';
-import { formatResetTime } from '../../utils/format/resetTime';
 import { clock } from '../../utils/api/clock';
+import { formatCount } from '../../utils/format/count';
+import { formatResetTime } from '../../utils/format/time';
 import { quotaOf } from '../../utils/stores/quota';
 
 const WORDS = {

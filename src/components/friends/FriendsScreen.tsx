@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import { observer } from 'mobx-react';
 import { useCallback, useState } from 'react';
@@ -6,14 +7,12 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { HANDLE_MAX } from '../../../domain/handle';
 import type { Person } from '../../../domain/wire/friends';
 import { formatCount } from '../../utils/format/count';
-import { shareInvite } from '../../utils/stores/shareLinks';
 import { useHandleSearch, type ContactMatches } from '../../utils/stores/findPeople';
 import { friends } from '../../utils/stores/friends';
 import type { Remote } from '../../utils/stores/Remote';
+import { shareInvite } from '../../utils/stores/shareLinks';
 import { space, useLargeText } from '../../utils/theme';
-import { useAfterFocus } from '../ui/afterFrame';
 import { Button } from '../ui/Button';
-import { Deferred } from '../ui/Deferred';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
 import { Field } from '../ui/Field';
@@ -39,7 +38,7 @@ export const FriendsScreen = observer(function FriendsScreen() {
   const [typed, setTyped] = useState('');
   const [matches, setMatches] = useState<ContactMatches | null>(null);
   const search = useHandleSearch(typed.slice(0, HANDLE_MAX * 2));
-  useAfterFocus(useCallback(() => void friends.reload(), []));
+  useFocusEffect(useCallback(() => void friends.reload(), []));
 
   const groups = search ? [{ title: 'People', people: search.value ?? [], showStanding: true }] : circleGroups(matches);
   const isEmpty = groups.every(group => group.people.length === 0);
@@ -59,15 +58,13 @@ export const FriendsScreen = observer(function FriendsScreen() {
           clearButtonMode="while-editing"
         />
       </View>
-      <Deferred>
-        <KeyboardAvoidingView behavior="padding" style={styles.list}>
-          <PeopleList
-            groups={groups}
-            header={search ? null : <WaysToAdd matches={matches} onMatches={setMatches} />}
-            footer={isEmpty ? <Nobody search={search} /> : null}
-          />
-        </KeyboardAvoidingView>
-      </Deferred>
+      <KeyboardAvoidingView behavior="padding" style={styles.list}>
+        <PeopleList
+          groups={groups}
+          header={search ? null : <WaysToAdd matches={matches} onMatches={setMatches} />}
+          footer={isEmpty ? <Nobody search={search} /> : null}
+        />
+      </KeyboardAvoidingView>
     </Screen>
   );
 });

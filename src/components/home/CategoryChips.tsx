@@ -3,7 +3,7 @@ import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { CATEGORIES } from '../../../domain/poll';
 import { feeds } from '../../utils/stores/feeds';
 import { space } from '../../utils/theme';
-import { CATEGORY_ICONS } from '../poll/categoryIcons';
+import { CATEGORY_ICONS } from '../poll/icons';
 import { Chip } from '../ui/Chip';
 
 export const CategoryChips = observer(function CategoryChips() {

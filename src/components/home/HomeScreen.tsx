@@ -1,13 +1,9 @@
 import { observer } from 'mobx-react';
-import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Audience } from '../../../domain/poll';
 import { feeds } from '../../utils/stores/feeds';
-import type { PollList as Polls } from '../../utils/stores/PollList';
 import { space, useLargeText } from '../../utils/theme';
 import { FriendsButton } from '../friends/FriendsButton';
-import { AUDIENCE_SEGMENTS } from '../poll/audiences';
-import { useAfterFrame } from '../ui/afterFrame';
+import { AUDIENCE_SEGMENTS } from '../poll/icons';
 import { OfflineBanner } from '../ui/OfflineBanner';
 import { Pickle } from '../ui/Pickle';
 import { Screen } from '../ui/Screen';
@@ -19,8 +15,6 @@ import { PollList } from './PollList';
 
 export const HomeScreen = observer(function HomeScreen() {
   const { scope, category, current, dailyId } = feeds;
-  // The control that was tapped paints first, and the cards follow.
-  const shown = useAfterFrame(useMemo(() => ({ scope, category, list: current }), [scope, category, current]));
   const hasRoomForMascot = !useLargeText();
   const heading = (
     <>
@@ -38,13 +32,15 @@ export const HomeScreen = observer(function HomeScreen() {
     <Screen title="Home" heading={heading} actions={<FriendsButton />} banner={<OfflineBanner />}>
       <CategoryChips />
       {/* Another feed or order starts from its top. */}
-      <Feed key={`${shown.scope} ${shown.category}`} scope={shown.scope} list={shown.list} dailyId={dailyId} />
+      <PollList
+        key={`${scope} ${category}`}
+        list={current}
+        pinnedId={dailyId}
+        header={<FirstVoteNotice />}
+        empty={<EmptyFeed scope={scope} />}
+      />
     </Screen>
   );
-});
-
-const Feed = memo(function Feed({ scope, list, dailyId }: { scope: Audience; list: Polls; dailyId: string | null }) {
-  return <PollList list={list} pinnedId={dailyId} header={<FirstVoteNotice />} empty={<EmptyFeed scope={scope} />} />;
 });
 
 const styles = StyleSheet.create({ mascot: { marginHorizontal: -space.sm + 2 }, scopes: { flex: 1 } });

@@ -1,4 +1,4 @@
-import { useScrollToTop } from '@react-navigation/native';
+import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { observer } from 'mobx-react';
 import { useCallback, useMemo, useRef, type ReactElement } from 'react';
@@ -7,7 +7,6 @@ import type { PollList as Polls } from '../../utils/stores/PollList';
 import { space, useColors } from '../../utils/theme';
 import { PollCard } from '../poll/PollCard';
 import { PollSkeleton } from '../poll/PollSkeleton';
-import { useAfterFocus } from '../ui/afterFrame';
 import { ErrorState } from '../ui/ErrorState';
 import { ListFooter } from '../ui/ListFooter';
 import { ListCell } from './ListCell';
@@ -44,7 +43,7 @@ export const PollList = observer(function PollList({ list, header, pinnedId, emp
     return pinnedId ? [pinnedId, ...ids] : ids;
   }, [pinnedId, ids]);
 
-  useAfterFocus(useCallback(() => void list.load(), [list]));
+  useFocusEffect(useCallback(() => void list.load(), [list]));
   // Tapping the current tab again refreshes without a gesture.
   const toTop = useCallback(() => {
     scroller.current?.scrollToOffset({ offset: 0, animated: true });

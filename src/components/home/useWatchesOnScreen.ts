@@ -1,7 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { observable, reaction, runInAction } from 'mobx';
 import { useCallback, useEffect, useState } from 'react';
 import { watchPoll } from '../../utils/stores/live';
-import { useAfterFocus } from '../ui/afterFrame';
 
 type OnViewableItemsChanged = (change: { viewableItems: { index: number | null }[] }) => void;
 
@@ -13,7 +13,7 @@ export function useWatchesOnScreen(ids: string[]): OnViewableItemsChanged {
   const [list] = useState(() => observable({ ids, rowsInView: [] as number[] }, {}, { deep: false }));
   useEffect(() => void runInAction(() => (list.ids = ids)), [list, ids]);
 
-  useAfterFocus(
+  useFocusEffect(
     useCallback(() => {
       let releases: (() => void)[] = [];
       // Watches are counted, so taking the new ones first leaves a poll that stays in view undisturbed.

@@ -1,12 +1,15 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { observer } from 'mobx-react';
-import { useMemo } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { session } from '../../utils/stores/session';
 import { useColors, useIsDark } from '../../utils/theme';
+import { LegalScreen } from '../auth/LegalScreen';
+import { ProfileSetupScreen } from '../auth/ProfileSetupScreen';
+import { SignInScreen } from '../auth/SignInScreen';
 import { Backdrop } from '../ui/Backdrop';
 import { Pickle } from '../ui/Pickle';
 import { MemberNavigation } from './MemberNavigation';
-import { WelcomeStack } from './WelcomeStack';
+import { AS_SHEET, Stack, useStackProps } from './stack';
 
 export const Navigation = observer(function Navigation() {
   const theme = useNavigationTheme();
@@ -29,4 +32,19 @@ function useNavigationTheme(): Theme {
   const base = useIsDark() ? DarkTheme : DefaultTheme;
   const { ground } = useColors();
   return useMemo(() => ({ ...base, colors: { ...base.colors, background: ground } }), [base, ground]);
+}
+
+function WelcomeStack({ isSignedIn }: { isSignedIn: boolean }): ReactElement {
+  return (
+    <Stack.Navigator {...useStackProps()}>
+      {isSignedIn ? (
+        <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+      ) : (
+        <>
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="Legal" component={LegalScreen} options={AS_SHEET} />
+        </>
+      )}
+    </Stack.Navigator>
+  );
 }

@@ -7,7 +7,7 @@ import { memo, use, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { EDGE, makeStyles, radius, space } from '../../utils/theme';
 import { Icon } from '../ui/Icon';
-import { Pressable } from '../ui/Pressable';
+import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import type { TabRoutes } from './routes';
 
@@ -44,25 +44,13 @@ const Tab = memo(function Tab({ routeKey, name, selected, navigation }: TabProps
   const styles = useStyles();
   const { label, icon } = TABS[name as keyof TabRoutes];
 
-  /** The screen is built while the finger is down. */
-  function prepare(): void {
-    if (!selected) navigation.preload(name);
-  }
-
   function press(): void {
     navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
     if (!selected) navigation.navigate(name);
   }
 
   return (
-    <Pressable
-      role="tab"
-      aria-label={label}
-      aria-selected={selected}
-      onPressIn={prepare}
-      onPress={press}
-      style={styles.tab}
-    >
+    <Tappable role="tab" aria-label={label} aria-selected={selected} repeatable onPress={press} style={styles.tab}>
       {({ pressed }) => (
         <>
           <View style={[styles.pill, pressed && styles.pressed, selected && styles.selected]}>
@@ -73,7 +61,7 @@ const Tab = memo(function Tab({ routeKey, name, selected, navigation }: TabProps
           </Text>
         </>
       )}
-    </Pressable>
+    </Tappable>
   );
 });
 

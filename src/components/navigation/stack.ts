@@ -1,7 +1,9 @@
-import type { StackNavigationOptions } from '@react-navigation/stack';
+import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import type { ComponentProps } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { createStackNavigator } from './createStack';
 import type { Routes } from './routes';
+import { screenLayout } from './screenLayout';
 
 export const Stack = createStackNavigator<Routes>();
 
@@ -13,6 +15,19 @@ export const AS_SHEET: StackNavigationOptions = {
   cardOverlayEnabled: false,
 };
 
-export function useStackOptions(): StackNavigationOptions {
-  return { headerShown: false, animation: useReducedMotion() ? 'none' : 'default' };
+/** Without a height of its own, a browser's card grows with its content, and its lists never scroll. */
+const CARD = { flex: 1 };
+
+type StackProps = Pick<
+  ComponentProps<typeof Stack.Navigator>,
+  'screenOptions' | 'screenLayout' | 'detachInactiveScreens'
+>;
+
+export function useStackProps(): StackProps {
+  return {
+    screenLayout,
+    screenOptions: { headerShown: false, cardStyle: CARD, ...(useReducedMotion() && { animation: 'none' }) },
+    // A browser detaches with `display: none`, which would lose a list's place.
+    detachInactiveScreens: Platform.OS !== 'web',
+  };
 }

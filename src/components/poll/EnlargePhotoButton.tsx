@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Choice } from '../../../domain/poll';
 import { makeStyles, radius, TOUCH } from '../../utils/theme';
 import { Icon } from '../ui/Icon';
-import { Pressable } from '../ui/Pressable';
+import { Tappable } from '../ui/Tappable';
 import { PhotoViewer } from './PhotoViewer';
 
 /** Sits in a photo's top right corner, since a tap on the photo itself is a vote. */
@@ -19,7 +19,7 @@ export const EnlargePhotoButton = memo(function EnlargePhotoButton({
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Pressable
+      <Tappable
         role="button"
         aria-label={`Enlarge photo ${choice}`}
         onPress={() => setIsOpen(true)}
@@ -30,7 +30,7 @@ export const EnlargePhotoButton = memo(function EnlargePhotoButton({
             <Icon icon={Maximize2} color="onBrine" size={15} />
           </View>
         )}
-      </Pressable>
+      </Tappable>
       {isOpen && <PhotoViewer choice={choice} photoPath={photoPath} onClose={() => setIsOpen(false)} />}
     </>
   );

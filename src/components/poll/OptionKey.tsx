@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { Option } from '../../../domain/wire/polls';
 import { EDGE, LIP, makeStyles, radius } from '../../utils/theme';
 import { Photo } from '../ui/Photo';
-import { Pressable } from '../ui/Pressable';
+import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { EnlargePhotoButton } from './EnlargePhotoButton';
 import { OptionStrip } from './OptionStrip';
@@ -15,23 +15,21 @@ interface Props {
   isHalf: boolean;
   canVote: boolean;
   detailed?: boolean;
-  onPressIn?: () => void;
   onPress?: () => void;
 }
 
 /** One option. It stands on its lip while it can be voted for, and lies flat afterwards. */
-export function OptionKey({ view, isHalf, canVote, detailed, onPressIn, onPress }: Props): ReactElement {
+export function OptionKey({ view, isHalf, canVote, detailed, onPress }: Props): ReactElement {
   const { choice, option } = view;
   const styles = useStyles();
   const isTile = isHalf || option.kind === 'photo';
   const strip = { view, canVote, showVotes: detailed };
   const key = (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={speakOption(view, canVote)}
       // `disabled` would drop the focus of a keyboard that has just voted.
       aria-disabled={!onPress}
-      onPressIn={onPressIn}
       onPress={onPress}
       style={({ pressed }) => [
         styles.key,
@@ -50,7 +48,7 @@ export function OptionKey({ view, isHalf, canVote, detailed, onPressIn, onPress 
       ) : (
         <OptionStrip {...strip} text={option.text} />
       )}
-    </Pressable>
+    </Tappable>
   );
   if (!isTile) return key;
   return (

@@ -7,8 +7,8 @@ import { Avatar } from '../ui/Avatar';
 import { CrinkleCoin } from '../ui/CrinkleCoin';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { CATEGORY_ICONS } from './categoryIcons';
 import { Countdown } from './Countdown';
+import { CATEGORY_ICONS } from './icons';
 
 const MARK = 38;
 const SHOWN = ['author', 'category', 'closesAt', 'isDaily', 'isMine', 'status'] as const;

@@ -4,22 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import type { Poll } from '../../../domain/wire/polls';
 import { formatCount } from '../../utils/format/count';
 import { space, TOUCH } from '../../utils/theme';
-import { useAfterFrame } from '../ui/afterFrame';
 import { Icon } from '../ui/Icon';
-import { Pressable } from '../ui/Pressable';
+import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { FollowButton } from './FollowButton';
 import { optionName, verdictOf } from './optionView';
-import type { Opening } from './useOpening';
 
 interface Props {
   poll: Poll;
   offersFollow: boolean;
-  opening: Opening;
+  onOpen: () => void;
 }
 
-export function PollCardFooter({ poll, offersFollow, opening }: Props): ReactElement {
-  const isOfferDrawn = useAfterFrame(offersFollow);
+export function PollCardFooter({ poll, offersFollow, onOpen }: Props): ReactElement {
   const color = poll.isDaily ? 'onBrineMuted' : 'muted';
   const total = poll.votesA + poll.votesB;
   const votes = total === 0 && poll.status === 'open' ? 'No votes yet' : formatCount(total, 'vote');
@@ -27,18 +24,18 @@ export function PollCardFooter({ poll, offersFollow, opening }: Props): ReactEle
   const name = poll.question ?? `${optionName(poll.optionA)} or ${optionName(poll.optionB)}`;
   return (
     <View style={styles.footer}>
-      <Pressable
+      <Tappable
         role="button"
         aria-label={`Open poll: ${name}, ${summary}`}
-        {...opening}
+        onPress={onOpen}
         style={({ pressed }) => [styles.open, pressed && styles.pressed]}
       >
         <Text variant="label" color={color} style={styles.summary}>
           {summary}
         </Text>
         <Icon icon={ChevronRight} color={color} size={16} />
-      </Pressable>
-      {isOfferDrawn && offersFollow && poll.status === 'open' && <FollowButton poll={poll} small />}
+      </Tappable>
+      {offersFollow && poll.status === 'open' && <FollowButton poll={poll} small />}
     </View>
   );
 }

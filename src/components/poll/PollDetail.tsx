@@ -4,7 +4,6 @@ import type { Poll } from '../../../domain/wire/polls';
 import { session } from '../../utils/stores/session';
 import { space } from '../../utils/theme';
 import type { Routes } from '../navigation/routes';
-import { Deferred } from '../ui/Deferred';
 import { Section } from '../ui/Section';
 import { useBottomInset } from '../ui/useBottomInset';
 import { FollowButton } from './FollowButton';
@@ -30,12 +29,10 @@ export const PollDetail = observer(function PollDetail({ poll, prompt }: Props) 
       {poll.underReview && <UnderReviewNotice />}
       {poll.winner !== null && <WinnerBanner poll={poll} />}
       <PollSummary poll={poll} />
-      <Deferred>
-        {!poll.isMine && <VoterNotice />}
-        {isOpen && poll.myVote !== null && <FollowButton poll={poll} />}
-        {isOpen && poll.isMine && !poll.underReview && prompt && <SharePrompt poll={poll} reason={prompt} />}
-        {poll.isMine && <Section title="Voters">{!showsVoters && <LockedVoters />}</Section>}
-      </Deferred>
+      {!poll.isMine && <VoterNotice />}
+      {isOpen && poll.myVote !== null && <FollowButton poll={poll} />}
+      {isOpen && poll.isMine && !poll.underReview && prompt && <SharePrompt poll={poll} reason={prompt} />}
+      {poll.isMine && <Section title="Voters">{!showsVoters && <LockedVoters />}</Section>}
     </View>
   );
   if (showsVoters) return <VotersList pollId={poll.id} header={body} />;

@@ -1,9 +1,8 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { observer } from 'mobx-react';
 import { useCallback } from 'react';
 import { polls } from '../../utils/stores/polls';
 import type { ScreenProps } from '../navigation/routes';
-import { useAfterFocus } from '../ui/afterFrame';
-import { Deferred } from '../ui/Deferred';
 import { OfflineBanner } from '../ui/OfflineBanner';
 import { Screen, ScrollScreen } from '../ui/Screen';
 import { AbsentPoll } from './AbsentPoll';
@@ -15,7 +14,7 @@ export const PollDetailScreen = observer(function PollDetailScreen({ route }: Sc
   const { id, from, prompt } = route.params;
   const poll = polls.get(id);
   useWatch(polls.isMissing(id) ? undefined : id);
-  useAfterFocus(useCallback(() => void polls.load(id), [id]));
+  useFocusEffect(useCallback(() => void polls.load(id), [id]));
 
   const frame = { title: 'Poll', back: true, banner: <OfflineBanner /> };
   if (!poll || poll.status === 'deleted') {
@@ -26,14 +25,7 @@ export const PollDetailScreen = observer(function PollDetailScreen({ route }: Sc
     );
   }
   return (
-    <Screen
-      {...frame}
-      actions={
-        <Deferred>
-          <PollActions poll={poll} />
-        </Deferred>
-      }
-    >
+    <Screen {...frame} actions={<PollActions poll={poll} />}>
       <PollDetail poll={poll} prompt={prompt} />
     </Screen>
   );

@@ -8,14 +8,13 @@ import { useLargeText } from '../../utils/theme';
 import { OptionKey } from './OptionKey';
 import { canVoteOn, speakOption, viewOption, type OptionView } from './optionView';
 import { OrCoin } from './OrCoin';
-import type { Opening } from './useOpening';
 
 interface Props {
   poll: Poll;
   /** Poll Detail shows bars and counts to everyone. A card waits until the viewer can no longer vote. */
   detailed?: boolean;
   /** What a tap does when it cannot be a vote. */
-  opening?: Opening;
+  onOpen?: () => void;
 }
 
 /** A screen reader hears the result once, here, and never as the counts move. */
@@ -25,7 +24,7 @@ async function vote(pollId: string, choice: Choice): Promise<void> {
   if (view) AccessibilityInfo.announceForAccessibility(speakOption(view, false));
 }
 
-export function PollOptions({ poll, detailed = false, opening }: Props): ReactElement | null {
+export function PollOptions({ poll, detailed = false, onOpen }: Props): ReactElement | null {
   const isLargeText = useLargeText();
   const canVote = canVoteOn(poll);
   const a = viewOption(poll, 'A', detailed || !canVote);
@@ -41,7 +40,7 @@ export function PollOptions({ poll, detailed = false, opening }: Props): ReactEl
       isHalf={sideBySide}
       canVote={canVote}
       detailed={detailed}
-      {...(canVote ? { onPress: () => void vote(poll.id, view.choice) } : opening)}
+      onPress={canVote ? () => void vote(poll.id, view.choice) : onOpen}
     />
   );
 

@@ -1,10 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useReducedMotion, type CSSTransitionProperties } from 'react-native-reanimated';
+import Animated, { useReducedMotion, type CSSTransitionProperties } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import type { Choice } from '../../../domain/poll';
 import { useColors } from '../../utils/theme';
-import { TransitionView } from '../ui/TransitionView';
 
 const CRINKLE = `M8 0H4${'q-6 5 0 10q6 5 0 10'.repeat(4)}H8z`;
 
@@ -25,13 +24,13 @@ export const ResultBar = memo(function ResultBar({
   const { fill, soft } = useColors()[choice];
   const still = useReducedMotion();
   return (
-    <TransitionView style={[styles.bar, { width: `${percent}%`, backgroundColor: fill }, !still && SLIDE]}>
+    <Animated.View style={[styles.bar, { width: `${percent}%`, backgroundColor: fill }, !still && SLIDE]}>
       {percent > 0 && percent < 100 && (
         <Svg width={8} height="100%" viewBox="0 0 8 80" preserveAspectRatio="none" style={[styles.edge]} aria-hidden>
           <Path d={CRINKLE} fill={soft} />
         </Svg>
       )}
-    </TransitionView>
+    </Animated.View>
   );
 });
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react';
 import { StyleSheet, View } from 'react-native';
 import { polls } from '../../utils/stores/polls';
@@ -6,18 +7,16 @@ import { session } from '../../utils/stores/session';
 import { space, TOUCH, useLargeText } from '../../utils/theme';
 import { FollowButton } from '../poll/FollowButton';
 import { optionName } from '../poll/optionView';
-import { useOpening } from '../poll/useOpening';
 import { useWatch } from '../poll/useWatch';
 import { VoterNotice } from '../poll/VoterNotice';
 import { ChoiceMark } from '../ui/ChoiceMark';
-import { Pressable } from '../ui/Pressable';
+import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
-import { useAfterFrame } from '../ui/afterFrame';
 import { agreementOn } from './wording';
 
 /** A strip under the deck that always keeps its height: the last vote's result, or how to begin. */
 export const LastVote = observer(function LastVote() {
-  const lastVotedId = useAfterFrame(quickPick.lastVotedId);
+  const { lastVotedId } = quickPick;
   return <View style={styles.strip}>{lastVotedId ? <Result pollId={lastVotedId} /> : <Hint />}</View>;
 });
 
@@ -33,17 +32,17 @@ const Hint = observer(function Hint() {
 });
 
 const Result = observer(function Result({ pollId }: { pollId: string }) {
-  const opening = useOpening(pollId);
+  const navigation = useNavigation();
   const poll = polls.get(pollId);
   useWatch(pollId);
   if (!poll?.myVote) return null;
   const pick = optionName(poll[`option${poll.myVote}`]);
   return (
     <View style={styles.result}>
-      <Pressable
+      <Tappable
         role="button"
         aria-label={`You picked ${poll.myVote}: ${pick}, ${agreementOn(poll)}. Open poll`}
-        {...opening}
+        onPress={() => navigation.navigate('PollDetail', { id: pollId })}
         style={({ pressed }) => [styles.pick, pressed && styles.pressed]}
       >
         <ChoiceMark choice={poll.myVote} size={32} />
@@ -53,7 +52,7 @@ const Result = observer(function Result({ pollId }: { pollId: string }) {
             {pick}
           </Text>
         </View>
-      </Pressable>
+      </Tappable>
       {poll.status === 'open' && <FollowButton key={pollId} poll={poll} small />}
     </View>
   );

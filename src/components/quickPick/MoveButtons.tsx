@@ -2,37 +2,28 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { observer } from 'mobx-react';
-import { memo, useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Choice } from '../../../domain/poll';
-import type { Poll } from '../../../domain/wire/polls';
 import { polls } from '../../utils/stores/polls';
 import { quickPick } from '../../utils/stores/quickPick';
 import { EDGE, LIP, radius, space, useColors, useLargeText } from '../../utils/theme';
 import { optionName } from '../poll/optionView';
 import { Button } from '../ui/Button';
-import { Pressable } from '../ui/Pressable';
+import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
-import type { Move } from './moves';
-import { useAfterFrame } from '../ui/afterFrame';
 import type { Play } from './usePlay';
-
-type PlayTop = (move: Move) => void;
 
 /** The buttons that do what the swipes do. Their arrows teach the swipes. */
 export const MoveButtons = observer(function MoveButtons({ play }: Pick<Play, 'play'>) {
-  const playTop: PlayTop = useCallback(move => void (quickPick.cards[0] && play(quickPick.cards[0], move)), [play]);
-  const poll = useAfterFrame(polls.confirmed(quickPick.cards[0] ?? ''));
-  return poll ? <Keys poll={poll} playTop={playTop} /> : null;
-});
-
-const Keys = memo(function Keys({ poll, playTop }: { poll: Poll; playTop: PlayTop }) {
+  const poll = polls.confirmed(quickPick.cards[0] ?? '');
   const icon = useLargeText() ? undefined : ArrowUp;
+  if (!poll) return null;
   return (
     <View style={styles.row}>
-      <VoteKey choice="A" name={optionName(poll.optionA)} onPress={() => playTop('A')} />
-      <Button label="Skip" icon={icon} variant="secondary" onPress={() => playTop('skip')} />
-      <VoteKey choice="B" name={optionName(poll.optionB)} onPress={() => playTop('B')} />
+      <VoteKey choice="A" name={optionName(poll.optionA)} onPress={() => play(poll.id, 'A')} />
+      <Button label="Skip" icon={icon} variant="secondary" onPress={() => play(poll.id, 'skip')} />
+      <VoteKey choice="B" name={optionName(poll.optionB)} onPress={() => play(poll.id, 'B')} />
     </View>
   );
 });
@@ -41,7 +32,7 @@ function VoteKey({ choice, name, onPress }: { choice: Choice; name: string; onPr
   const { solid, onSolid } = useColors()[choice];
   const Arrow = choice === 'A' ? ArrowLeft : ArrowRight;
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={`Vote ${choice}: ${name}`}
       onPress={onPress}
@@ -51,7 +42,7 @@ function VoteKey({ choice, name, onPress }: { choice: Choice; name: string; onPr
       <Text variant="heading" style={{ color: onSolid }}>
         {choice}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -1,10 +1,10 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { reaction } from 'mobx';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { quickPick } from '../../utils/stores/quickPick';
 import { session } from '../../utils/stores/session';
 import { space, useLargeText } from '../../utils/theme';
-import { useAfterFocus } from '../ui/afterFrame';
 import { OfflineBanner } from '../ui/OfflineBanner';
 import { Screen } from '../ui/Screen';
 import { Deck } from './Deck';
@@ -26,7 +26,7 @@ function keepDealing(): () => void {
 
 export function QuickPickScreen(): ReactElement {
   const { flying, play } = usePlay();
-  useAfterFocus(keepDealing);
+  useFocusEffect(keepDealing);
   // Pinned under large text, the controls would leave no room for the card, so they scroll with it.
   const isLargeText = useLargeText();
   const controls = (

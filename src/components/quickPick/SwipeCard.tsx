@@ -3,7 +3,6 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useAfterFrame } from '../ui/afterFrame';
 import { STACK } from './BlankCard';
 import { CardFace } from './CardFace';
 import { moveOnRelease, type Move } from './moves';
@@ -33,8 +32,6 @@ export const SwipeCard = memo(function SwipeCard({ pollId, depth, exit, canVote,
   const y = useSharedValue(0);
   const sunk = useSharedValue(depth);
   const isTop = depth === 0 && !exit;
-  // Passing the touch to the next card restyles both, and no finger is back within a frame.
-  const takesTouch = useAfterFrame(isTop);
 
   const send = useCallback(
     (move: Move | null | undefined) => {
@@ -56,7 +53,7 @@ export const SwipeCard = memo(function SwipeCard({ pollId, depth, exit, canVote,
   };
   const pan = usePanGesture({
     testID: `swipe-${pollId}`,
-    enabled: takesTouch,
+    enabled: isTop,
     activeOffsetX: sidewaysOnly ? [-12, 12] : undefined,
     onUpdate: ({ translationX, translationY }) => {
       'worklet';
@@ -85,13 +82,7 @@ export const SwipeCard = memo(function SwipeCard({ pollId, depth, exit, canVote,
       <Animated.View
         aria-hidden={!isTop}
         testID={isTop ? 'top-card' : undefined}
-        style={[
-          styles.card,
-          isTop ? styles.top : styles.other,
-          !takesTouch && styles.untouchable,
-          { zIndex: exit ? 3 : 2 - depth },
-          position,
-        ]}
+        style={[styles.card, isTop ? styles.top : styles.other, { zIndex: exit ? 3 : 2 - depth }, position]}
       >
         <CardFace pollId={pollId} />
         <Stamps pollId={pollId} x={x} y={y} />
@@ -104,6 +95,5 @@ const styles = StyleSheet.create({
   card: { transformOrigin: 'center bottom' },
   // The top card sets the deck's height, so that long text makes the page scroll and is never cut.
   top: { flexGrow: 1 },
-  other: { position: 'absolute', inset: 0 },
-  untouchable: { pointerEvents: 'none' },
+  other: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

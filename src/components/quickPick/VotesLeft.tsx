@@ -1,25 +1,20 @@
 import Zap from 'lucide-react-native/icons/zap';
 import { observer } from 'mobx-react';
-import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { formatCount } from '../../utils/format/count';
 import { destinations } from '../../utils/stores/destinations';
 import { quickPick } from '../../utils/stores/quickPick';
 import { useLargeText } from '../../utils/theme';
 import { Chip } from '../ui/Chip';
-import { useAfterFrame } from '../ui/afterFrame';
 
 const ROOM_FOR_FULL_LABEL = 370;
 
 /** A free user's counter. */
 export const VotesLeft = observer(function VotesLeft() {
-  const votesLeft = useAfterFrame(quickPick.votesLeft);
-  return votesLeft === null ? null : <Counter votesLeft={votesLeft} />;
-});
-
-const Counter = memo(function Counter({ votesLeft }: { votesLeft: number }) {
+  const { votesLeft } = quickPick;
   const isNarrow = useWindowDimensions().width < ROOM_FOR_FULL_LABEL;
   const isBrief = useLargeText() || isNarrow;
+  if (votesLeft === null) return null;
   return (
     <Chip
       role="button"

@@ -3,7 +3,7 @@ import { observer } from 'mobx-react';
 import { useEffect, useState, type ReactElement } from 'react';
 import type { Block } from '../../../domain/wire/safety';
 import { api } from '../../utils/api/client';
-import { formatDate } from '../../utils/format/date';
+import { formatDate } from '../../utils/format/time';
 import { attempt } from '../../utils/stores/notices';
 import { Remote } from '../../utils/stores/Remote';
 import { unblock } from '../../utils/stores/safety';

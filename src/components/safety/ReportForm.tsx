@@ -3,8 +3,7 @@ import { checkText, TEXT_RULES } from '../../../domain/text';
 import { useAction } from '../../utils/stores/useAction';
 import { Button } from '../ui/Button';
 import { Chip, ChipGroup } from '../ui/Chip';
-import { Field } from '../ui/Field';
-import { FieldError } from '../ui/FieldError';
+import { Field, FieldError } from '../ui/Field';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 

@@ -7,7 +7,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { FREE, PRO } from '../../../domain/plans';
-import { formatDuration } from '../../utils/format/duration';
+import { formatDuration } from '../../utils/format/time';
 import type { PaywallReason } from '../../utils/links/destination';
 import { makeStyles, radius, space } from '../../utils/theme';
 import { Card } from '../ui/Card';

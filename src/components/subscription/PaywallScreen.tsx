@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../navigation/routes';
-import { SheetScreen } from '../ui/SheetScreen';
+import { SheetScreen } from '../ui/Sheet';
 import { Offer } from './Offer';
 import { useLeaveOnceSubscribed } from './useLeaveOnceSubscribed';
 

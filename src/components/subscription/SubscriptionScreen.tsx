@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react';
 import { useState } from 'react';
 import type { Me } from '../../../domain/wire/accounts';
-import { formatDate } from '../../utils/format/date';
+import { formatDate } from '../../utils/format/time';
 import { session } from '../../utils/stores/session';
 import { OfflineBanner } from '../ui/OfflineBanner';
 import { ScrollScreen } from '../ui/Screen';

@@ -1,6 +1,6 @@
-import { formatResetTime } from '../../utils/format/resetTime';
-import type { PaywallReason } from '../../utils/links/destination';
 import { clock } from '../../utils/api/clock';
+import { formatResetTime } from '../../utils/format/time';
+import type { PaywallReason } from '../../utils/links/destination';
 import { quotaOf } from '../../utils/stores/quota';
 
 interface Pitch {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { EDGE, LIP, radius, space, TOUCH, useColors, type ColorName } from '../../utils/theme';
 import { Icon } from './Icon';
-import { Pressable } from './Pressable';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 const LOOKS = {
@@ -32,7 +32,7 @@ export function Button(props: Props): ReactElement {
   const colors = useColors();
   const { face, lip, text } = LOOKS[disabled ? 'disabled' : variant];
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       aria-busy={busy}
@@ -50,7 +50,7 @@ export function Button(props: Props): ReactElement {
       <Text variant={small ? 'chip' : 'button'} color={text} center style={styles.title}>
         {title}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }
 

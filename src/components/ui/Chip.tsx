@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { EDGE, makeStyles, radius, space, TOUCH } from '../../utils/theme';
 import { Icon } from './Icon';
-import { Pressable } from './Pressable';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface Props {
@@ -21,10 +21,11 @@ export function Chip({ label, title = label, selected, onPress, icon, role = 'ra
   const resting = role === 'button' ? 'muted' : 'ink';
   const color = selected ? 'onAccent' : resting;
   return (
-    <Pressable
+    <Tappable
       role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : selected}
+      repeatable={role !== 'button'}
       onPress={onPress}
       style={({ pressed }) => [
         styles.chip,
@@ -37,7 +38,7 @@ export function Chip({ label, title = label, selected, onPress, icon, role = 'ra
       <Text variant="chip" color={color}>
         {title}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }
 

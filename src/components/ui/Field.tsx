@@ -3,8 +3,8 @@ import { TextInput, View } from 'react-native';
 import { textLength } from '../../../domain/text';
 import { EDGE, makeStyles, radius, space, TYPE, useColors, type TextVariant } from '../../utils/theme';
 import { directionStyle } from './direction';
-import { FieldError } from './FieldError';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props extends Omit<ComponentProps<typeof TextInput>, 'style' | 'maxLength'> {
   label: string;
@@ -99,3 +99,12 @@ const useStyles = makeStyles(colors => ({
   notes: { flexDirection: 'row', gap: space.md, paddingHorizontal: space.xs },
   note: { flex: 1 },
 }));
+
+export function FieldError({ message }: { message: string }): ReactElement {
+  useAnnouncement(message);
+  return (
+    <Text variant="label" color="danger" role="alert">
+      {message}
+    </Text>
+  );
+}

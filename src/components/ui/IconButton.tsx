@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { EDGE, makeStyles, radius, TOUCH, type ColorName } from '../../utils/theme';
 import { Icon } from './Icon';
-import { Pressable } from './Pressable';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface Props {
@@ -21,7 +21,7 @@ interface Props {
 export function IconButton({ icon, label, onPress, badge = 0, plain, color, disabled }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       disabled={disabled}
@@ -36,7 +36,7 @@ export function IconButton({ icon, label, onPress, badge = 0, plain, color, disa
           </Text>
         </View>
       )}
-    </Pressable>
+    </Tappable>
   );
 }
 

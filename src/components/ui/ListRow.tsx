@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles, space } from '../../utils/theme';
 import { Icon } from './Icon';
-import { Pressable } from './Pressable';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface Props {
@@ -44,14 +44,14 @@ export function ListRow({ title, subtitle, icon, leading, trailing, onPress, dan
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={subtitle ? `${title}, ${subtitle}` : title}
       onPress={onPress}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       {content}
-    </Pressable>
+    </Tappable>
   );
 }
 

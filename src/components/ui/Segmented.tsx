@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles, radius, space, TOUCH, useLargeText } from '../../utils/theme';
 import { Icon } from './Icon';
-import { Pressable } from './Pressable';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 export interface Segment<Value> {
@@ -28,9 +28,10 @@ export function Segmented<Value extends string>({ label, segments, value, onChan
         const selected = segment.value === value;
         const color = selected ? 'ground' : 'muted';
         return (
-          <Pressable
+          <Tappable
             key={segment.value}
             role="radio"
+            repeatable
             aria-label={segment.label}
             aria-checked={selected}
             onPress={() => onChange(segment.value)}
@@ -40,7 +41,7 @@ export function Segmented<Value extends string>({ label, segments, value, onChan
             <Text variant="chip" color={color}>
               {segment.label}
             </Text>
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>

@@ -1,9 +1,7 @@
 import { DURATIONS } from '../../../domain/poll';
 import { formatCount } from './count';
-import { formatCountdown, spokenCountdown } from './countdown';
-import { formatDuration } from './duration';
+import { formatCountdown, formatDuration, formatResetTime, spokenCountdown } from './time';
 import { rankProgress } from './rankProgress';
-import { formatResetTime } from './resetTime';
 
 test.each([
   [-5, '0s', 'less than a minute'],

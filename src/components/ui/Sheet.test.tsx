@@ -1,6 +1,6 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { Text } from './Text';
-import { UnaskedSheet } from './UnaskedSheet';
+import { UnaskedSheet } from './Sheet';
 
 test('on iOS it needs no Modal, hides the screen under it from VoiceOver, and closes', async () => {
   const onClose = jest.fn();

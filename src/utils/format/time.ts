@@ -27,3 +27,30 @@ export function spokenCountdown(ms: number): string {
   const words = Object.entries(amounts).flatMap(([unit, amount]) => (amount > 0 ? formatCount(amount, unit) : []));
   return words.join(' ') || 'less than a minute';
 }
+
+const DAY = 24 * 60;
+
+/** "5 min", "24 h", "3 days". */
+export function formatDuration(minutes: number): string {
+  if (minutes < 60) return `${minutes} min`;
+  return minutes <= DAY ? `${minutes / 60} h` : formatCount(minutes / DAY, 'day');
+}
+
+/** "February 4, 2027", in the device's zone. */
+export function formatDate(time: string): string {
+  return new Date(time).toLocaleDateString('en-US', { year: 'numeric', month: 'long', day: 'numeric' });
+}
+
+const DAY_MS = 86_400_000;
+
+function calendarDay(date: Date): number {
+  return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / DAY_MS;
+}
+
+/** "today at 3:00 PM", "tomorrow at 12:00 AM" or "Monday at 12:00 AM", in the device's zone. */
+export function formatResetTime(resetsAt: string, now: number): string {
+  const reset = new Date(resetsAt);
+  const daysAway = calendarDay(reset) - calendarDay(new Date(now));
+  const day = ['today', 'tomorrow'][daysAway] ?? reset.toLocaleDateString('en-US', { weekday: 'long' });
+  return `${day} at ${reset.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' })}`;
+}

@@ -1,1 +1,0 @@
-export { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
