@@ -5,4 +5,6 @@ export const PHOTO_MAX_EDGE = 1600;
 export const PHOTO_MAX_PIXELS = 50_000_000;
 
 export const CONTACTS_PER_LOOKUP = 2000;
+/** How many new friends one invitation can bring. */
+export const INVITATION_PLACES = 20;
 export const WATCHES_PER_SOCKET = 200;

@@ -99,7 +99,7 @@ const voter = named.extend({
   isBlocked: z.boolean().describe('You have blocked this person by name.'),
 });
 
-const idempotencyKey = z.string().min(1).max(255);
+const idempotencyKey = z.string().regex(/^[^\0]{1,255}$/, 'Use 1 to 255 characters.');
 const pollPage = z.object({ polls: z.array(poll), nextCursor });
 
 export const pollRoutes = {

@@ -30,7 +30,9 @@ test('a sideways 12-megapixel photo becomes an upright JPEG of 1600 px without m
     .withMetadata({ orientation: 6 })
     .jpeg()
     .toBuffer();
-  const { photo } = await pick(page, original);
+  const {
+    photos: [photo],
+  } = await pick(page, original);
   const upload = await uploadOf(page, photo);
 
   const { format, width, height, exif } = await sharp(upload).metadata();
@@ -45,7 +47,9 @@ test('a small, transparent PNG keeps its size and lands on white', async ({ page
   const png = await sharp({ create: { width: 40, height: 30, channels: 4, background: '#0000' } })
     .png()
     .toBuffer();
-  const { photo } = await pick(page, png);
+  const {
+    photos: [photo],
+  } = await pick(page, png);
 
   expect(photo).toMatchObject({ width: 40, height: 30 });
   expect(await colourAt(await uploadOf(page, photo), 20, 15)).toEqual([1, 1, 1]);
@@ -54,7 +58,9 @@ test('a small, transparent PNG keeps its size and lands on white', async ({ page
 test('two very grainy photos stay within the limit, and fit in a draft', async ({ page }) => {
   const noise = { type: 'gaussian', mean: 128, sigma: 50 } as const;
   const grainy = sharp({ create: { width: 1600, height: 1600, channels: 3, background: 'grey', noise } });
-  const { photo } = await pick(page, await grainy.png().toBuffer());
+  const {
+    photos: [photo],
+  } = await pick(page, await grainy.png().toBuffer());
 
   expect(await page.evaluate(async kept => (await adapters.photos.body(kept)).size, photo)).toBeLessThan(
     PHOTO_MAX_BYTES,

@@ -12,7 +12,10 @@ export const PICKED_IMAGE: Image = {
 
 export function fakePhotoPicker() {
   return {
-    openPicker: jest.fn(async (_options: object) => PICKED_IMAGE),
+    openPicker: jest.fn(async ({ multiple, maxFiles = 5 }: { multiple?: boolean; maxFiles?: number }) => {
+      if (!multiple) throw new Error('On iOS a single selection crashes the app.');
+      return [PICKED_IMAGE, { ...PICKED_IMAGE, path: '/tmp/second.jpg', width: 1200, height: 1600 }].slice(0, maxFiles);
+    }),
     openCamera: jest.fn(async (_options: object) => PICKED_IMAGE),
     clean: jest.fn(async () => {}),
     cleanSingle: jest.fn(async (_path: string) => {}),

@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import { POLL_CLOSED_MESSAGE } from '../../../domain/errors';
 import { notFound, Refusal } from '../../core/refusal';
+import { noteChange } from '../../db/changes';
 import type { Db } from '../../db/database';
 import { follows, polls } from '../../schema/polls';
 import { lockViewer } from '../accounts/people';
@@ -14,9 +15,11 @@ export async function follow(tx: Db, userId: string, pollId: string): Promise<vo
   if (status === 'closed' && !isFollowing) throw new Refusal('closed', POLL_CLOSED_MESSAGE);
   await lockViewer(tx, userId);
   await tx.insert(follows).values({ pollId, userId }).onConflictDoNothing();
+  await noteChange(tx, [userId], ['votes']);
 }
 
 /** Works on a poll that the user can no longer see, and answers the same for one that never existed. */
-export async function unfollow(db: Db, userId: string, pollId: string): Promise<void> {
-  await db.delete(follows).where(and(eq(follows.pollId, pollId), eq(follows.userId, userId)));
+export async function unfollow(tx: Db, userId: string, pollId: string): Promise<void> {
+  await tx.delete(follows).where(and(eq(follows.pollId, pollId), eq(follows.userId, userId)));
+  await noteChange(tx, [userId], ['votes']);
 }

@@ -14,6 +14,7 @@ import { limitReached } from '../quotas/allowances';
 import { spendQuota } from '../quotas/quotas';
 import { polls } from '../../schema/polls';
 import { contentToStore, wordsOf } from './content';
+import { noteListed } from './noting';
 
 const SHARE_OF_TIME_BEFORE_NUDGE = 0.75;
 
@@ -82,6 +83,7 @@ export async function postPoll(db: Db, clock: Clock, { authorId, poll, idempoten
       nudgeAt: after(now, durationMinutes * MINUTE * SHARE_OF_TIME_BEFORE_NUDGE),
       closesAt: after(now, durationMinutes * MINUTE),
     });
+    await noteListed(tx, [{ authorId, audience }]);
     if (audience === 'friends') await announce(tx, [{ type: 'friendPost', pollId: id }], now);
     return id;
   });

@@ -5,6 +5,7 @@ import { discardPhotos } from '../media/photos';
 import { photos } from '../../schema/media';
 import { polls } from '../../schema/polls';
 import { NO_CONTENT, photosOf } from './content';
+import { noteListed } from './noting';
 
 /**
  * Marks polls deleted, and erases their words and photos. Their votes stay in the voters' totals.
@@ -40,5 +41,6 @@ export async function removePolls(
     })
     .where(sql`${polls.id} = any(${sql.param(found.map(poll => poll.id))})`);
   await discardPhotos(tx, inArray(photos.path, found.flatMap(photosOf)), now);
+  await noteListed(tx, found);
   return found.length;
 }

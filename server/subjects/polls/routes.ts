@@ -51,7 +51,7 @@ export function pollRoutes(route: Route, { db, lists, clock }: { db: Db; lists: 
   });
 
   route('DELETE /polls/:id/follow', async ({ viewer, params }) => {
-    await unfollow(db, viewer.id, params.id);
+    await db.transaction(tx => unfollow(tx, viewer.id, params.id));
     return {};
   });
 

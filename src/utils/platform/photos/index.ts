@@ -1,9 +1,16 @@
 import { Image, NativeModules, Platform } from 'react-native';
-import { clean, cleanSingle, openCamera, openPicker, type PickerErrorCode } from 'react-native-image-crop-picker';
+import {
+  clean,
+  cleanSingle,
+  openCamera,
+  openPicker,
+  type Image as PickerImage,
+  type PickerErrorCode,
+} from 'react-native-image-crop-picker';
 import { PHOTO_MAX_BYTES, PHOTO_MAX_EDGE } from '../../../../domain/limits';
 import { errorCode } from '../errorCode';
 import { refusal } from './refusal';
-import type { Photos, PickResult } from './types';
+import type { PhotoOrigin, Photos, PickedPhoto, PickResult } from './types';
 
 const OPTIONS = {
   mediaType: 'photo',
@@ -24,15 +31,26 @@ const OUTCOMES: Partial<Record<PickerErrorCode, PickResult>> = {
   E_FAILED_TO_OPEN_CAMERA: refusal('noCamera'),
 };
 
+async function open(origin: PhotoOrigin, most: number): Promise<PickerImage[]> {
+  // The library's single selection crashes on iOS, so even one photo is asked for as a multiple selection.
+  return origin === 'camera' ? [await openCamera(OPTIONS)] : openPicker({ ...OPTIONS, multiple: true, maxFiles: most });
+}
+
+/** iOS gives a bare path, Android a file URL. */
+function toPhoto({ path, width, height }: PickerImage): PickedPhoto {
+  return { uri: path.startsWith('/') ? `file://${path}` : path, width, height };
+}
+
 export const photos: Photos = {
-  async pick(origin) {
+  async pick(origin, most = 1) {
     try {
-      const { path, width, height, size } = await (origin === 'camera' ? openCamera : openPicker)(OPTIONS);
-      // iOS gives a bare path, Android a file URL.
-      const photo = { uri: path.startsWith('/') ? `file://${path}` : path, width, height };
-      if (size <= PHOTO_MAX_BYTES) return { kind: 'picked', photo };
-      await photos.discard(photo);
-      return refusal('tooLarge');
+      const images = await open(origin, most);
+      // Android's older picker lets people select past the limit.
+      const wanted = images.slice(0, most);
+      const kept = wanted.every(image => image.size <= PHOTO_MAX_BYTES) ? wanted : [];
+      await Promise.all(images.slice(kept.length).map(toPhoto).map(photos.discard));
+      if (images.length === 0) return { kind: 'cancelled' };
+      return kept.length > 0 ? { kind: 'picked', photos: kept.map(toPhoto) } : refusal('tooLarge');
     } catch (error) {
       return OUTCOMES[errorCode(error) as PickerErrorCode] ?? refusal('unreadable');
     }

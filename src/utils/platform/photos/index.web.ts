@@ -1,27 +1,33 @@
 import { toJpeg } from './toJpeg';
-import type { PhotoOrigin, Photos } from './types';
+import type { PhotoOrigin, Photos, PickedPhoto } from './types';
 
-function chooseFile(origin: PhotoOrigin): Promise<File | undefined> {
+function chooseFiles(origin: PhotoOrigin, most: number): Promise<File[]> {
   const input = document.createElement('input');
   input.type = 'file';
   input.accept = 'image/*';
   input.hidden = true;
+  input.multiple = origin === 'library' && most > 1;
   if (origin === 'camera') input.setAttribute('capture', 'environment');
   // Safari can lose the change event of an input that is not in the page.
   document.body.append(input);
   return new Promise(resolve => {
     input.onchange = input.oncancel = () => {
       input.remove();
-      resolve(input.files?.[0]);
+      resolve([...(input.files ?? [])].slice(0, most));
     };
     input.click();
   });
 }
 
 export const photos: Photos = {
-  async pick(origin) {
-    const file = await chooseFile(origin);
-    return file ? toJpeg(file) : { kind: 'cancelled' };
+  async pick(origin, most = 1) {
+    const picked: PickedPhoto[] = [];
+    for (const file of await chooseFiles(origin, most)) {
+      const result = await toJpeg(file);
+      if (result.kind !== 'picked') return result;
+      picked.push(...result.photos);
+    }
+    return picked.length > 0 ? { kind: 'picked', photos: picked } : { kind: 'cancelled' };
   },
 
   async body({ uri }) {

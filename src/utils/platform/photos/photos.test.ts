@@ -10,26 +10,35 @@ const { openCamera, openPicker, cleanSingle } = phone().RNCImageCropPicker;
 const photo = { uri: 'file:///tmp/picked.jpg', width: 1600, height: 1200 };
 
 test.each([
-  ['camera', openCamera],
-  ['library', openPicker],
-] as const)('the %s gives a re-encoded JPEG of at most 1600 px', async (origin, open) => {
-  expect(await photos.pick(origin)).toEqual({ kind: 'picked', photo });
+  ['camera', openCamera, {}],
+  ['library', openPicker, { multiple: true, maxFiles: 1 }],
+] as const)('the %s gives a re-encoded JPEG of at most 1600 px', async (origin, open, selection) => {
+  expect(await photos.pick(origin)).toEqual({ kind: 'picked', photos: [photo] });
   expect(open).toHaveBeenCalledWith({
     mediaType: 'photo',
     forceJpg: true,
     compressImageMaxWidth: 1600,
     compressImageMaxHeight: 1600,
     compressImageQuality: 0.8,
+    ...selection,
   });
 });
 
 test("takes Android's file URL, and a photo of exactly 2 MB", async () => {
-  openPicker.mockResolvedValueOnce({ ...PICKED_IMAGE, path: photo.uri, size: PHOTO_MAX_BYTES });
-  expect(await photos.pick('library')).toEqual({ kind: 'picked', photo });
+  openPicker.mockResolvedValueOnce([{ ...PICKED_IMAGE, path: photo.uri, size: PHOTO_MAX_BYTES }]);
+  expect(await photos.pick('library')).toEqual({ kind: 'picked', photos: [photo] });
+});
+
+test('gives two photos in one go, and removes the copies of any selected past that', async () => {
+  openPicker.mockResolvedValueOnce(['a', 'b', 'c'].map(name => ({ ...PICKED_IMAGE, path: `/tmp/${name}.jpg` })));
+  expect(await photos.pick('library', 2)).toMatchObject({
+    photos: [{ uri: 'file:///tmp/a.jpg' }, { uri: 'file:///tmp/b.jpg' }],
+  });
+  expect(cleanSingle.mock.calls).toEqual([['/tmp/c.jpg']]);
 });
 
 test('refuses a photo over 2 MB and removes its copy', async () => {
-  openPicker.mockResolvedValueOnce({ ...PICKED_IMAGE, size: PHOTO_MAX_BYTES + 1 });
+  openPicker.mockResolvedValueOnce([{ ...PICKED_IMAGE, size: PHOTO_MAX_BYTES + 1 }]);
   expect(await photos.pick('library')).toMatchObject({ reason: 'tooLarge', message: expect.stringContaining('2 MB') });
   expect(cleanSingle).toHaveBeenCalledWith('/tmp/picked.jpg');
 });

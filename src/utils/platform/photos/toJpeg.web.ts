@@ -30,5 +30,5 @@ export async function toJpeg(file: Blob): Promise<PickResult> {
     uri = canvas.toDataURL('image/jpeg', quality);
     if (bytesIn(uri) <= FITS_A_DRAFT) break;
   }
-  return bytesIn(uri) <= PHOTO_MAX_BYTES ? { kind: 'picked', photo: { uri, width, height } } : refusal('tooLarge');
+  return bytesIn(uri) <= PHOTO_MAX_BYTES ? { kind: 'picked', photos: [{ uri, width, height }] } : refusal('tooLarge');
 }

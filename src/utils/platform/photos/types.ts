@@ -8,7 +8,7 @@ export interface PickedPhoto {
 }
 
 export type PickResult =
-  | { kind: 'picked'; photo: PickedPhoto }
+  | { kind: 'picked'; photos: PickedPhoto[] }
   | { kind: 'cancelled' }
   | { kind: 'denied' }
   | { kind: 'refused'; reason: 'tooLarge' | 'unreadable' | 'noCamera'; message: string };
@@ -17,7 +17,8 @@ export type PickResult =
 export type PhotoBody = Blob | { uri: string };
 
 export interface Photos {
-  pick(origin: PhotoOrigin): Promise<PickResult>;
+  /** The library gives up to `most` photos in one go, and the camera one. If one is refused, all are. */
+  pick(origin: PhotoOrigin, most?: number): Promise<PickResult>;
   /** Null when the system has cleared the file away since it was picked. */
   body(photo: PickedPhoto): Promise<PhotoBody | null>;
   /** Removes the device's copy, once the photo is uploaded, replaced or no longer wanted. */
