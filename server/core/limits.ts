@@ -12,7 +12,9 @@ export const LIMITS = {
   requestMs: 60 * SECOND,
   connections: 20_000,
   perUser: { max: 600, timeWindow: 10 * SECOND } satisfies Rate,
-  perAddress: { max: 1200, timeWindow: MINUTE } satisfies Rate,
+  /** For each route: enough for 2,000 visitors a minute to call it three times. */
+  perAddress: { max: 6000, timeWindow: MINUTE } satisfies Rate,
+  appFilesPerAddress: 24_000,
   uploadsPerUser: { max: 120, timeWindow: MINUTE } satisfies Rate,
   uploadsAtOnce: 64,
   uploadsAtOncePerUser: 16,

@@ -3,6 +3,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import type pg from 'pg';
 import type { Db } from './database';
 import { isDeadlock, isUnanswered } from './errors';
+import { keepingPlans } from './statement';
 
 const DEADLOCK_TRIES = 4;
 
@@ -16,7 +17,7 @@ async function transact<T>(pool: pg.Pool, ...[work, config]: Parameters<Db['tran
     throw error;
   }
   return (drizzle(client) as Db)
-    .transaction(tx => Promise.resolve(work(tx)).catch(hangUpIfSilent) as Promise<T>, config)
+    .transaction(tx => Promise.resolve(work(keepingPlans(tx, client))).catch(hangUpIfSilent) as Promise<T>, config)
     .catch(hangUpIfSilent)
     .finally(() => client.release());
 }
@@ -32,5 +33,5 @@ export function pooled(pool: pg.Pool): Db {
       }
     }
   };
-  return Object.assign(drizzle(pool) as Db, { transaction });
+  return keepingPlans(Object.assign(drizzle(pool) as Db, { transaction }), pool);
 }

@@ -1,15 +1,43 @@
-import type { SQL } from 'drizzle-orm';
+import { DrizzleQueryError, fillPlaceholders, sql, type SQL } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
+import pg from 'pg';
 import type { Db } from './database';
 
 export type Statement<Values, Row> = (db: Db, values: Values) => Promise<Row[]>;
 
-/** SQL for a hot path: built once, and planned once per connection. `Values` fills its placeholders. */
-export function statement<Values extends object, Row>(name: string, text: SQL): Statement<Values, Row> {
-  const query = new PgDialect().sqlToQuery(text);
-  return async (db, values) => {
-    const prepared = db._.session.prepareQuery(query, undefined, name, false);
-    const { rows } = (await prepared.execute(values as Record<string, unknown>)) as { rows: Row[] };
-    return rows;
+const connections = new WeakMap<Db, pg.Pool | pg.PoolClient>();
+
+/** Lets the statements that are run on `db` go straight to its PostgreSQL connections, which keep their plans. */
+export function keepingPlans<T extends Db>(db: T, connection: pg.Pool | pg.PoolClient): T {
+  connections.set(db, connection);
+  return db;
+}
+
+const { DATE, INTERVAL, TIMESTAMP, TIMESTAMPTZ } = pg.types.builtins;
+/** Drizzle leaves times as text, and a row must be the same whichever way it came. */
+const types = new pg.TypeOverrides();
+for (const time of [DATE, INTERVAL, TIMESTAMP, TIMESTAMPTZ]) types.setTypeParser(time, String);
+
+/**
+ * Raw SQL whose rows are read. `Values` fills its placeholders, and statement.test.ts checks `Row` against the columns
+ * that PostgreSQL gives. It is built once and planned once per connection, which for a vote or a feed page saves more
+ * time than the query takes.
+ */
+export function statement<Values extends object, Row>(name: string, query: SQL): Statement<Values, Row> {
+  const { sql: text, params } = new PgDialect().sqlToQuery(query);
+  const pieces = text.split(/\$\d+/).map(piece => sql.raw(piece));
+
+  return async (db, given) => {
+    const values = fillPlaceholders(params, given as Record<string, unknown>);
+    const connection = connections.get(db);
+    if (!connection) {
+      const filled = pieces.flatMap((piece, n) => (n === 0 ? [piece] : [sql.param(values[n - 1]), piece]));
+      return (await db.execute(sql.join(filled))).rows as Row[];
+    }
+    try {
+      return (await connection.query({ name, text, values, types })).rows as Row[];
+    } catch (cause) {
+      throw new DrizzleQueryError(text, values, cause as Error);
+    }
   };
 }

@@ -10,8 +10,15 @@ import {
 } from '../../domain/wire/routes';
 import type { Sessions, Viewer } from '../sessions/sessions';
 import type { Bearer } from '../sessions/tokens';
-import { accessHooks, type RateLimits } from './access';
+import { accessHooks } from './access';
+import type { RateLimits } from './rateLimits';
 import type { Rate } from '../core/limits';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: Access;
+  }
+}
 
 interface Callers {
   member: { viewer: Viewer };
@@ -63,6 +70,7 @@ export function routesOn(app: FastifyInstance, sessions: Sessions, limits: RateL
         security: SECURITY[access] ?? [{ session: [] }],
         response: { ...(answer && { 200: answer }), '4xx': errorBody, '5xx': errorBody },
       },
+      config: { access },
       onRequest: accessHooks(access, sessions, limits, rate),
       handler: handler as (request: unknown, reply: FastifyReply) => Promise<unknown>,
     });

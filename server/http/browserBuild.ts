@@ -1,5 +1,6 @@
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import { LIMITS } from '../core/limits';
 import { notFound } from '../core/refusal';
 
 /** The app's browser build under /app/. A path that is no file is a screen, and gets the app's page. */
@@ -9,6 +10,9 @@ export async function browserBuild(app: FastifyInstance, webDir: string): Promis
 
   await app.register(
     async scope => {
+      scope.addHook('onRoute', route => {
+        route.config = { ...route.config, mostPerAddress: LIMITS.appFilesPerAddress };
+      });
       await scope.register(fastifyStatic, {
         root: webDir,
         preCompressed: true,

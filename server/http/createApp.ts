@@ -1,13 +1,12 @@
+import compress, { type FastifyCompressOptions } from '@fastify/compress';
 import swagger from '@fastify/swagger';
-import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance, type FastifyRequest } from 'fastify';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
 import type { ServerTimeHeader } from '../../domain/wire/common';
 import type { Clock } from '../core/clock';
 import type { Database } from '../db/database';
 import type { OnFault } from '../jobs/jobs';
 import { VERSION } from '../core/packageFiles';
-import { MISSING_PAGE } from '../pages/missingPage';
-import { sendPage } from '../pages/page';
 import { answerErrors } from './errorAnswers';
 import { parseJsonBodies } from './jsonBody';
 import { LIMITS } from '../core/limits';
@@ -15,6 +14,21 @@ import { notFound, unavailable } from '../core/refusal';
 import { compileSchemas } from './schemas';
 
 const SERVER_TIME: ServerTimeHeader = 'x-server-time';
+
+/** A feed page shrinks to an eighth. An answer that fits in one packet gains nothing, and photos are left alone. */
+const COMPRESSION: FastifyCompressOptions = {
+  encodings: ['gzip'],
+  threshold: 1400,
+  zlibOptions: { level: 1 },
+  // Setting up a stream would cost more than compressing a page of polls does.
+  syncThreshold: 64 * 1024,
+  globalDecompression: false,
+};
+
+/** Votes have connections and a limit of their own, so a flood of reads is no reason to refuse one. */
+function joinsBacklog({ routeOptions }: FastifyRequest): boolean {
+  return routeOptions.config.access !== 'voter' && routeOptions.url !== '/health';
+}
 
 interface AppOptions {
   clock: Clock;
@@ -25,7 +39,7 @@ interface AppOptions {
   trustedProxies: string[];
 }
 
-/** Fastify with what every route shares: limits, errors, logs and the OpenAPI document. */
+/** Fastify with what every route shares: limits, errors, logs, compression and the OpenAPI document. */
 export async function createApp({
   clock,
   database,
@@ -48,17 +62,16 @@ export async function createApp({
   app.server.maxConnections = LIMITS.connections;
   compileSchemas(app);
   app.setErrorHandler(answerError);
-  app.setNotFoundHandler((request, reply) => {
-    if (!request.headers.accept?.startsWith('text/html')) throw notFound();
-    return sendPage(reply.code(404), MISSING_PAGE);
+  app.setNotFoundHandler(() => {
+    throw notFound();
   });
   app.decorateRequest('bearer', null).decorateRequest('viewer', null);
   parseJsonBodies(app);
 
   app.addHook('onRequest', (request, reply, done) => {
     reply.header(SERVER_TIME, clock.now().getTime()).header('cache-control', 'no-store');
-    const overloaded = database.backlog() > LIMITS.waitingQueries && request.routeOptions.url !== '/health';
-    done(overloaded ? unavailable('The server is overloaded.') : undefined);
+    const overloaded = database.backlog() > LIMITS.waitingQueries && joinsBacklog(request);
+    done(overloaded ? unavailable('Quick Poll is overloaded.') : undefined);
   });
   if (log.level === 'debug') {
     app.addHook('onResponse', async ({ method, routeOptions }, { statusCode, elapsedTime }) => {
@@ -66,6 +79,7 @@ export async function createApp({
     });
   }
 
+  await app.register(compress, COMPRESSION);
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',

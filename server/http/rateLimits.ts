@@ -1,0 +1,77 @@
+import rateLimit, { normalizeIP, type RateLimitOptions } from '@fastify/rate-limit';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { HOUR } from '../core/clock';
+import { LIMITS, type Rate } from '../core/limits';
+import { Refusal } from '../core/refusal';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** For a route that each visitor calls many times, in place of the usual number. */
+    mostPerAddress?: number;
+  }
+}
+
+const CALLERS_REMEMBERED = 20_000;
+
+/** Counts a request, and refuses one past the rate. */
+export type Limiter = (request: FastifyRequest) => Promise<void>;
+
+export interface RateLimits {
+  byAddress: Limiter;
+  /** The rate that a user's requests share. Like `ownRate`, it needs the request's `bearer`. */
+  byUser: Limiter;
+  ownRate(rate: Rate): Limiter;
+}
+
+function limiter(app: FastifyInstance, options: RateLimitOptions): Limiter {
+  const remembering: RateLimitOptions = { ...options, cache: CALLERS_REMEMBERED };
+  const count = app.createRateLimit(remembering);
+  return async request => {
+    const result = await count(request);
+    if (result.isAllowed || !result.isExceeded) return;
+    const wait = result.ttlInSeconds === 1 ? 'a second' : `${result.ttlInSeconds} seconds`;
+    throw new Refusal('rate_limited', `Too many requests. Try again in ${wait}.`, {
+      retryAfterSeconds: result.ttlInSeconds,
+    });
+  };
+}
+
+/** Anyone can send the header, so the line is rare, and leaves it to the operator to know their own proxy. */
+function unlistedProxyWarning(app: FastifyInstance): (request: FastifyRequest) => void {
+  let warnedAt = -Infinity;
+  return ({ headers, ip }) => {
+    const visitor = headers['x-forwarded-for']?.toString().split(',')[0]?.trim();
+    if (!visitor || visitor === ip || performance.now() - warnedAt < HOUR) return;
+    warnedAt = performance.now();
+    const address = normalizeIP(ip, 128);
+    app.log.warn(
+      `Requests are being forwarded by ${address}, which is not in TRUSTED_PROXIES, so all its visitors share ` +
+        `one address limit. If that is your proxy, add ${address} to TRUSTED_PROXIES.`,
+    );
+  };
+}
+
+export async function createRateLimits(app: FastifyInstance, limitAddresses: boolean): Promise<RateLimits> {
+  await app.register(rateLimit, { global: false });
+  const ownRate = (rate: Rate): Limiter =>
+    limiter(app, { ...rate, keyGenerator: ({ bearer }) => bearer?.userId ?? '' });
+
+  // A school or a carrier has thousands of people behind one address. Each route counts apart, so that all their
+  // pages and pictures cannot use up their sign-ins.
+  const countAddress = limiter(app, {
+    timeWindow: LIMITS.perAddress.timeWindow,
+    max: ({ routeOptions }) => routeOptions.config.mostPerAddress ?? LIMITS.perAddress.max,
+    keyGenerator: ({ ip, routeOptions }) => `${normalizeIP(ip)} ${routeOptions.url}`,
+  });
+  const warnOfUnlistedProxy = unlistedProxyWarning(app);
+
+  return {
+    async byAddress(request) {
+      if (!limitAddresses) return;
+      warnOfUnlistedProxy(request);
+      await countAddress(request);
+    },
+    byUser: ownRate(LIMITS.perUser),
+    ownRate,
+  };
+}
