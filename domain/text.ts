@@ -51,7 +51,7 @@ export function checkText({ label, min, max }: TextRule, typed: string): Checked
   const tooLong = `${label} can be at most ${max} characters.`;
   if (typed.length > max * MAX_UNITS_PER_CHARACTER) return { value: typed, problem: tooLong };
   if (UNSTORABLE.test(typed)) {
-    return { value: typed, problem: `${label} holds a broken or NUL character. Delete it and try again.` };
+    return { value: typed, problem: `${label} holds a broken character. Delete it and try again.` };
   }
   const value = cleanText(typed);
   const length = countGraphemes(value);

@@ -6,7 +6,7 @@ export function writeCursor(parts: (string | number)[]): string {
 }
 
 export function badCursor(): Refusal {
-  return new Refusal('invalid', 'cursor: use the nextCursor of the page before.', { field: 'cursor' });
+  return new Refusal('invalid', 'This list lost its place. Refresh it to see more.', { field: 'cursor' });
 }
 
 export function readCursor<T>(cursor: string, parts: z.ZodType<T>): T {

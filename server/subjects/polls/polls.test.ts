@@ -80,14 +80,14 @@ test('text is stored as people meant it', async () => {
 test.each([
   ['optionA', text('x'.repeat(81)), 'Option A can be at most 80'],
   ['optionB', text('\u200b'), "Option B can't be empty"],
-  ['optionB', text('a\0'), 'NUL'],
+  ['optionB', text('a\0'), 'broken'],
   ['optionB', text('\ud800'), 'broken'],
-  ['optionA', undefined, 'optionA'],
-  ['optionA', { kind: 'video' }, 'optionA'],
+  ['optionA', undefined, 'Option A'],
+  ['optionA', { kind: 'video' }, 'Option A'],
   ['question', 'x'.repeat(121), 'The question can be at most 120'],
   ['audience', 'everyone', 'audience'],
   ['category', 'food', 'category'],
-  ['durationMinutes', 61, 'durationMinutes'],
+  ['durationMinutes', 61, 'The duration'],
 ])('a bad %s is refused by name, and uses no quota', async (field, value, cause) => {
   const author = await server.signUp();
   const { status, body } = await author.send('POST', '/polls', { ...A_POLL, [field]: value });
