@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from './accounts';
 import { key, moment } from './columns';
@@ -16,6 +16,8 @@ export const subscriptions = pgTable(
     willRenew: boolean('will_renew').notNull().default(false),
     /** When to try next. Google refunds a purchase that is not acknowledged within three days. */
     acknowledgeAt: moment('acknowledge_at'),
+    /** When to ask Google Play about it again. By its default, a row that has never been given a time is due. */
+    recheckAt: moment('recheck_at').defaultNow(),
   },
   subscription => [
     primaryKey({ columns: [subscription.platform, subscription.storeId] }),
@@ -23,7 +25,14 @@ export const subscriptions = pgTable(
     index('subscriptions_to_acknowledge')
       .on(subscription.acknowledgeAt)
       .where(sql`${subscription.acknowledgeAt} is not null`),
+    index('subscriptions_to_recheck')
+      .on(subscription.recheckAt)
+      .where(sql`${subscription.recheckAt} is not null`),
   ],
 );
+
+/** Null while the store has not said: an App Store receipt is silent about renewal, and only a notification tells. */
+export const WILL_RENEW: SQL<boolean | null> =
+  sql`case when ${subscriptions.facts} #>> '{renewal,statedAt}' <> '0' then ${subscriptions.willRenew} end`;
 
 export type Subscription = typeof subscriptions.$inferSelect;

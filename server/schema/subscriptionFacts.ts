@@ -13,6 +13,7 @@ export interface Period {
 export interface Renewal {
   /** Of the period that it follows: what was said about an earlier period is out of date. */
   startsAt: number;
+  /** Zero when the store has said nothing about renewal yet. */
   statedAt: number;
   willRenew: boolean;
   /** Access goes on until then while the store retries a failed payment. */

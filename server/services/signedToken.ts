@@ -8,11 +8,14 @@ import {
 } from 'jose';
 import { HOUR } from '../core/clock';
 import { Refusal } from '../core/refusal';
+import { causeOf, Outage } from './trouble';
 
 interface Signer {
   /** As callers should read it: "Apple". */
   name: string;
   keysUrl: string;
+  /** The settings that the token's audience is compared with. */
+  audienceSettings: string;
 }
 
 /** Gives a token's claims, or refuses it. `noun` names the token in the refusal. */
@@ -25,13 +28,14 @@ export function createTokenVerifier(signer: Signer, expected: JWTClaimVerificati
   const keyFor: JWTVerifyGetKey = (header, token) =>
     keys(header, token).catch((error: unknown) => {
       if (error instanceof errors.JWKSNoMatchingKey || error instanceof errors.JWKSMultipleMatchingKeys) throw error;
-      throw new Refusal('unavailable', `${signer.name} can't be reached just now. Try again in a moment.`);
+      throw new Outage(`${signer.name}'s signing keys can't be fetched: ${causeOf(error)}.`);
     });
 
   function faultOf(error: unknown): string {
     if (error instanceof errors.JWTExpired) return 'has expired';
     if (!(error instanceof errors.JWTClaimValidationFailed)) return `is not signed by ${signer.name}`;
-    return error.claim === 'aud' ? 'was issued for another app' : `has a wrong "${error.claim}" claim`;
+    if (error.claim === 'aud') return `was issued for another app: check ${signer.audienceSettings}`;
+    return `has a wrong "${error.claim}" claim`;
   }
 
   return async (token, noun) => {

@@ -36,3 +36,14 @@ test("a good receipt is 'unavailable', not 'invalid', while the OCSP responder i
   expect(responder.turnedAway()).toBeGreaterThan(0);
   await responder.close();
 });
+
+test("a good receipt is 'unavailable', not 'invalid', while the OCSP responder says to try later", async () => {
+  const responder = await serveOnLoopback(app => {
+    app.addContentTypeParser('application/ocsp-request', (_request, _body, done) => done(null));
+    // An OCSPResponse in DER that holds only its status, tryLater (3).
+    app.post('/', (_request, reply) => reply.type('application/ocsp-response').send(Buffer.from('30030a0103', 'hex')));
+  });
+  const checked = await startAppStoreStandIn({ folder: join(folder, 'busy'), clock, ocspUrl: responder.url });
+  const verifying = createAppStore(checked.settings).verifyReceipt(await checked.purchase('sam'));
+  await expect(verifying.finally(responder.close)).rejects.toMatchObject({ code: 'unavailable' });
+});

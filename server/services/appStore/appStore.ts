@@ -1,3 +1,4 @@
+import type { X509Certificate } from 'node:crypto';
 import {
   Environment,
   SignedDataVerifier,
@@ -7,6 +8,7 @@ import {
 } from '@apple/app-store-server-library';
 import { z } from 'zod';
 import { Refusal } from '../../core/refusal';
+import { Outage } from '../trouble';
 
 export interface AppStoreSettings {
   bundleId: string;
@@ -43,10 +45,23 @@ export interface AppStore {
   verifyNotification(signedPayload: string): Promise<AppStoreNotification | null>;
 }
 
+/**
+ * A busy responder answers 200 with the status `tryLater` and no verdict. Apple's library trips over the missing
+ * parts, and reports the resulting TypeError as a bad signature. Every real verdict is a VerificationException.
+ */
+class Verifier extends SignedDataVerifier {
+  protected override async checkOCSPStatus(certificate: X509Certificate, issuer: X509Certificate): Promise<void> {
+    await super.checkOCSPStatus(certificate, issuer).catch((error: unknown) => {
+      if (error instanceof VerificationException) throw error;
+      throw new VerificationException(VerificationStatus.RETRYABLE_VERIFICATION_FAILURE);
+    });
+  }
+}
+
 export function createAppStore({ bundleId, appAppleId, rootCertificates, onlineChecks }: AppStoreSettings): AppStore {
   // Store reviewers buy in Sandbox. The library's other two environments skip the signature check.
   const verifiers = [Environment.PRODUCTION, Environment.SANDBOX].map(
-    environment => new SignedDataVerifier(rootCertificates, onlineChecks, environment, bundleId, appAppleId),
+    environment => new Verifier(rootCertificates, onlineChecks, environment, bundleId, appAppleId),
   );
 
   async function verified<T>(noun: string, decode: (verifier: SignedDataVerifier) => Promise<T>): Promise<T> {
@@ -56,18 +71,18 @@ export function createAppStore({ bundleId, appAppleId, rootCertificates, onlineC
       } catch (error) {
         if (!(error instanceof VerificationException)) throw error;
         if (error.status === VerificationStatus.RETRYABLE_VERIFICATION_FAILURE) {
-          throw new Refusal(
-            'unavailable',
-            "The App Store can't be reached just now. Your purchase is safe: try again soon.",
-          );
+          throw new Outage("Apple's certificate status service (OCSP) gave no usable answer.");
         }
         const mayFitNext = [VerificationStatus.INVALID_ENVIRONMENT, VerificationStatus.INVALID_APP_IDENTIFIER];
         if (!mayFitNext.includes(error.status)) {
-          throw new Refusal('invalid', `The ${noun} is not signed by the App Store.`);
+          throw new Refusal('invalid', `The ${noun} is not signed by the App Store, or the root certificate is wrong.`);
         }
       }
     }
-    throw new Refusal('invalid', `The ${noun} was issued for another app or environment.`);
+    throw new Refusal(
+      'invalid',
+      `The ${noun} was issued for another app or environment: check APP_STORE_APP_ID and APPLE_BUNDLE_ID.`,
+    );
   }
 
   async function decodeTransaction(verifier: SignedDataVerifier, signed: string): Promise<AppStoreTransaction> {

@@ -13,7 +13,11 @@ export interface AppleId extends Grants {
 
 export function createAppleId(settings: AppleIdSettings): AppleId {
   const verify = createTokenVerifier(
-    { name: 'Apple', keysUrl: `${settings.baseUrl}/auth/keys` },
+    {
+      name: 'Apple',
+      keysUrl: `${settings.baseUrl}/auth/keys`,
+      audienceSettings: 'APPLE_BUNDLE_ID and APPLE_SERVICES_ID',
+    },
     { issuer: APPLE_ISSUER, audience: [settings.bundleId, settings.servicesId] },
   );
   return {

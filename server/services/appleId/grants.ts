@@ -2,6 +2,7 @@ import { createPrivateKey } from 'node:crypto';
 import { decodeJwt, SignJWT } from 'jose';
 import { z } from 'zod';
 import { SECOND } from '../../core/clock';
+import { callService, statedReason } from '../trouble';
 import { APPLE_ISSUER, type AppleIdSettings } from './settings';
 
 /** Both calls throw when Apple is down, slow or rejects our key, and are then worth another try. */
@@ -31,16 +32,16 @@ export function createGrants(settings: AppleIdSettings): Grants {
 
   /** The answer's text, or null for a code or token that is no longer good. */
   async function post(path: string, clientId: string, fields: Record<string, string>): Promise<string | null> {
-    const response = await fetch(settings.baseUrl + path, {
+    const answer = await callService(`Apple's ${path}`, settings.baseUrl + path, {
       method: 'POST',
       body: new URLSearchParams({ client_id: clientId, client_secret: await clientSecret(clientId), ...fields }),
-      signal: AbortSignal.timeout(TIMEOUT),
+      timeoutMs: TIMEOUT,
     });
-    const text = await response.text();
-    if (response.ok) return text;
-    const reason = response.status === 400 ? failure.parse(JSON.parse(text)).error : response.status;
-    if (reason === 'invalid_grant') return null;
-    throw new Error(`Apple answered ${path} with ${reason}`);
+    if (answer.ok) return answer.text;
+    if (answer.status === 400 && failure.parse(JSON.parse(answer.text)).error === 'invalid_grant') return null;
+    throw new Error(
+      `Apple's ${path} answered ${statedReason(answer)} for ${clientId}. Check APPLE_TEAM_ID, APPLE_KEY_ID and the key.`,
+    );
   }
 
   return {

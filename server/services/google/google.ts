@@ -1,6 +1,7 @@
 import { importPKCS8, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
+import { callService, statedReason } from '../trouble';
 
 /** `client_email`, `private_key` and `token_uri` of a Google service account's key file. */
 export interface ServiceAccount {
@@ -32,17 +33,13 @@ async function requestGrant(account: ServiceAccount, scope: string): Promise<z.o
     .setIssuedAt()
     .setExpirationTime('10m')
     .sign(await importPKCS8(account.privateKey, 'RS256'));
-  const response = await fetch(account.tokenUrl, {
+  const answer = await callService("Google's token service", account.tokenUrl, {
     method: 'POST',
     body: new URLSearchParams({ grant_type: JWT_BEARER_GRANT, assertion }),
-    signal: AbortSignal.timeout(TIMEOUT_MS),
+    timeoutMs: TIMEOUT_MS,
   });
-  if (!response.ok) {
-    throw new Error(
-      `Google gave ${account.clientEmail} no access token (${response.status}): ${await response.text()}`,
-    );
-  }
-  return grant.parse(await response.json());
+  if (!answer.ok) throw new Error(`Google gave ${account.clientEmail} no access token: ${statedReason(answer)}.`);
+  return grant.parse(JSON.parse(answer.text));
 }
 
 export function createGoogleTokens(account: ServiceAccount, scope: string): GoogleTokens {

@@ -20,7 +20,7 @@ afterAll(async () => {
 
 test('a wrong package name is a fault, not an unknown purchase', async () => {
   const misconfigured = createPlay({ ...store.settings, packageName: 'app.other' });
-  await expect(misconfigured.readSubscription(token)).rejects.toThrow('404');
+  await expect(misconfigured.readSubscription(token)).rejects.toThrow('404 (applicationNotFound)');
 });
 
 test('an access token that Google has ended is replaced', async () => {

@@ -2,6 +2,7 @@ import { SECOND } from '../../core/clock';
 import { Refusal } from '../../core/refusal';
 import { createGoogleTokens, type ServiceAccount } from '../google/google';
 import { createTokenVerifier } from '../signedToken';
+import { callService, statedReason, type ServiceAnswer } from '../trouble';
 import {
   playSubscription,
   PURCHASE_TOKEN,
@@ -40,34 +41,34 @@ export function createPlay(settings: PlaySettings): Play {
   const purchases = `${settings.baseUrl}/androidpublisher/v3/applications/${settings.packageName}/purchases`;
   const accessTokens = createGoogleTokens(settings.account, PLAY_SCOPE);
   const verifyBearer = createTokenVerifier(
-    { name: 'Google', keysUrl: settings.pushKeysUrl },
+    { name: 'Google', keysUrl: settings.pushKeysUrl, audienceSettings: 'PLAY_PUSH_AUDIENCE' },
     { issuer: [GOOGLE_ISSUER, 'accounts.google.com'], audience: settings.pushAudience, requiredClaims: ['exp'] },
   );
 
-  async function call(path: string, body?: object): Promise<{ ok: boolean; status: number; text: string }> {
+  async function call(path: string, body?: object): Promise<ServiceAnswer> {
     const accessToken = await accessTokens.get();
-    const response = await fetch(purchases + path, {
+    const answer = await callService('Google Play', purchases + path, {
       method: body ? 'POST' : 'GET',
       headers: { authorization: `Bearer ${accessToken}`, ...(body && { 'content-type': 'application/json' }) },
       body: body && JSON.stringify(body),
-      signal: AbortSignal.timeout(TIMEOUT),
+      timeoutMs: TIMEOUT,
     });
-    if (response.status === 401) accessTokens.forget(accessToken);
-    return { ok: response.ok, status: response.status, text: await response.text() };
+    if (answer.status === 401) accessTokens.forget(accessToken);
+    return answer;
   }
 
   return {
     async readSubscription(purchaseToken) {
       if (!PURCHASE_TOKEN.test(purchaseToken)) return null;
-      const { ok, status, text } = await call(`/subscriptionsv2/tokens/${purchaseToken}`);
-      if (ok) return playSubscription.parse(JSON.parse(text));
+      const answer = await call(`/subscriptionsv2/tokens/${purchaseToken}`);
+      if (answer.ok) return playSubscription.parse(JSON.parse(answer.text));
       // A wrong package name is a 404 too, and must not make a paid purchase look forged.
-      if (UNKNOWN_PURCHASE.includes(status) && !text.includes('applicationNotFound')) return null;
-      throw new Error(`Google Play answered a subscription look-up with ${status}`);
+      if (UNKNOWN_PURCHASE.includes(answer.status) && !answer.text.includes('applicationNotFound')) return null;
+      throw new Error(`Google Play answered a subscription look-up with ${statedReason(answer)}.`);
     },
     async acknowledge(purchaseToken, productId) {
-      const { ok, status } = await call(`/subscriptions/${productId}/tokens/${purchaseToken}:acknowledge`, {});
-      if (!ok) throw new Error(`Google Play answered an acknowledgement with ${status}`);
+      const answer = await call(`/subscriptions/${productId}/tokens/${purchaseToken}:acknowledge`, {});
+      if (!answer.ok) throw new Error(`Google Play answered an acknowledgement with ${statedReason(answer)}.`);
     },
     async verifyNotification(authorization, data) {
       const bearer = authorization?.match(/^Bearer (.+)$/i)?.[1];
@@ -75,7 +76,10 @@ export function createPlay(settings: PlaySettings): Play {
       const claims = await verifyBearer(bearer, 'bearer token');
       // Anyone with a Google account can get a token for our audience, so the address is what proves the sender.
       if (claims.email !== settings.pushEmail || claims.email_verified !== true) {
-        throw new Refusal('unauthorized', 'The bearer token belongs to another service account.');
+        throw new Refusal(
+          'unauthorized',
+          'The bearer token belongs to another service account: check PLAY_PUSH_EMAIL.',
+        );
       }
       return readNotification(data, settings.packageName);
     },

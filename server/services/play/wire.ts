@@ -46,6 +46,7 @@ function decode(data: string): z.output<typeof developerNotification> {
 
 export function readNotification(data: string, packageName: string): PlayNotification | null {
   const notification = decode(data);
-  if (notification.packageName !== packageName) throw new Refusal('invalid', 'The notification is for another app.');
+  if (notification.packageName !== packageName)
+    throw new Refusal('invalid', 'The notification is for another app: check ANDROID_PACKAGE.');
   return notification.voidedPurchaseNotification ?? notification.subscriptionNotification ?? null;
 }

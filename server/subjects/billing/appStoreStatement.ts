@@ -10,7 +10,7 @@ const LONGEST_GRACE = 28 * DAY;
 
 function renewalOf({ transaction, renewal, status }: AppStoreNotification, expiresDate: number): Renewal {
   const startsAt = transaction.purchaseDate;
-  // A receipt does not say. The product renews unless its buyer stops it, and any notification overrules this.
+  // A receipt does not say. This only outdates what was said of earlier periods, and any notification overrules it.
   if (!renewal) return { startsAt, statedAt: 0, willRenew: true, graceEndsAt: null };
   return {
     startsAt,

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { DAY } from '../../core/clock';
 import { refusal } from '../../testing/refusal';
 import { storesOf, verify } from '../../testing/stores';
-import { takeErrors } from '../../testing/takeErrors';
+import { warningsIn } from '../../testing/warnings';
 import { useServer } from '../../testing/testServer';
 
 const server = useServer();
@@ -37,7 +37,9 @@ test.each([
 test('a pending purchase grants nothing and is not acknowledged until it is paid', async () => {
   const user = await server.signUp();
   const token = await play().purchase(user.id, { state: 'PENDING' });
-  expect(await verify(user, 'android', token)).toMatchObject(refusal(400, 'invalid', 'waiting for payment'));
+  const answer = await verify(user, 'android', token);
+  expect(answer).toMatchObject(refusal(400, 'invalid', 'waiting for payment'));
+  expect(answer.body.reason).toBeUndefined();
   await server.advance();
   expect(play().read(token)?.acknowledged).toBe(false);
   await playChanges(token, { state: 'ACTIVE' });
@@ -119,6 +121,23 @@ test('a notification that is not from our push subscription changes nothing', as
   expect((await me()).isPro).toBe(true);
 });
 
+test('a wrong audience is logged with the setting to check, once however many notifications it refuses', async () => {
+  await server.restart();
+  server.logs.length = 0;
+  const misaddressed = await play().notification({ testNotification: {} }, { aud: 'elsewhere' });
+  for (let sent = 0; sent < 5; sent++) expect((await postFromPlay(misaddressed)).status).toBe(401);
+  expect(warningsIn(server.logs).match(/check PLAY_PUSH_AUDIENCE/g)).toHaveLength(1);
+});
+
+test("a notification is told to come again while Google's keys are out of reach, and the log says so", async () => {
+  await server.restart();
+  const notification = await play().notification({ testNotification: {} });
+  play().setOutage('unavailable');
+  expect(await postFromPlay(notification)).toMatchObject(refusal(503, 'unavailable'));
+  play().setOutage(null);
+  expect(warningsIn(server.logs)).toContain("Google's signing keys can't be fetched");
+});
+
 describe('while Google Play is out of reach', () => {
   test('receipts and notifications are told to come again, and then count', async () => {
     const user = await server.signUp();
@@ -130,7 +149,8 @@ describe('while Google Play is out of reach', () => {
     play().setOutage(null);
     expect((await postFromPlay(notification)).status).toBe(200);
     expect((await user.get('/me')).isPro).toBe(true);
-    expect(takeErrors(server.logs)).not.toContain(purchaseToken);
+    expect(warningsIn(server.logs)).toContain('Google Play answered 503 (The service is unavailable.)');
+    expect(JSON.stringify(server.logs)).not.toContain(purchaseToken);
   });
 
   test('the acknowledgement is tried again, after a restart too', async () => {
@@ -140,13 +160,13 @@ describe('while Google Play is out of reach', () => {
     expect((await verify(user, 'android', token)).body.isPro).toBe(true);
     await server.advance();
     expect(play().read(token)?.acknowledged).toBe(false);
-    expect(takeErrors(server.logs)).toContain('acknowledgement');
+    expect(server.logs).toContainEqual(expect.objectContaining({ level: 40, during: 'acknowledge Play purchases' }));
     await server.restart();
     await server.advance(60);
     expect(play().read(token)?.acknowledged).toBe(true);
   });
 
-  test("a look-up that hangs stalls nobody's vote, and times out", async () => {
+  test("a look-up that hangs stalls nobody's vote, and can be made again", async () => {
     const author = await server.signUp();
     const buyer = await server.signUp();
     const poll = await author.post();
@@ -160,8 +180,9 @@ describe('while Google Play is out of reach', () => {
     expect((await buyer.vote(poll)).status).toBe(200);
     expect(isAnswered).toBe(false);
     play().setOutage(null);
+    play().dropWaiting();
     expect(await verifying).toMatchObject(refusal(503, 'unavailable'));
     expect((await verify(buyer, 'android', token)).body.isPro).toBe(true);
-    expect(takeErrors(server.logs)).toContain('Google Play');
+    expect(warningsIn(server.logs)).toContain('Google Play gave no answer');
   });
 });

@@ -6,6 +6,8 @@ import type { Statement } from './statement';
 const states = (...names: string[]): string[] => names.map(name => `SUBSCRIPTION_STATE_${name}`);
 const WITH_ACCESS = states('ACTIVE', 'IN_GRACE_PERIOD', 'CANCELED');
 const NEVER_PAID = states('PENDING', 'PENDING_PURCHASE_CANCELED');
+const AWAITING_PAYMENT = states('PENDING', 'ON_HOLD');
+const ENDED = states('EXPIRED', 'PENDING_PURCHASE_CANCELED');
 
 /** Asks Google Play for a purchase's present state. Null for an unknown purchase or another product. */
 export async function playStatement(
@@ -27,6 +29,8 @@ export async function playStatement(
     buyerId: buyer?.obfuscatedExternalAccountId,
     replaces: NEVER_PAID.includes(subscriptionState) ? undefined : subscription.linkedPurchaseToken,
     awaitsAcknowledgement: endsAt !== null && subscription.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING',
+    awaitsPayment: AWAITING_PAYMENT.includes(subscriptionState),
+    mayGoOn: !ENDED.includes(subscriptionState),
     facts: {
       // Google always describes the latest period, so its start is not needed to order the answers.
       period: { id: item.latestSuccessfulOrderId ?? '', startsAt: 0, statedAt, endsAt },

@@ -1,9 +1,11 @@
 import { and, eq, inArray, isNull, max, sql, type SQL } from 'drizzle-orm';
 import { id } from '../../../domain/wire/common';
 import { users } from '../../schema/accounts';
+import { noteChange } from '../../db/changes';
 import type { Db } from '../../db/database';
 import type { Facts, Platform } from '../../schema/subscriptionFacts';
 import { entitlementOf, merge } from './facts';
+import { nextRecheck } from './nextRecheck';
 import type { Statement } from './statement';
 import { subscriptions, type Subscription } from '../../schema/billing';
 
@@ -11,7 +13,14 @@ export function isSubscription(platform: Platform, storeId: string): SQL | undef
   return and(eq(subscriptions.platform, platform), eq(subscriptions.storeId, storeId));
 }
 
-async function addFacts(tx: Db, platform: Platform, storeId: string, news: Facts): Promise<Subscription> {
+const renewalIn = ({ renewal }: Facts): boolean | null => (renewal?.statedAt ? renewal.willRenew : null);
+
+async function addFacts(
+  tx: Db,
+  platform: Platform,
+  storeId: string,
+  news: Facts,
+): Promise<Subscription & { hasRenewalNews: boolean }> {
   // The update that changes nothing locks a row that is already there, and returns it.
   const [known] = await tx
     .insert(subscriptions)
@@ -24,7 +33,7 @@ async function addFacts(tx: Db, platform: Platform, storeId: string, news: Facts
   const facts = merge(known!.facts, news);
   const change = { facts, ...entitlementOf(facts) };
   await tx.update(subscriptions).set(change).where(isSubscription(platform, storeId));
-  return { ...known!, ...change };
+  return { ...known!, ...change, hasRenewalNews: renewalIn(facts) !== renewalIn(known!.facts) };
 }
 
 /** Unlike `lockUsers`, this includes the banned: a ban does not hand their subscription to a new account. */
@@ -61,17 +70,26 @@ export async function recordStatement(
   const accounts = await lockAccounts(tx, byRight);
   const userId = byRight.find(candidate => accounts.includes(candidate)) ?? null;
 
+  const isWatched = userId && statement.mayGoOn && !subscription.facts.isReplaced;
   await tx
     .update(subscriptions)
-    .set({ userId, ...(userId && statement.awaitsAcknowledgement && { acknowledgeAt: now }) })
+    .set({
+      userId,
+      recheckAt: isWatched ? nextRecheck(subscription.accessUntil, now) : null,
+      ...(userId && statement.awaitsAcknowledgement && { acknowledgeAt: now }),
+    })
     .where(isSubscription(platform, storeId));
   const longestAccess = tx
     .select({ until: max(subscriptions.accessUntil) })
     .from(subscriptions)
     .where(eq(subscriptions.userId, users.id));
-  await tx
+  const changed = await tx
     .update(users)
     .set({ proExpiresAt: sql`${longestAccess}` })
-    .where(inArray(users.id, accounts));
+    .where(and(inArray(users.id, accounts), sql`${users.proExpiresAt} is distinct from ${longestAccess}`))
+    .returning({ id: users.id });
+  const toTell = changed.map(account => account.id);
+  if (userId && subscription.hasRenewalNews) toTell.push(userId);
+  await noteChange(tx, [...new Set(toTell)], ['profile']);
   return { ...subscription, userId };
 }

@@ -1,4 +1,4 @@
-import type { FastifyBaseLogger } from 'fastify';
+import type { Logger } from 'pino';
 import { readMe } from '../profile/me';
 import { MINUTE, type Clock } from '../../core/clock';
 import type { Db } from '../../db/database';
@@ -6,7 +6,8 @@ import type { Route } from '../../http/api';
 import { Refusal, unavailable } from '../../core/refusal';
 import type { AppStore } from '../../services/appStore/appStore';
 import type { Play } from '../../services/play/play';
-import type { PlayNotification } from '../../services/play/wire';
+import type { Platform } from '../../schema/subscriptionFacts';
+import { createWarn, isVerdict, Outage } from '../../services/trouble';
 import { appStoreStatement } from './appStoreStatement';
 import { claimSubscription } from './claimSubscription';
 import { playStatement } from './playStatement';
@@ -16,48 +17,76 @@ import type { Statement } from './statement';
 /** Every check of a Play receipt spends the app's daily quota at Google. */
 const RECEIPTS_PER_USER = { max: 120, timeWindow: 10 * MINUTE };
 
+/** A store that the operator has not set up is null. */
 interface Needs {
   db: Db;
   clock: Clock;
-  appStore: AppStore;
-  play: Play;
+  log: Logger;
+  appStore: AppStore | null;
+  play: Play | null;
 }
 
-export function billingRoutes(route: Route, { db, clock, appStore, play }: Needs): void {
-  // After a 503 the app keeps the purchase unfinished and Pub/Sub pushes again, so nothing is lost.
-  function askPlay(purchase: PlayNotification, log: FastifyBaseLogger): Promise<Statement | null> {
-    return playStatement(play, purchase).catch((error: unknown) => {
-      log.error({ err: error }, 'Google Play gave no usable answer');
-      throw unavailable("Google Play can't be reached, but your purchase is safe.");
-    });
+const STORE_NAMES = { ios: 'The App Store', android: 'Google Play' };
+
+/** Refused as an outage is, so that the purchase or the notification is sent again once the store is set up. */
+function required<Store>(store: Store | null, platform: Platform): Store {
+  if (!store) throw new Outage(`${STORE_NAMES[platform]} is not set up on this server.`);
+  return store;
+}
+
+export function billingRoutes(route: Route, { db, clock, log, appStore, play }: Needs): void {
+  const warn = createWarn(log);
+
+  async function readReceipt(platform: Platform, receipt: string): Promise<Statement | null> {
+    if (platform === 'android') return playStatement(required(play, platform), { purchaseToken: receipt });
+    return appStoreStatement({ transaction: await required(appStore, platform).verifyReceipt(receipt) });
   }
 
-  async function record(statement: Statement | null): Promise<Record<string, never>> {
+  /** After a 503 the app keeps the purchase unfinished and the store sends its notification again, so nothing is lost. */
+  function storeOutOfReach(platform: Platform): Refusal {
+    return unavailable(`${STORE_NAMES[platform]} can't be reached, but your purchase is safe.`);
+  }
+
+  async function receive(
+    platform: Platform,
+    during: string,
+    read: () => Promise<Statement | null>,
+  ): Promise<Record<string, never>> {
+    const statement = await read().catch((error: unknown) => {
+      warn(during, error);
+      throw isVerdict(error) ? error : storeOutOfReach(platform);
+    });
     if (statement) await db.transaction(tx => recordStatement(tx, statement, clock.now()));
     return {};
   }
 
   route(
     'POST /subscription/verify',
-    async ({ viewer, log, body: { platform, receipt } }) => {
-      const statement =
-        platform === 'ios'
-          ? appStoreStatement({ transaction: await appStore.verifyReceipt(receipt) })
-          : await askPlay({ purchaseToken: receipt }, log);
-      if (!statement) throw new Refusal('invalid', 'The store knows no Quick Poll subscription with that receipt.');
+    async ({ viewer, body: { platform, receipt } }) => {
+      const statement = await readReceipt(platform, receipt).catch((error: unknown) => {
+        warn('POST /subscription/verify', error);
+        if (isVerdict(error)) return null;
+        throw storeOutOfReach(platform);
+      });
+      if (!statement) throw new Refusal('invalid', 'The store knows no Quick Poll subscription for that purchase.');
       await claimSubscription(db, viewer.id, statement, clock.now());
       return readMe(db, viewer.id, clock.now());
     },
     { rate: RECEIPTS_PER_USER },
   );
 
-  route('POST /subscription/app-store-notifications', async ({ body }) => {
-    const notification = await appStore.verifyNotification(body.signedPayload);
-    return record(notification && appStoreStatement(notification));
-  });
+  route('POST /subscription/app-store-notifications', ({ body }) =>
+    receive('ios', 'POST /subscription/app-store-notifications', async () => {
+      const notification = await required(appStore, 'ios').verifyNotification(body.signedPayload);
+      return notification && appStoreStatement(notification);
+    }),
+  );
 
-  route('POST /subscription/play-notifications', async ({ headers, body, log }) => {
-    const notification = await play.verifyNotification(headers.authorization, body.message.data);
-    return record(notification && (await askPlay(notification, log)));
-  });
+  route('POST /subscription/play-notifications', ({ headers, body }) =>
+    receive('android', 'POST /subscription/play-notifications', async () => {
+      const store = required(play, 'android');
+      const notification = await store.verifyNotification(headers.authorization, body.message.data);
+      return notification && playStatement(store, notification);
+    }),
+  );
 }

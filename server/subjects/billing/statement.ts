@@ -11,4 +11,7 @@ export interface Statement {
   /** The purchase token that this one takes over from. */
   replaces?: string;
   awaitsAcknowledgement?: boolean;
+  awaitsPayment?: boolean;
+  /** Google Play may yet renew, extend or resume it, and does not always send word. */
+  mayGoOn?: boolean;
 }

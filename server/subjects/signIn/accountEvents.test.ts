@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import type { Client } from '../../testing/client';
 import { refusal } from '../../testing/refusal';
 import { useServer } from '../../testing/testServer';
+import { warningsIn } from '../../testing/warnings';
 
 const server = useServer();
 const post = (body: object) => server.visitor.send('POST', '/auth/apple/notifications', body);
@@ -69,5 +70,6 @@ test('an edited, expired or misaddressed notification is refused, and so is an i
   expect(await post(await deletion({ exp: 1 }))).toMatchObject(refusal(401, 'unauthorized', 'expired'));
   expect(await post(await deletion({ aud: 'app.other' }))).toMatchObject(refusal(401, 'unauthorized', 'another app'));
   expect(await post({ payload: identityToken })).toMatchObject(refusal(400, 'invalid', 'no account event'));
+  expect(warningsIn(server.logs)).toContain('The notification was issued for another app: check APPLE_BUNDLE_ID');
   expect(await isSignedIn(user)).toBe(true);
 });

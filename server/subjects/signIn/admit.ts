@@ -1,4 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
+import { BANNED_MESSAGE } from '../../../domain/wire/safety';
 import type { Db } from '../../db/database';
 import { emailHash } from '../friends/emailHash';
 import { Refusal } from '../../core/refusal';
@@ -17,7 +18,7 @@ export async function admit(tx: Db, keys: Keys, { sub, email }: AppleIdentity, n
     .onConflictDoUpdate({ target: users.appleSub, set: latest })
     .returning();
   if (user!.bannedAt || (await tx.$count(bans, eq(bans.subHash, keyedHash(keys.bans, sub)))) > 0) {
-    throw new Refusal('forbidden', "This account is banned for breaking Quick Poll's terms.");
+    throw new Refusal('forbidden', BANNED_MESSAGE);
   }
   return user!;
 }

@@ -19,5 +19,6 @@ export async function spendNonce(tx: Db, nonce: string, now: Date): Promise<void
     .delete(nonces)
     .where(and(eq(nonces.hash, plainHash(nonce)), gt(nonces.expiresAt, now)))
     .returning();
-  if (spent.length === 0) throw new Refusal('unauthorized', "That sign-in's nonce is used or too old. Sign in again.");
+  if (spent.length === 0)
+    throw new Refusal('unauthorized', 'That sign-in took too long, or was already used. Try again.');
 }

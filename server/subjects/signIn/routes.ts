@@ -1,9 +1,12 @@
 import { eq } from 'drizzle-orm';
+import type { Logger } from 'pino';
 import type { Clock } from '../../core/clock';
 import type { Db } from '../../db/database';
 import type { Route } from '../../http/api';
 import type { Keys } from '../../core/secrets';
 import type { AppleId } from '../../services/appleId/appleId';
+import { Refusal, unavailable } from '../../core/refusal';
+import { createWarn, isVerdict } from '../../services/trouble';
 import { endSessions, type Sessions } from '../../sessions/sessions';
 import { sessions as sessionRows } from '../../schema/accounts';
 import { applyAccountEvent } from './accountEvents';
@@ -14,16 +17,25 @@ import { issueNonce, spendNonce } from './nonces';
 interface Needs {
   db: Db;
   clock: Clock;
+  log: Logger;
   keys: Keys;
   sessions: Sessions;
   appleId: AppleId;
 }
 
-export function signInRoutes(route: Route, { db, clock, keys, sessions, appleId }: Needs): void {
+export function signInRoutes(route: Route, { db, clock, log, keys, sessions, appleId }: Needs): void {
+  const warn = createWarn(log);
+  const appleOutOfReach = (): Refusal => unavailable("Apple can't be reached just now.");
+
   route('POST /auth/nonce', async () => ({ nonce: await issueNonce(db, clock.now()) }));
 
   route('POST /auth/apple', async ({ body: { identityToken, nonce, authorizationCode: code } }) => {
-    const identity = await appleId.verifyIdentity(identityToken, nonce);
+    const identity = await appleId.verifyIdentity(identityToken, nonce).catch((error: unknown) => {
+      // What exactly was wrong with it helps only the operator.
+      warn('POST /auth/apple', error);
+      if (!isVerdict(error)) throw appleOutOfReach();
+      throw new Refusal('unauthorized', "We couldn't confirm that sign-in with Apple. Try again.");
+    });
     const now = clock.now();
     return db.transaction(async tx => {
       await spendNonce(tx, nonce, now);
@@ -39,7 +51,11 @@ export function signInRoutes(route: Route, { db, clock, keys, sessions, appleId 
   });
 
   route('POST /auth/apple/notifications', async ({ body }) => {
-    await applyAccountEvent(db, await appleId.verifyNotification(body.payload), clock.now());
+    const event = await appleId.verifyNotification(body.payload).catch((error: unknown) => {
+      warn('POST /auth/apple/notifications', error);
+      throw isVerdict(error) ? error : appleOutOfReach();
+    });
+    await applyAccountEvent(db, event, clock.now());
     return {};
   });
 }
