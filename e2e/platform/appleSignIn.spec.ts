@@ -5,7 +5,8 @@ import { test } from './adapterPage';
 const APPLE = 'https://appleid.cdn-apple.com/**';
 const settings = { servicesId: 'app.quickpoll.web', redirectUri: 'https://quickpoll.example/app/' };
 
-const signIn = (page: Page) => page.evaluate(apple => adapters.appleSignIn.signIn('raw-nonce', apple), settings);
+const signIn = (page: Page) =>
+  page.evaluate(async apple => (await adapters.prepareSignIn('raw-nonce', apple))(), settings);
 
 /** Answers in place of Apple, so the request never leaves the browser. */
 const serveScript = (page: Page, signInBody: string) =>
@@ -18,7 +19,7 @@ const serveScript = (page: Page, signInBody: string) =>
 
 test("hands Apple's script the hashed nonce, also after the script failed to load once", async ({ page }) => {
   await page.route(APPLE, route => route.abort());
-  expect(await signIn(page)).toEqual({ kind: 'failed' });
+  await expect(signIn(page)).rejects.toThrow('did not load');
 
   await serveScript(
     page,

@@ -44,17 +44,41 @@ export function storePurchase(platform: 'ios' | 'android', changes: Partial<Nitr
 }
 
 export function fakeStore(platform: 'ios' | 'android') {
-  return fake<RnIap>()({
+  const updates: { tell(purchase: NitroPurchase): void; seesRepeats: boolean }[] = [];
+  const errors = new Set<Parameters<RnIap['addPurchaseErrorListener']>[0]>();
+  const delivered = new Set<string>();
+  let closeSheet = () => {};
+
+  const native = fake<RnIap>()({
     initConnection: async () => true,
     fetchProducts: async () => [product(platform)],
-    requestPurchase: async () => null,
+    requestPurchase: () => new Promise(resolve => (closeSheet = () => resolve([]))),
     finishTransaction: async () => true,
     getAvailablePurchases: async () => [],
     getPendingTransactionsIOS: async () => [],
     syncIOS: async () => true,
-    addPurchaseUpdatedListener: () => 1,
-    removePurchaseUpdatedListener() {},
-    addPurchaseErrorListener() {},
-    removePurchaseErrorListener() {},
+    addPurchaseUpdatedListener: (tell, options) =>
+      updates.push({ tell, seesRepeats: platform === 'android' || options?.dedupeTransactionIOS === false }),
+    removePurchaseUpdatedListener: token => void delete updates[token - 1],
+    addPurchaseErrorListener: listener => void errors.add(listener),
+    removePurchaseErrorListener: listener => void errors.delete(listener),
   });
+
+  return {
+    ...native,
+    /** The store hands over a purchase. On iOS a transaction reaches an ordinary listener only once. */
+    deliver(changes: Partial<NitroPurchase> = {}) {
+      const purchase = storePurchase(platform, changes);
+      const isRepeat = delivered.has(purchase.id);
+      if (purchase.purchaseState === 'purchased') delivered.add(purchase.id);
+      updates.filter(({ seesRepeats }) => seesRepeats || !isRepeat).forEach(({ tell }) => tell(purchase));
+      closeSheet();
+    },
+    refuse(code: string) {
+      [...errors].forEach(tell => tell({ code, message: code, responseCode: -1 }));
+      closeSheet();
+    },
+    /** The sheet closes, and no listener hears why. */
+    closeSheet: () => closeSheet(),
+  };
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { SystemAppleButton } from '../../utils/platform/appleSignIn/systemButton';
+import { SystemAppleButton } from '../../utils/platform/appleSignIn';
 import { radius, useIsDark } from '../../utils/theme';
 import { Tappable } from '../ui/Tappable';
 

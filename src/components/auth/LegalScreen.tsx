@@ -1,16 +1,61 @@
-import type { ReactElement } from 'react';
-import { pageUrl } from '../../utils/links/pages';
-import type { LegalPage, ScreenProps } from '../navigation/routes';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { useState, type ReactElement } from 'react';
+import { Linking, StyleSheet } from 'react-native';
+import { destinationOfLink } from '../../utils/links/destination';
+import { SERVER_ADDRESS } from '../../utils/platform/serverAddress';
+import { destinations } from '../../utils/stores/destinations';
+import { attempt } from '../../utils/stores/notices';
+import { space } from '../../utils/theme';
+import type { ScreenProps } from '../navigation/routes';
+import { Button } from '../ui/Button';
 import { SheetScreen } from '../ui/Sheet';
 import { WebPage } from './WebPage';
 
-const TITLES: Record<LegalPage, string> = { terms: 'Terms', privacy: 'Privacy', support: 'Support' };
+/** The only addresses that the sheet loads. Anything else could be the browser app, inside the app. */
+const TITLES = {
+  terms: 'Terms',
+  privacy: 'Privacy',
+  support: 'Support',
+  'child-safety': 'Child safety',
+  'delete-account': 'Deleting your account',
+};
 
-export function LegalScreen({ route }: ScreenProps<'Legal'>): ReactElement {
-  const { page } = route.params;
+type Page = keyof typeof TITLES;
+
+const PAGES = Object.keys(TITLES) as Page[];
+const urlOf = (page: Page): string => `${SERVER_ADDRESS}/${page}`;
+
+export function LegalScreen({ route, navigation }: ScreenProps<'Legal'>): ReactElement {
+  // In a browser the first page comes from the address, which can say anything.
+  const first = PAGES.includes(route.params.page) ? route.params.page : 'terms';
+  const [trail, setTrail] = useState<Page[]>([]);
+  const [page = first, previous] = [...trail, first];
+  const back = previous && ((): void => setTrail(trail.slice(1)));
+
+  function follow(url: string): void {
+    const next = PAGES.find(candidate => urlOf(candidate) === url);
+    if (next) return setTrail(next === page ? trail : [next, ...trail]);
+    const destination = url.startsWith(`${SERVER_ADDRESS}/`) && destinationOfLink(url);
+    if (!destination) return void attempt(() => Linking.openURL(url));
+    navigation.goBack();
+    destinations.open(destination);
+  }
+
   return (
     <SheetScreen title={TITLES[page]} tall>
-      <WebPage url={pageUrl(page)} title={TITLES[page]} />
+      {previous && back && (
+        <Button
+          label={`Back to ${TITLES[previous]}`}
+          icon={ArrowLeft}
+          variant="quiet"
+          small
+          onPress={back}
+          style={styles.back}
+        />
+      )}
+      <WebPage key={page} url={urlOf(page)} title={TITLES[page]} onLink={follow} onBack={back} />
     </SheetScreen>
   );
 }
+
+const styles = StyleSheet.create({ back: { alignSelf: 'flex-start', marginHorizontal: space.sm } });

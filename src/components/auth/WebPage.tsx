@@ -1,20 +1,41 @@
-import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { ActivityIndicator, BackHandler, StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
-import { SERVER_ADDRESS } from '../../utils/platform/serverAddress';
 import { useColors } from '../../utils/theme';
 import { ErrorState } from '../ui/ErrorState';
 
-export function WebPage({ url, title }: { url: string; title: string }): ReactElement {
+interface Props {
+  url: string;
+  title: string;
+  /** Gets every link that is tapped. The view itself never leaves its page. */
+  onLink(url: string): void;
+  /** Takes Android's Back, which otherwise closes the sheet. */
+  onBack?(): void;
+}
+
+export function WebPage({ url, title, onLink, onBack }: Props): ReactElement {
   const { ground, accent } = useColors();
   const [failed, setFailed] = useState(false);
+  useEffect(() => {
+    if (!onBack) return;
+    const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => backButton.remove();
+  }, [onBack]);
+
   if (failed) return <ErrorState message="Check your connection and try again." onRetry={() => setFailed(false)} />;
   return (
     <WebView
       source={{ uri: url }}
       accessibilityLabel={title}
-      // Any other address, such as a mail link, opens outside the app.
-      originWhitelist={[SERVER_ADDRESS]}
+      // The library would first ask if a mail link can be opened, which Android denies to an app that declares no queries.
+      originWhitelist={['*']}
+      onShouldStartLoadWithRequest={request => {
+        if (request.url !== url) onLink(request.url);
+        return request.url === url;
+      }}
       startInLoadingState
       renderLoading={() => <ActivityIndicator color={accent} style={StyleSheet.absoluteFill} />}
       onError={() => setFailed(true)}

@@ -1,5 +1,34 @@
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
-export function WebPage({ url, title }: { url: string; title: string }): ReactElement {
-  return <iframe src={url} title={title} style={{ flex: 1, border: 0 }} />;
+interface Props {
+  url: string;
+  title: string;
+  onLink(url: string): void;
+  /** For Android's Back. A browser's own Back closes the sheet. */
+  onBack?(): void;
+}
+
+/** The page has this app's origin, so its links can be caught before the frame follows them. */
+export function WebPage({ url, title, onLink }: Props): ReactElement {
+  const [page, setPage] = useState<Document | null>(null);
+  const catchLink = useEffectEvent((event: MouseEvent) => {
+    const link = (event.target as Element).closest('a');
+    if (!link) return;
+    event.preventDefault();
+    onLink(link.href);
+  });
+  useEffect(() => {
+    page?.addEventListener('click', catchLink);
+    return () => page?.removeEventListener('click', catchLink);
+  }, [page]);
+
+  return (
+    <iframe
+      src={url}
+      title={title}
+      onLoad={event => setPage(event.currentTarget.contentDocument)}
+      // Until its links are caught, a tap must not reach them.
+      style={{ flex: 1, border: 0, pointerEvents: page ? 'auto' : 'none' }}
+    />
+  );
 }

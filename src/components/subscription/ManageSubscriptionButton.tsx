@@ -1,12 +1,18 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
-import { manageSubscriptionUrl } from '../../utils/platform/billing/manageSubscriptionUrl';
+import { PRODUCT_ID } from '../../../domain/plans';
 import type { StorePlatform } from '../../utils/platform/billing/types';
 import { attempt } from '../../utils/stores/notices';
 import { Button } from '../ui/Button';
 
+const STORE_PAGES: Record<StorePlatform, string> = {
+  ios: 'https://apps.apple.com/account/subscriptions',
+  android: `https://play.google.com/store/account/subscriptions?sku=${PRODUCT_ID}&package=app.quickpoll`,
+};
+
+/** Takes the store that sold the subscription, which need not be this device's. */
 export function ManageSubscriptionButton({ platform }: { platform: StorePlatform }): ReactElement {
-  const open = (): Promise<boolean> => attempt(() => Linking.openURL(manageSubscriptionUrl(platform)));
+  const open = (): Promise<boolean> => attempt(() => Linking.openURL(STORE_PAGES[platform]));
   return <Button label="Manage subscription" icon={ExternalLink} variant="secondary" onPress={open} />;
 }

@@ -15,7 +15,7 @@ import { ProBanner } from './ProBanner';
 
 /** What Pro gives and costs, with all that the stores want a paywall to say. */
 export const Offer = observer(function Offer({ reason }: { reason?: PaywallReason }) {
-  const { product, busy, outcome } = subscription;
+  const { product, busy, outcome, isSettling } = subscription;
   useEffect(() => void subscription.loadProduct(), []);
   const hasStore = product?.kind !== 'unsupported';
   return (
@@ -42,7 +42,7 @@ export const Offer = observer(function Offer({ reason }: { reason?: PaywallReaso
           )}
         </Notice>
       )}
-      {hasStore && (
+      {hasStore && !isSettling && (
         <Button
           label="Subscribe"
           busy={busy === 'subscribing'}

@@ -3,7 +3,6 @@ import { launchApp, press, wait } from '../../../jest/app/launchApp';
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { aMember } from '../../../jest/app/samples';
-import { storePurchase } from '../../../jest/fakes/store';
 import { phone } from '../../../jest/phone';
 import { destinations } from '../../utils/stores/destinations';
 
@@ -13,8 +12,8 @@ const pro = aMember({
   subscription: { platform: 'ios', willRenew: true },
 });
 
-async function openPaywall() {
-  await launchApp({ routes: { 'POST /subscription/verify': () => pro } });
+async function openPaywall(verified: () => object = () => pro) {
+  await launchApp({ routes: { 'POST /subscription/verify': verified } });
   await act(() => destinations.open({ screen: 'Paywall', reason: 'voters' }));
   await wait();
 }
@@ -23,15 +22,13 @@ test("a cancelled purchase stays on the paywall with the store's price, and a fi
   const { RnIap } = phone();
   await openPaywall();
   await press('Subscribe');
-  await act(() =>
-    RnIap.addPurchaseErrorListener.mock.lastCall![0]({ code: 'user-cancelled', message: '', responseCode: -1 }),
-  );
+  await act(() => RnIap.refuse('user-cancelled'));
   await wait();
   expect(screen.getByText('$2.99 a month')).toBeOnTheScreen();
   expect(screen.queryByRole('alert')).toBeNull();
 
   await press('Subscribe');
-  await act(() => RnIap.addPurchaseUpdatedListener.mock.calls.forEach(([tell]) => tell(storePurchase('ios'))));
+  await act(() => RnIap.deliver());
   await wait(1000);
   expect(screen.queryByText('$2.99 a month')).toBeNull();
   expect(screen.getByText("You're Pro. Enjoy!")).toBeOnTheScreen();
@@ -52,4 +49,27 @@ test('a subscriber sees the renewal date and can manage the subscription', async
   expect(screen.getByText(/^Renews on February 1\d, 2099\.$/)).toBeOnTheScreen();
   await press('Manage subscription');
   expect(Linking.openURL).toHaveBeenCalledWith('https://apps.apple.com/account/subscriptions');
+});
+
+test('an unconfirmed purchase is still said to be safe when the paywall is reopened, with no second Subscribe', async () => {
+  await openPaywall(() => ({ error: 'unavailable', message: 'Down.' }));
+  await press('Subscribe');
+  await act(() => phone().RnIap.deliver());
+  await wait();
+  await press('Close');
+  await act(() => destinations.open({ screen: 'Paywall' }));
+  await wait();
+  expect(screen.getByText(/^Your purchase is safe/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull();
+  expect(screen.getByRole('button', { name: 'Restore' })).toBeEnabled();
+});
+
+test.each([
+  [null, /^Paid until February 1\d, 2099\. The store shows whether it renews\.$/],
+  [false, /^Ends on February 1\d, 2099\.$/],
+])('a subscription whose renewal is %s is not said to renew', async (willRenew, words) => {
+  await launchApp({ me: { ...pro, subscription: { platform: 'ios', willRenew } } });
+  await press('Profile', 'tab');
+  await press('Pro member');
+  expect(screen.getByText(words)).toBeOnTheScreen();
 });

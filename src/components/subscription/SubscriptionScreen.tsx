@@ -13,7 +13,10 @@ import { useLeaveOnceSubscribed } from './useLeaveOnceSubscribed';
 
 function renewalOf({ proExpiresAt, subscription }: Me): string {
   if (!proExpiresAt) return 'Your subscription is active.';
-  return `${subscription?.willRenew ? 'Renews' : 'Ends'} on ${formatDate(proExpiresAt)}.`;
+  const date = formatDate(proExpiresAt);
+  const willRenew = subscription?.willRenew ?? null;
+  if (willRenew === null) return `Paid until ${date}. The store shows whether it renews.`;
+  return `${willRenew ? 'Renews' : 'Ends'} on ${date}.`;
 }
 
 export const SubscriptionScreen = observer(function SubscriptionScreen() {

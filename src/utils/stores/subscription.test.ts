@@ -10,7 +10,7 @@ const pro = () => aMember({ isPro: true, proExpiresAt: inMinutes(600) });
 async function buy({ subscription, phone }: any, changes = {}) {
   void subscription.subscribe();
   await pass();
-  phone.RnIap.addPurchaseUpdatedListener.mock.lastCall[0](storePurchase('ios', changes));
+  phone.RnIap.deliver(changes);
   await pass();
 }
 
@@ -53,7 +53,9 @@ test('a pending purchase waits, and counts when it goes through', async () => {
     expect.stringMatching(/waiting/),
     false,
   ]);
-  stores.phone.RnIap.addPurchaseUpdatedListener.mock.lastCall[0](storePurchase('ios', { id: '2', transactionId: '2' }));
+  await stores.subscription.loadProduct();
+  expect(stores.subscription.outcome.message).toMatch(/waiting/);
+  stores.phone.RnIap.deliver();
   await pass();
   expect(stores.session.isPro).toBe(true);
 });
@@ -76,9 +78,61 @@ test('Restore tells of no subscription, of one that another account has, and of 
 
 test('an expired App Store purchase is refused once, and finished so that it does not replay', async () => {
   const { session, phone } = await launchStores({
-    routes: { [VERIFY]: () => refusal('invalid') },
+    routes: { [VERIFY]: () => refusal('invalid', { reason: 'ended' }) },
     prepare: ({ RnIap }) => RnIap.getPendingTransactionsIOS.mockResolvedValue([storePurchase('ios')]),
   });
   expect(session.isPro).toBe(false);
   expect(phone.RnIap.finishTransaction).toHaveBeenCalledTimes(1);
+});
+
+test('a purchase that the server refuses for any other reason stays unfinished, and is sent again', async () => {
+  const stores = await launchStores({ routes: { [VERIFY]: () => refusal('invalid') } });
+  await buy(stores);
+  expect(stores.phone.RnIap.finishTransaction).not.toHaveBeenCalled();
+  expect(stores.subscription.isSettling).toBe(true);
+
+  network.routes[VERIFY] = network.routes['GET /me'] = pro;
+  await pass(300_000);
+  expect([stores.session.isPro, stores.subscription.isSettling]).toEqual([true, false]);
+  expect(stores.phone.RnIap.finishTransaction).toHaveBeenCalledTimes(1);
+});
+
+test("a purchase confirmed after a sign-out stays unfinished, for its buyer's next sign-in", async () => {
+  const verify = held();
+  const stores = await launchStores({ routes: { [VERIFY]: verify.handler } });
+  await buy(stores);
+  stores.session.signOut();
+  await verify.answer(pro());
+  expect([stores.session.me, stores.subscription.isSettling]).toEqual([null, false]);
+  expect(stores.phone.RnIap.finishTransaction).not.toHaveBeenCalled();
+});
+
+describe('when the server has missed a renewal', () => {
+  const DAY = 24 * 60;
+  const renewed = () => aMember({ isPro: true, proExpiresAt: inMinutes(31 * DAY) });
+  const launchWith = (me: object) =>
+    launchStores({
+      me: aMember(me),
+      routes: { [VERIFY]: () => (network.routes['GET /me'] = renewed)() },
+      prepare: ({ RnIap }) => RnIap.getAvailablePurchases.mockResolvedValue([storePurchase('ios')]),
+    });
+
+  test("a lapsed subscriber's app sends the store's receipt unasked, with no password prompt", async () => {
+    const { session, phone } = await launchWith({ isPro: false, proExpiresAt: inMinutes(-5) });
+    expect(session.isPro).toBe(true);
+    expect(network.bodiesSentTo(VERIFY)).toHaveLength(1);
+    expect(phone.RnIap.syncIOS).not.toHaveBeenCalled();
+  });
+
+  test('an open app sends it on the last day, and no sooner', async () => {
+    const { session } = await launchWith({ isPro: true, proExpiresAt: inMinutes(DAY + 1) });
+    expect(network.bodiesSentTo(VERIFY)).toEqual([]);
+    await pass(61_000);
+    expect(Date.parse(session.me.proExpiresAt)).toBeGreaterThan(Date.parse(inMinutes(30 * DAY)));
+  });
+
+  test('someone who never subscribed sends nothing', async () => {
+    await launchWith({});
+    expect(network.bodiesSentTo(VERIFY)).toEqual([]);
+  });
 });

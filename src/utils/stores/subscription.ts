@@ -1,10 +1,11 @@
-import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
+import { AppState } from 'react-native';
 import { api } from '../api/client';
+import { clock } from '../api/clock';
 import { hasCode, isTransient, messageOf } from '../api/errors';
 import { loadStandIns } from '../api/standIns';
 import { billing } from '../platform/billing';
-import type { Billing, ProductResult, StorePurchase } from '../platform/billing/types';
-import { reportError } from '../platform/errorReports';
+import type { ProductResult, Store, StorePurchase } from '../platform/billing/types';
 import { appConfig } from './appConfig';
 import { session } from './session';
 
@@ -13,14 +14,22 @@ export interface Outcome {
   tone: 'info' | 'error';
 }
 
-const RETRY_MS = 30_000;
+/** The store is asked for its latest receipt from this long before Pro would lapse. Apple renews within that day. */
+const RENEWAL_WINDOW_MS = 24 * 3600_000;
+const RETRY_MS = { unconfirmed: 30_000, refused: 300_000 };
 
 const OUTCOMES = {
-  pending: { tone: 'info', message: 'Your purchase is waiting for approval. Pro starts as soon as it goes through.' },
+  confirming: { tone: 'info', message: 'Confirming your purchase…' },
   unconfirmed: {
     tone: 'info',
     message: "Your purchase is safe, but we couldn't confirm it yet. We'll keep trying, or you can tap Restore.",
   },
+  refused: {
+    tone: 'error',
+    message: "We couldn't confirm your purchase, and will keep trying. If this lasts, write to Support in Settings.",
+  },
+  pending: { tone: 'info', message: 'Your purchase is waiting for approval. Pro starts as soon as it goes through.' },
+  ended: { tone: 'info', message: 'Your last subscription has ended. Tap Subscribe to start a new one.' },
   nothing: { tone: 'info', message: 'No active subscription was found for this store account.' },
   unreachable: { tone: 'error', message: "Can't reach the store. Check your connection and try again." },
   failed: { tone: 'error', message: "The store couldn't complete the purchase. Try again." },
@@ -28,9 +37,16 @@ const OUTCOMES = {
   cancelled: null,
 } as const satisfies Record<string, Outcome | null>;
 
-async function store(): Promise<Billing> {
+async function store(): Promise<Store> {
   const { mode } = await appConfig.require();
   return (mode === 'local' && (await loadStandIns())?.testStore) || billing;
+}
+
+/** Changes as a subscription nears its end and again as it lapses. Null while there is nothing to ask the store. */
+function renewalStage(): string | null {
+  const endsAt = session.me?.proExpiresAt;
+  if (!endsAt || !clock.hasPassed(new Date(Date.parse(endsAt) - RENEWAL_WINDOW_MS).toISOString())) return null;
+  return `${endsAt} ${clock.hasPassed(endsAt) ? 'lapsed' : 'near'}`;
 }
 
 class Subscription {
@@ -38,28 +54,50 @@ class Subscription {
   product: ProductResult | null = null;
   busy: 'subscribing' | 'restoring' | null = null;
   /** Why the last try did not end in a subscription. */
-  outcome: Outcome | null = null;
+  private lastOutcome: Outcome | null = null;
+  /** Purchases that are paid for and that the server has yet to rule on, by receipt. */
+  private readonly unsettled = new Map<string, Outcome>();
   private readonly retries = new Map<string, ReturnType<typeof setTimeout>>();
 
   constructor() {
-    makeAutoObservable<this, 'retries'>(
+    makeAutoObservable<this, 'lastOutcome' | 'retries'>(
       this,
-      { product: observableRef, outcome: observableRef, retries: false },
+      { product: observableRef, lastOutcome: observableRef, retries: false },
       { autoBind: true },
     );
   }
 
+  /** While true, Subscribe is not offered: the user has already paid. */
+  get isSettling(): boolean {
+    return this.unsettled.size > 0;
+  }
+
+  get outcome(): Outcome | null {
+    const [unsettled] = this.unsettled.values();
+    const storeTrouble = this.product && this.product.kind !== 'found' ? OUTCOMES[this.product.kind] : null;
+    return unsettled ?? this.lastOutcome ?? storeTrouble;
+  }
+
+  /** Settles what was bought outside the paywall, and makes up for a renewal notice that the server missed. */
+  start(): () => void {
+    const appState = AppState.addEventListener('change', state => state === 'active' && this.sendRenewal());
+    const stops = [
+      billing.onUnfinished(this.verify),
+      reaction(renewalStage, this.sendRenewal, { fireImmediately: true }),
+      () => appState.remove(),
+    ];
+    return () => stops.forEach(stop => stop());
+  }
+
   async loadProduct(): Promise<void> {
     if (this.product?.kind !== 'found') this.product = null;
-    this.outcome = null;
+    // A purchase that awaits approval still does. The store never says that it was declined, so Subscribe stays.
+    if (this.lastOutcome !== OUTCOMES.pending) this.lastOutcome = null;
     const product = await store().then(
       found => found.product(),
       (): ProductResult => ({ kind: 'unreachable' }),
     );
-    runInAction(() => {
-      this.product = product;
-      if (product.kind !== 'found') this.outcome = OUTCOMES[product.kind];
-    });
+    runInAction(() => (this.product = product));
   }
 
   subscribe(): Promise<void> {
@@ -77,24 +115,60 @@ class Subscription {
   /** Verifies, then finishes. Until it is finished the store keeps offering the purchase, so none is lost. */
   async verify(purchase: StorePurchase): Promise<Outcome | null> {
     const { platform, receipt } = purchase;
-    clearTimeout(this.retries.get(receipt));
-    try {
-      session.acceptWrite(await api('POST /subscription/verify', { body: { platform, receipt } }));
-    } catch (error) {
-      // An expired or refunded App Store purchase would replay for ever. On Play, finishing would acknowledge it.
-      if (hasCode(error, 'invalid') && platform === 'ios') await purchase.finish().catch(reportError);
-      if (!isTransient(error)) return { tone: 'error', message: messageOf(error) };
-      this.retries.set(receipt, setTimeout(this.verify, RETRY_MS, purchase));
-      return OUTCOMES.unconfirmed;
+    const userId = session.me?.id;
+    if (!this.unsettled.has(receipt)) this.unsettled.set(receipt, OUTCOMES.confirming);
+    const answer = await api('POST /subscription/verify', { body: { platform, receipt } }).then(
+      me => ({ me, error: null }),
+      (error: unknown) => ({ me: null, error }),
+    );
+    if (session.me?.id !== userId) return null;
+
+    if (answer.me) {
+      session.acceptWrite(answer.me);
+      this.settle(receipt);
+      await purchase.finish();
+      return session.isPro ? null : OUTCOMES.nothing;
     }
-    await purchase.finish().catch(reportError);
-    return session.isPro ? null : OUTCOMES.nothing;
+    const { error } = answer;
+    if (hasCode(error, 'invalid') && error.reason === 'ended') {
+      this.settle(receipt);
+      // The App Store would replay it for ever. On Play, finishing would acknowledge it.
+      if (platform === 'ios') await purchase.finish();
+      return OUTCOMES.ended;
+    }
+    if (hasCode(error, 'receipt_in_use')) {
+      this.settle(receipt);
+      return { tone: 'error', message: messageOf(error) };
+    }
+    this.retryLater(purchase, isTransient(error) ? 'unconfirmed' : 'refused');
+    return null;
   }
 
   reset(): void {
-    this.busy = this.outcome = null;
-    this.retries.forEach(timer => clearTimeout(timer));
-    this.retries.clear();
+    this.busy = this.lastOutcome = null;
+    [...this.unsettled.keys()].forEach(this.settle);
+  }
+
+  private settle(receipt: string): void {
+    clearTimeout(this.retries.get(receipt));
+    this.retries.delete(receipt);
+    this.unsettled.delete(receipt);
+    if (this.lastOutcome === OUTCOMES.pending) this.lastOutcome = null;
+  }
+
+  private retryLater(purchase: StorePurchase, why: keyof typeof RETRY_MS): void {
+    clearTimeout(this.retries.get(purchase.receipt));
+    this.retries.set(purchase.receipt, setTimeout(this.verify, RETRY_MS[why], purchase));
+    this.unsettled.set(purchase.receipt, OUTCOMES[why]);
+  }
+
+  /** With the store out of reach, this waits for the app's next return to the front. */
+  private sendRenewal(): void {
+    if (!renewalStage() || this.busy) return;
+    billing.owned().then(
+      purchases => purchases.forEach(purchase => void this.verify(purchase)),
+      () => {},
+    );
   }
 
   private async restoreFromStore(): Promise<Outcome | null> {
@@ -108,11 +182,11 @@ class Subscription {
   private async run(busy: 'subscribing' | 'restoring', step: () => Promise<Outcome | null>): Promise<void> {
     if (this.busy) return;
     this.busy = busy;
-    this.outcome = null;
+    this.lastOutcome = null;
     const outcome = await step().catch((error): Outcome => ({ tone: 'error', message: messageOf(error) }));
     runInAction(() => {
       this.busy = null;
-      this.outcome = outcome;
+      this.lastOutcome = outcome;
     });
   }
 }

@@ -2,7 +2,7 @@ import { nativeError } from '../../../../jest/fakes/fake';
 import { startPhone } from '../../../../jest/phone';
 
 const apple = { servicesId: 'app.quickpoll.web', redirectUri: 'https://quickpoll.example/app/' };
-const signIn = () => (require('.') as typeof import('.')).appleSignIn.signIn('raw-nonce', apple);
+const signIn = async () => (await (require('.') as typeof import('.')).prepareSignIn('raw-nonce', apple))();
 const signedIn = { kind: 'signedIn', identityToken: 'identity-token', authorizationCode: 'code', name: 'Sam Lee' };
 
 beforeEach(() => jest.spyOn(console, 'warn').mockImplementation());

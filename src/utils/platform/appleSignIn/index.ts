@@ -1,11 +1,14 @@
 import { appleAuth, appleAuthAndroid } from '@invertase/react-native-apple-authentication';
 import { Platform } from 'react-native';
+import type { AppConfig } from '../../../../domain/wire/service';
 import { errorCode } from '../errorCode';
 import { reportError } from '../errorReports';
-import { toResult } from './toResult';
-import type { AppleSignIn } from './types';
+import { toResult, type AppleSignInResult, type PrepareSignIn } from './result';
 
-const signInWithSheet: AppleSignIn['signIn'] = async nonce => {
+/** Apple's own button, which exists on iOS only. */
+export { AppleButton as SystemAppleButton } from '@invertase/react-native-apple-authentication';
+
+async function signInWithSheet(nonce: string): Promise<AppleSignInResult> {
   const { identityToken, authorizationCode, fullName } = await appleAuth.performRequest({
     requestedOperation: appleAuth.Operation.LOGIN,
     // Apple leaves the name out unless it is asked for first.
@@ -13,9 +16,12 @@ const signInWithSheet: AppleSignIn['signIn'] = async nonce => {
     nonce,
   });
   return toResult(identityToken, authorizationCode, [fullName?.givenName, fullName?.familyName]);
-};
+}
 
-const signInWithWebView: AppleSignIn['signIn'] = async (nonce, { servicesId, redirectUri }) => {
+async function signInWithWebView(
+  nonce: string,
+  { servicesId, redirectUri }: AppConfig['apple'],
+): Promise<AppleSignInResult> {
   appleAuthAndroid.configure({
     clientId: servicesId,
     redirectUri,
@@ -25,7 +31,7 @@ const signInWithWebView: AppleSignIn['signIn'] = async (nonce, { servicesId, red
   });
   const { id_token, code, user } = await appleAuthAndroid.signIn();
   return toResult(id_token, code, [user?.name?.firstName, user?.name?.lastName]);
-};
+}
 
 function isCancel(error: unknown): boolean {
   if (Platform.OS === 'ios') return errorCode(error) === appleAuth.Error.CANCELED;
@@ -33,16 +39,16 @@ function isCancel(error: unknown): boolean {
   return error instanceof Error && error.message === appleAuthAndroid.Error.SIGNIN_CANCELLED;
 }
 
-export const appleSignIn: AppleSignIn = {
-  prepare() {},
+export const isBuiltInBrowser = false;
 
-  async signIn(nonce, apple) {
-    try {
-      return await (Platform.OS === 'ios' ? signInWithSheet : signInWithWebView)(nonce, apple);
-    } catch (error) {
-      if (isCancel(error)) return { kind: 'cancelled' };
-      reportError(error);
-      return { kind: 'failed' };
-    }
-  },
+export const prepareSignIn: PrepareSignIn = async (nonce, apple) => async () => {
+  try {
+    return await (Platform.OS === 'ios' ? signInWithSheet(nonce) : signInWithWebView(nonce, apple));
+  } catch (error) {
+    if (isCancel(error)) return { kind: 'cancelled' };
+    reportError(error);
+    return { kind: 'failed' };
+  }
 };
+
+export const appleSignIn = { prepare(): void {} };

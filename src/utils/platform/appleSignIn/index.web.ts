@@ -1,5 +1,4 @@
-import { toResult } from './toResult';
-import type { AppleSignIn } from './types';
+import { toResult, type PrepareSignIn } from './result';
 
 interface AppleScript {
   auth: {
@@ -37,21 +36,26 @@ async function sha256Hex(text: string): Promise<string> {
   return Array.from(new Uint8Array(digest), byte => byte.toString(16).padStart(2, '0')).join('');
 }
 
-export const appleSignIn: AppleSignIn = {
-  prepare() {
-    // The tap loads it again, and shows the failure then.
-    loadScript().catch(() => {});
-  },
+/** Chat and social apps name themselves in their built-in browsers, and Android marks any web view with "wv". */
+const BUILT_IN_BROWSERS = /FBAN|FBAV|FB_IAB|Instagram|Snapchat|MicroMessenger|\bLine\/|musical_ly|LinkedInApp|; wv\)/;
 
-  async signIn(nonce, { servicesId, redirectUri }) {
+/** Such a browser blocks Apple's window, or opens it with no way to answer the page. */
+export const isBuiltInBrowser = BUILT_IN_BROWSERS.test(navigator.userAgent);
+
+export const prepareSignIn: PrepareSignIn = async (nonce, { servicesId, redirectUri }) => {
+  // The phone library hashes the nonce; Apple's script passes it on as given.
+  const [{ auth }, hashed] = await Promise.all([loadScript(), sha256Hex(nonce)]);
+  return async () => {
     try {
-      // The phone library hashes the nonce; Apple's script passes it on as given.
-      const [{ auth }, hashed] = await Promise.all([loadScript(), sha256Hex(nonce)]);
       auth.init({ clientId: servicesId, redirectURI: redirectUri, scope: 'name email', nonce: hashed, usePopup: true });
       const { authorization, user } = await auth.signIn();
       return toResult(authorization.id_token, authorization.code, [user?.name?.firstName, user?.name?.lastName]);
     } catch (refusal) {
-      return { kind: CANCELS.includes((refusal as { error?: string }).error ?? '') ? 'cancelled' : 'failed' };
+      const { error = '' } = refusal as { error?: string };
+      if (error === 'popup_blocked_by_browser') return { kind: 'blocked' };
+      return { kind: CANCELS.includes(error) ? 'cancelled' : 'failed' };
     }
-  },
+  };
 };
+
+export const appleSignIn = { prepare(): void {} };

@@ -13,14 +13,14 @@ function start(os: 'ios' | 'android') {
   return {
     store,
     billing: (require('.') as typeof import('.')).billing,
-    deliver: (changes = {}) => store.addPurchaseUpdatedListener.mock.lastCall![0](storePurchase(os, changes)),
-    refuse: (code: ErrorCode) =>
-      store.addPurchaseErrorListener.mock.lastCall![0]({ code, message: code, responseCode: -1 }),
+    deliver: store.deliver,
+    refuse: store.refuse,
   };
 }
 
 // The library logs each error that it passes on.
 beforeEach(() => jest.spyOn(console, 'error').mockImplementation());
+afterEach(() => jest.useRealTimers());
 
 describe.each(['ios', 'android'] as const)('on %s', os => {
   test("gives the store's name and monthly price", async () => {
@@ -94,6 +94,32 @@ describe.each(['ios', 'android'] as const)('on %s', os => {
     expect(unfinished).not.toHaveBeenCalled();
     deliver();
     expect(unfinished.mock.calls).toMatchObject([[{ receipt: 'receipt' }]]);
+  });
+
+  test('a purchase that the store has delivered before settles a second Subscribe too', async () => {
+    const { billing, deliver } = start(os);
+    billing.onUnfinished(() => {});
+    deliver();
+    const buying = billing.purchase(USER_ID);
+    await settle();
+    deliver();
+    expect(await Promise.race([buying, settle()])).toMatchObject({ kind: 'purchased' });
+  });
+
+  test.each([
+    [[storePurchase(os)], 'purchased'],
+    [[], 'failed'],
+  ])('a sheet that closes without a word settles by what the account owns (%#)', async (owned, kind) => {
+    jest.useFakeTimers();
+    const { store, billing } = start(os);
+    store.getAvailablePurchases.mockResolvedValueOnce(owned);
+    const settled = jest.fn();
+    void billing.purchase(USER_ID).then(settled);
+    await jest.advanceTimersByTimeAsync(600_000);
+    expect(settled).not.toHaveBeenCalled();
+    store.closeSheet();
+    await jest.advanceTimersByTimeAsync(5000);
+    expect(settled.mock.calls).toMatchObject([[{ kind }]]);
   });
 
   test('offers at launch what was paid for and never finished', async () => {

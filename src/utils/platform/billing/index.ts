@@ -14,21 +14,41 @@ import { fetchStoreProduct } from './storeProduct';
 import { fromStoreError, paidPurchases } from './storeResults';
 import type { Billing, PurchaseResult } from './types';
 
+/** How long after the store's sheet has closed its outcome may still be on the way. */
+const OUTCOME_WAIT_MS = 5000;
+
 let isBuying = false;
 
-/** The outcome comes through the listeners; `requestPurchase` rejects only when the sheet cannot open. */
+/** For a sheet that closed without a word: what the store account owns by now tells how it went. */
+async function outcomeByOwnership(): Promise<PurchaseResult> {
+  const [purchase] = paidPurchases(await getAvailablePurchases());
+  return purchase ? { kind: 'purchased', purchase } : { kind: 'failed' };
+}
+
+/** The outcome comes through the listeners. `requestPurchase` resolves empty once the sheet has closed. */
 function buy(userId: string, offerToken: string | undefined): Promise<PurchaseResult> {
   const listeners: { remove(): void }[] = [];
+  let isSettled = false;
   isBuying = true;
   return new Promise<PurchaseResult>(resolve => {
+    const fail = (error: unknown): void => resolve(fromStoreError(error));
     listeners.push(
-      purchaseErrorListener(error => resolve(fromStoreError(error))),
-      purchaseUpdatedListener(update => {
-        const [purchase] = paidPurchases([update]);
-        if (purchase) resolve({ kind: 'purchased', purchase });
-        else resolve({ kind: update.purchaseState === 'pending' ? 'pending' : 'failed' });
-      }),
+      purchaseErrorListener(fail),
+      purchaseUpdatedListener(
+        update => {
+          const [purchase] = paidPurchases([update]);
+          if (purchase) resolve({ kind: 'purchased', purchase });
+          else resolve({ kind: update.purchaseState === 'pending' ? 'pending' : 'failed' });
+        },
+        // StoreKit answers with an unfinished transaction again, which the library would drop as already delivered.
+        { dedupeTransactionIOS: false },
+      ),
     );
+    const awaitOutcome = (): void => {
+      if (isSettled) return;
+      const timer = setTimeout(() => outcomeByOwnership().then(resolve, fail), OUTCOME_WAIT_MS);
+      listeners.push({ remove: () => clearTimeout(timer) });
+    };
     const subscriptionOffers = offerToken ? [{ sku: PRODUCT_ID, offerToken }] : [];
     requestPurchase({
       type: 'subs',
@@ -36,8 +56,9 @@ function buy(userId: string, offerToken: string | undefined): Promise<PurchaseRe
         apple: { sku: PRODUCT_ID, appAccountToken: userId },
         google: { skus: [PRODUCT_ID], obfuscatedAccountId: userId, subscriptionOffers },
       },
-    }).catch(error => resolve(fromStoreError(error)));
+    }).then(awaitOutcome, fail);
   }).finally(() => {
+    isSettled = true;
     isBuying = false;
     listeners.forEach(listener => listener.remove());
   });
@@ -69,6 +90,11 @@ export const billing: Billing = {
     } catch (error) {
       return { kind: fromStoreError(error).kind === 'cancelled' ? 'cancelled' : 'unreachable' };
     }
+  },
+
+  async owned() {
+    await initConnection();
+    return paidPurchases(await getAvailablePurchases());
   },
 
   onUnfinished(listener) {

@@ -6,5 +6,6 @@ export const billing: Billing = {
   product: unsupported,
   purchase: unsupported,
   restore: unsupported,
+  owned: async () => [],
   onUnfinished: () => () => {},
 };

@@ -16,11 +16,18 @@ export type PurchaseResult =
 export type RestoreResult =
   { kind: 'restored'; purchases: StorePurchase[] } | { kind: 'cancelled' | 'unreachable' | 'unsupported' };
 
-export interface Billing {
+/** What the paywall asks of a store. */
+export interface Store {
   /** The monthly product, with its price as the store words it. */
   product(): Promise<ProductResult>;
   purchase(userId: string): Promise<PurchaseResult>;
+  /** On an iPhone this may ask for the store account's password. */
   restore(): Promise<RestoreResult>;
+}
+
+export interface Billing extends Store {
+  /** The subscriptions that are in force for the device's store account, read without asking the user anything. */
+  owned(): Promise<StorePurchase[]>;
   /** Purchases that no `purchase` call waits for: unfinished ones at launch, and pending ones that went through. */
   onUnfinished(listener: (purchase: StorePurchase) => void): () => void;
 }
