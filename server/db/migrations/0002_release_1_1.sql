@@ -9,6 +9,7 @@ CREATE TABLE "changes" (
 --> statement-breakpoint
 ALTER TABLE "polls" DROP CONSTRAINT "polls_option_a";--> statement-breakpoint
 ALTER TABLE "polls" DROP CONSTRAINT "polls_option_b";--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD COLUMN "recheck_at" timestamp (3) with time zone DEFAULT now();--> statement-breakpoint
 ALTER TABLE "photos" ADD COLUMN "width" integer;--> statement-breakpoint
 ALTER TABLE "photos" ADD COLUMN "height" integer;--> statement-breakpoint
 ALTER TABLE "blocks" ADD COLUMN "upheld_at" timestamp (3) with time zone;--> statement-breakpoint
@@ -18,6 +19,7 @@ ALTER TABLE "reports" ADD COLUMN "by_block" boolean DEFAULT false NOT NULL;--> s
 ALTER TABLE "polls" ADD COLUMN "decision" text;--> statement-breakpoint
 ALTER TABLE "polls" ADD COLUMN "removal" text;--> statement-breakpoint
 CREATE INDEX "changes_by_transaction" ON "changes" USING btree ("xid");--> statement-breakpoint
+CREATE INDEX "subscriptions_to_recheck" ON "subscriptions" USING btree ("recheck_at") WHERE "subscriptions"."recheck_at" is not null;--> statement-breakpoint
 CREATE INDEX "polls_public_open" ON "polls" USING btree ("created_at","id") WHERE "polls"."audience" = 'public' and "polls"."status" = 'open' and "polls"."daily_date" is null;--> statement-breakpoint
 CREATE INDEX "polls_friends_open" ON "polls" USING btree ("author_id","created_at","id") WHERE "polls"."audience" = 'friends' and "polls"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "polls_ended_by_author" ON "polls" USING btree ("author_id","created_at","id") WHERE ("polls"."status" = 'closed' or "polls"."removal" is not null);--> statement-breakpoint
