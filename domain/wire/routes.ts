@@ -1,7 +1,9 @@
 import type { z } from 'zod';
 import { accountRoutes } from './accounts';
+import { activityRoutes } from './activity';
 import { billingRoutes } from './billing';
 import { friendRoutes } from './friends';
+import { invitationRoutes } from './invitations';
 import { mediaRoutes } from './media';
 import { pollRoutes } from './polls';
 import { safetyRoutes } from './safety';
@@ -32,6 +34,8 @@ export const ROUTES = {
   ...pollRoutes,
   ...mediaRoutes,
   ...friendRoutes,
+  ...invitationRoutes,
+  ...activityRoutes,
   ...safetyRoutes,
   ...billingRoutes,
 } as const satisfies Record<string, RouteContract>;

@@ -1,6 +1,8 @@
-import { and, inArray, lte, type SQL } from 'drizzle-orm';
+import { and, inArray, lte, min, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import type { Clock } from '../core/clock';
 import type { Db } from '../db/database';
+import type { Job } from './jobs';
 
 interface Queue {
   key: PgColumn;
@@ -22,4 +24,30 @@ export function takeDue(db: Db, now: Date, { key, dueAt, limit, only }: Queue): 
     .limit(limit)
     .for('update', { skipLocked: true });
   return inArray(key, due);
+}
+
+/** When the first of a queue's rows is or was due, or null if it has none. */
+export async function earliest(db: Db, dueAt: PgColumn, only?: SQL): Promise<Date | null> {
+  const [first] = await db
+    .select({ dueAt: min(dueAt) })
+    .from(dueAt.table)
+    .where(only);
+  return first?.dueAt as Date | null;
+}
+
+/** For a job that works in a transaction, and opens none until a row is due. */
+export function whenDue(
+  db: Db,
+  clock: Clock,
+  { dueAt, only }: Pick<Queue, 'dueAt' | 'only'>,
+  work: (tx: Db, now: Date) => Promise<boolean>,
+): Pick<Job, 'run' | 'oldestDue'> {
+  const oldestDue = (): Promise<Date | null> => earliest(db, dueAt, only);
+  return {
+    oldestDue,
+    async run() {
+      const first = await oldestDue();
+      return first !== null && first <= clock.now() && db.transaction(tx => work(tx, clock.now()));
+    },
+  };
 }

@@ -3,7 +3,7 @@ import { startFcmStandIn } from '../../local/standIns/fcm';
 import { startGoogleStandIn } from '../../local/standIns/google';
 import { createFcm } from './fcm';
 import type { Push } from './message';
-import { outcomeOfResponse } from './outcome';
+import { outcomeOfAnswer } from './outcome';
 
 const PUSH: Push = {
   token: 'phone',
@@ -34,19 +34,34 @@ test('a push carries its channel, time to live and collapse id for both platform
 });
 
 test('simultaneous sends share one access token, which is replaced once FCM refuses it', async () => {
-  const { fcm, google } = await start();
+  const { fcm, google, standIn } = await start();
   await Promise.all(Array.from({ length: 10 }, () => fcm.send(PUSH)));
   expect(google.tokensIssued()).toBe(1);
 
   google.revokeTokens();
-  expect(await fcm.send(PUSH)).toMatchObject({ fate: 'notAccepted', reason: 'FCM answered 401 UNAUTHENTICATED' });
   expect(await fcm.send(PUSH)).toEqual({ fate: 'accepted' });
+  expect(google.tokensIssued()).toBe(2);
+  expect(standIn.pushes()).toHaveLength(11);
+});
+
+test("a good access token is kept when Apple refuses Firebase's key", async () => {
+  const { fcm, google, standIn } = await start();
+  standIn.refuse('phone', 'THIRD_PARTY_AUTH_ERROR');
+  expect(await fcm.send(PUSH)).toMatchObject({ fate: 'refused', reason: 'FCM answered 401 THIRD_PARTY_AUTH_ERROR' });
+  expect(await fcm.send({ ...PUSH, token: 'other' })).toEqual({ fate: 'accepted' });
+  expect([standIn.refusals('phone'), google.tokensIssued()]).toEqual([1, 1]);
+});
+
+test('a push with no time to live is stored by neither Google nor Apple', async () => {
+  const { fcm, standIn } = await start();
+  await fcm.send({ ...PUSH, ttlSeconds: 0 });
+  expect(standIn.messages()).toMatchObject([{ android: { ttl: '0s' }, apns: { headers: { 'apns-expiration': '0' } } }]);
 });
 
 describe('how a send ends', () => {
   test('an unregistered token is rejected, but a bad message is not blamed on its token', async () => {
     const { fcm, standIn } = await start();
-    expect(await fcm.send({ ...PUSH, body: 'x'.repeat(5000) })).toMatchObject({ fate: 'notAccepted' });
+    expect(await fcm.send({ ...PUSH, body: 'x'.repeat(5000) })).toMatchObject({ fate: 'refused' });
     standIn.unregister('phone');
     expect(await fcm.send(PUSH)).toEqual({ fate: 'tokenRejected' });
   });
@@ -85,19 +100,27 @@ describe('how a send ends', () => {
   test.each([
     [400, 'INVALID_ARGUMENT', 'The registration token is not a valid FCM registration token', [], 'tokenRejected'],
     [400, 'INVALID_ARGUMENT', 'Invalid argument', badField('message.token'), 'tokenRejected'],
-    [400, 'INVALID_ARGUMENT', 'Invalid argument', badField('message.android.ttl'), 'notAccepted'],
-    [401, 'UNAUTHENTICATED', 'Auth error from APNS', fcmError('THIRD_PARTY_AUTH_ERROR'), 'notAccepted'],
-    [403, 'PERMISSION_DENIED', 'SenderId mismatch', fcmError('SENDER_ID_MISMATCH'), 'notAccepted'],
-    [404, 'NOT_FOUND', 'No such project', [], 'notAccepted'],
+    [400, 'INVALID_ARGUMENT', 'Invalid argument', badField('message.android.ttl'), 'refused'],
+    [401, 'UNAUTHENTICATED', 'Auth error from APNS', fcmError('THIRD_PARTY_AUTH_ERROR'), 'refused'],
+    [403, 'PERMISSION_DENIED', 'SenderId mismatch', fcmError('SENDER_ID_MISMATCH'), 'tokenRejected'],
+    [403, 'PERMISSION_DENIED', 'Permission denied', [], 'refused'],
+    [404, 'NOT_FOUND', 'No such project', [], 'refused'],
     [429, 'RESOURCE_EXHAUSTED', 'Quota exceeded', fcmError('QUOTA_EXCEEDED'), 'notAccepted'],
     [500, 'INTERNAL', 'Internal error', fcmError('INTERNAL'), 'unknown'],
-  ])('%i %s "%s"', async (code, status, message, details, fate) => {
-    const response = Response.json({ error: { code, status, message, details } }, { status: code });
-    expect(await outcomeOfResponse(response)).toMatchObject({ fate });
+  ])('%i %s "%s"', (code, status, message, details, fate) => {
+    const body = JSON.stringify({ error: { code, status, message, details } });
+    expect(outcomeOfAnswer({ status: code, body })).toMatchObject({ fate });
   });
 
-  test("Retry-After is passed on, even from a proxy's page", async () => {
-    const response = new Response('<h1>Busy</h1>', { status: 503, headers: { 'retry-after': '120' } });
-    expect(await outcomeOfResponse(response)).toMatchObject({ fate: 'notAccepted', retryAfterSeconds: 120 });
+  test.each([
+    [503, '120', 120],
+    [503, undefined, undefined],
+    [429, '5', 5],
+    [429, undefined, 60],
+    [429, 'soon', 60],
+    [429, 'Wed, 21 Oct 2015 07:28:00 GMT', 0],
+  ])("a %i with Retry-After %s waits %s s, even from a proxy's page", (status, retryAfter, retryAfterSeconds) => {
+    const outcome = outcomeOfAnswer({ status, body: '<h1>Busy</h1>', retryAfter });
+    expect(outcome).toMatchObject({ fate: 'notAccepted', retryAfterSeconds });
   });
 });

@@ -1,11 +1,12 @@
+import { Pool } from 'undici';
 import { createGoogleTokens, type ServiceAccount } from '../google/google';
 import { fcmMessage, type Push } from './message';
-import { outcomeOfFailure, outcomeOfResponse, type SendOutcome } from './outcome';
+import { outcomeOfAnswer, outcomeOfFailure, type SendOutcome } from './outcome';
 
 export const FCM_URL = 'https://fcm.googleapis.com';
 export const FCM_SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
 
-// Longer than fetch's 10 s to connect, so that a failure to connect is told apart from a missing answer.
+// Longer than undici's 10 s to connect, so that a failure to connect is told apart from a missing answer.
 const TIMEOUT_MS = 15_000;
 
 export interface FcmSettings {
@@ -17,32 +18,46 @@ export interface FcmSettings {
 }
 
 export interface Fcm {
-  /** Makes one attempt, and never rejects. */
+  /** Never rejects, and never repeats what FCM may have accepted. */
   send(push: Push): Promise<SendOutcome>;
 }
 
+const needsNewAccessToken = (outcome: SendOutcome): boolean => outcome.fate === 'refused' && outcome.blamesAccessToken;
+
 // firebase-admin is avoided because it retries after a time-out, which can deliver a push twice.
+// undici is called without `fetch`, whose streams cost more than all the rest of a push.
 export function createFcm({ url, projectId, account, timeoutMs = TIMEOUT_MS }: FcmSettings): Fcm {
   const tokens = createGoogleTokens(account, FCM_SCOPE);
-  const endpoint = `${url}/v1/projects/${projectId}/messages:send`;
+  const { origin, pathname: path } = new URL(`${url}/v1/projects/${projectId}/messages:send`);
+  const connections = new Pool(origin, { headersTimeout: timeoutMs, bodyTimeout: timeoutMs });
 
   async function post(push: Push, accessToken: string): Promise<SendOutcome> {
-    const response = await fetch(endpoint, {
+    const { statusCode, headers, body } = await connections.request({
+      path,
       method: 'POST',
       headers: { authorization: `Bearer ${accessToken}`, 'content-type': 'application/json' },
       body: JSON.stringify({ message: fcmMessage(push) }),
-      redirect: 'error',
-      signal: AbortSignal.timeout(timeoutMs),
     });
-    if (response.status === 401) tokens.forget(accessToken);
-    return outcomeOfResponse(response);
+    const outcome = outcomeOfAnswer({
+      status: statusCode,
+      body: await body.text().catch(() => ''),
+      retryAfter: headers['retry-after']?.toString(),
+    });
+    if (needsNewAccessToken(outcome)) tokens.forget(accessToken);
+    return outcome;
   }
 
+  const attempt = (push: Push): Promise<SendOutcome> =>
+    tokens.get().then(
+      accessToken => post(push, accessToken).catch(outcomeOfFailure),
+      (error: Error) => ({ fate: 'notAccepted', reason: `No access token for FCM: ${error.message}` }),
+    );
+
   return {
-    send: push =>
-      tokens.get().then(
-        accessToken => post(push, accessToken).catch(outcomeOfFailure),
-        (error: Error) => ({ fate: 'notAccepted', reason: `No access token for FCM: ${error.message}` }),
-      ),
+    async send(push) {
+      const outcome = await attempt(push);
+      // A revoked access token is no fault of the push, which gets one try under a new one.
+      return needsNewAccessToken(outcome) ? attempt(push) : outcome;
+    },
   };
 }

@@ -5,7 +5,7 @@ export interface Push {
   title: string;
   body: string;
   data: PushData;
-  /** How long a switched-off phone may still get it. At most 28 days. */
+  /** How long a switched-off phone may still get it. At most 28 days. With 0 it is delivered at once or never. */
   ttlSeconds: number;
   /** A later push with the same id replaces this one on the phone. At most 64 bytes. */
   collapseId: string;
@@ -28,7 +28,7 @@ export function fcmMessage({ token, title, body, data, ttlSeconds, collapseId }:
         'apns-push-type': 'alert',
         'apns-collapse-id': collapseId,
         // Apple reads this on its own clock, so it is real time even when the product clock has been moved.
-        'apns-expiration': String(Math.floor(Date.now() / 1000) + ttlSeconds),
+        'apns-expiration': String(ttlSeconds === 0 ? 0 : Math.floor(Date.now() / 1000) + ttlSeconds),
       },
       payload: { aps: { sound: 'default' } },
     },

@@ -3,6 +3,8 @@ import { appleGrants } from '../../schema/signIn';
 import { endSessions } from '../../sessions/sessions';
 import { users } from '../../schema/accounts';
 import { subscriptions } from '../../schema/billing';
+import { blocks } from '../../schema/moderation';
+import { noteChange } from '../../db/changes';
 import type { Db } from '../../db/database';
 import { leaveEveryone } from '../friends/friendships';
 import { discardPhotos } from '../media/photos';
@@ -21,6 +23,7 @@ async function closeAccount(tx: Db, userId: string, now: Date): Promise<void> {
     .where(and(eq(users.id, userId), isNull(users.deletedAt)));
   await discardPhotos(tx, and(eq(photos.uploaderId, userId), eq(photos.profileOf, userId)), now);
   await leaveEveryone(tx, userId);
+  await noteChange(tx, tx.select({ id: blocks.blockerId }).from(blocks).where(eq(blocks.userId, userId)), ['blocks']);
   await tx.update(subscriptions).set({ userId: null }).where(eq(subscriptions.userId, userId));
   // A grant with no user is revoked at Apple.
   await tx.update(appleGrants).set({ userId: null }).where(eq(appleGrants.userId, userId));

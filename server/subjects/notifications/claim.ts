@@ -1,101 +1,99 @@
-import { and, eq, gt, inArray, isNull, lte, ne, not, or, sql, type SQL } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
-import { PUSH_SETTING } from '../../../domain/pushes';
-import { sessions, users } from '../../schema/accounts';
+import { inArray, sql } from 'drizzle-orm';
+import { PUSH_SETTING, type PushType } from '../../../domain/pushes';
 import { after, DAY } from '../../core/clock';
 import type { Db } from '../../db/database';
+import { statement } from '../../db/statement';
+import { sessions, users } from '../../schema/accounts';
 import { friendRequests } from '../../schema/friends';
-import { polls } from '../../schema/polls';
-import { canSee } from '../visibility/canSee';
-import type { Push } from '../../services/fcm/message';
-import { votes } from '../../schema/votes';
-import { composePush } from './compose';
 import { deliveries, type Lane } from '../../schema/notifications';
+import { polls } from '../../schema/polls';
+import { votes } from '../../schema/votes';
+import { canSee } from '../visibility/canSee';
+import { isWelcome } from '../visibility/feedConditions';
+import type { Subject } from './compose';
+import { heldUntil } from './timing';
 
 /** All of a batch is sent at once, so a crash loses only pushes that were in flight. */
-export const BATCH = 100;
+export const BATCH = 200;
 
-export interface Claim {
+export interface Claim extends Subject {
   id: number;
   /** Counting the one about to be made. */
   attempts: number;
-  push: Push;
+  token: string;
 }
 
-const sender = alias(users, 'sender');
-
-function isStillNews(now: Date): SQL | undefined {
-  const hasVoted = sql`exists (
-    select from ${votes} where ${votes.voterId} = ${users.id} and ${votes.pollId} = ${polls.id} offset 0)`;
-  const aboutItsPoll = and(
-    ne(polls.status, 'deleted'),
-    not(polls.hidden),
-    canSee(users.id),
-    or(eq(deliveries.type, 'result'), gt(polls.closesAt, now)),
-    or(ne(deliveries.type, 'daily'), not(hasVoted)),
-  );
-  return and(
-    or(isNull(deliveries.staleAt), gt(deliveries.staleAt, now)),
-    or(aboutItsPoll, eq(friendRequests.status, 'pending')),
-  );
+interface Judged {
+  verdict: 'send' | 'hold' | 'drop';
+  id: number;
+  attempts: number;
+  token: string | null;
+  type: PushType;
+  pollId: string | null;
+  requestId: string | null;
+  userId: string;
+  senderName: string | null;
 }
 
-async function composeWanted(tx: Db, ids: number[], now: Date): Promise<Claim[]> {
-  const namedAuthor = sql`case when ${polls.audience} = 'friends' then ${polls.authorId} end`;
-  const rows = await tx
-    .select({
-      delivery: deliveries,
-      poll: polls,
-      token: sessions.pushToken,
-      userId: users.id,
-      prefs: users.notifPrefs,
-      senderName: sender.displayName,
-    })
-    .from(deliveries)
-    .innerJoin(sessions, eq(sessions.tokenHash, deliveries.sessionHash))
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .leftJoin(polls, eq(polls.id, deliveries.pollId))
-    .leftJoin(friendRequests, eq(friendRequests.id, deliveries.requestId))
-    .leftJoin(sender, eq(sender.id, sql`coalesce(${friendRequests.requesterId}, ${namedAuthor})`))
-    .where(and(inArray(deliveries.id, ids), not(deliveries.claimed), gt(sessions.expiresAt, now), isStillNews(now)));
+const NOW = sql`${sql.placeholder('now')}::timestamptz`;
 
-  return rows.flatMap(({ delivery, token, prefs, ...about }) =>
-    token && prefs[PUSH_SETTING[delivery.type]]
-      ? {
-          id: delivery.id,
-          attempts: delivery.attempts + 1,
-          push: { token, ...composePush({ ...delivery, ...about }, now) },
-        }
-      : [],
-  );
-}
+const PHONE_WANTS_IT = sql`not due.claimed and ${sessions.pushToken} is not null and ${sessions.expiresAt} > ${NOW}
+  and (due.stale_at is null or due.stale_at > ${NOW})
+  and (${users.notifPrefs} ->> (${JSON.stringify(PUSH_SETTING)}::text::jsonb ->> due.type::text))::boolean`;
+
+const HAS_VOTED = sql`exists (
+  select from ${votes} where ${votes.voterId} = ${users.id} and ${votes.pollId} = ${polls.id} offset 0)`;
+
+const POLL_IS_NEWS = sql`not ${polls.hidden} and ${canSee(users.id)} and ${isWelcome(users.id)}
+  and (due.type = 'result' or ${polls.closesAt} > ${NOW}) and (due.type <> 'daily' or not ${HAS_VOTED})`;
+
+const NAMED_SENDER = sql`coalesce(
+  ${friendRequests.requesterId}, case when due.type = 'friendPost' then ${polls.authorId} end)`;
+
+const judgeDue = statement<{ lane: Lane; now: Date; heldUntil: Date; abandonedAt: Date }, Judged>(
+  'claim_pushes',
+  sql`with due as (
+      select * from ${deliveries} where lane = ${sql.placeholder('lane')} and due_at <= ${NOW}
+      order by due_at limit ${sql.raw(String(BATCH))} for update skip locked),
+    judged as (
+      select due.id, due.attempts, due.type, due.poll_id, due.request_id, ${sessions.pushToken}, ${sessions.userId},
+        (select display_name from ${users} sender where sender.id = ${NAMED_SENDER}) as sender_name,
+        case when (${PHONE_WANTS_IT}) is not true or ${polls.status} = 'deleted' then 'drop'
+          when due.type = 'result' and ${polls.hidden} then 'hold'
+          when ${friendRequests.status} = 'pending' or (${POLL_IS_NEWS}) then 'send'
+          else 'drop' end as verdict
+      from due
+      join ${sessions} on ${sessions.tokenHash} = due.session_hash
+      join ${users} on ${users.id} = ${sessions.userId}
+      left join ${polls} on ${polls.id} = due.poll_id
+      left join ${friendRequests} on ${friendRequests.id} = due.request_id),
+    dropped as (delete from ${deliveries} where id = any(array(select id from judged where verdict = 'drop'))),
+    held as (
+      update ${deliveries} set due_at = ${sql.placeholder('heldUntil')}
+      where id = any(array(select id from judged where verdict = 'hold'))),
+    claimed as (
+      update ${deliveries} set claimed = true, attempts = attempts + 1, due_at = ${sql.placeholder('abandonedAt')}
+      where id = any(array(select id from judged where verdict = 'send')))
+    select verdict, id::float8, attempts + 1 as attempts, push_token as token, type, poll_id as "pollId",
+      request_id as "requestId", user_id as "userId", sender_name as "senderName"
+    from judged`,
+);
 
 /**
- * Claims the lane's due deliveries that are still wanted, and drops the rest. Null when none was due.
- * The claims must commit before they are sent. One that a crash leaves behind comes due a day later, and is dropped.
+ * Claims the lane's due deliveries that are still wanted, holds a hidden poll's result, and drops the rest. Null when
+ * none was due. The claims must commit before they are sent. One that a crash leaves behind is dropped a day later.
  */
 export async function claimBatch(tx: Db, lane: Lane, now: Date): Promise<Claim[] | null> {
-  const due = await tx
-    .select({ id: deliveries.id })
-    .from(deliveries)
-    .where(and(eq(deliveries.lane, lane), lte(deliveries.dueAt, now)))
-    .orderBy(deliveries.dueAt)
-    .limit(BATCH)
-    .for('update', { skipLocked: true });
+  const due = await judgeDue(tx, { lane, now, heldUntil: heldUntil(now), abandonedAt: after(now, DAY) });
   if (due.length === 0) return null;
 
-  const ids = due.map(({ id }) => id);
-  const claims = await composeWanted(tx, ids, now);
-  const wanted = claims.map(({ id }) => id);
-  await tx
-    .update(deliveries)
-    .set({ claimed: true, attempts: sql`${deliveries.attempts} + 1`, dueAt: after(now, DAY) })
-    .where(inArray(deliveries.id, wanted));
-  await tx.delete(deliveries).where(
-    inArray(
-      deliveries.id,
-      ids.filter(id => !wanted.includes(id)),
-    ),
-  );
-  return claims;
+  const wanted = due.filter(({ verdict }) => verdict === 'send');
+  const pollIds = [...new Set(wanted.flatMap(({ pollId }) => pollId ?? []))];
+  const rows = await tx.select().from(polls).where(inArray(polls.id, pollIds));
+  const pollsById = new Map<string | null, Subject['poll']>(rows.map(poll => [poll.id, poll]));
+  // A poll that was deleted since the statement above has lost its words.
+  return wanted.flatMap(claim => {
+    const poll = pollsById.get(claim.pollId) ?? null;
+    return claim.requestId || (poll && poll.status !== 'deleted') ? { ...claim, poll, token: claim.token! } : [];
+  });
 }

@@ -22,12 +22,13 @@ export interface Subject {
 type Words = Pick<Push, 'title' | 'body'>;
 
 function quote(text: string): string {
+  if (Buffer.byteLength(text) <= MAX_QUOTED_BYTES) return text;
   let kept = '';
   for (const character of splitGraphemes(text)) {
-    if (Buffer.byteLength(kept + character) > MAX_QUOTED_BYTES) return `${kept}…`;
+    if (Buffer.byteLength(kept + character) > MAX_QUOTED_BYTES) break;
     kept += character;
   }
-  return text;
+  return `${kept}…`;
 }
 
 const optionName = (text: string | null, letter: string): string => (text ? `“${quote(text)}”` : `Photo ${letter}`);
@@ -52,13 +53,18 @@ function wordsFor({ type, poll, userId, senderName }: Subject): Words {
   return { title, body: `${asked(poll)}\n${verdict(poll)}` };
 }
 
+function lifeOf({ type, poll }: Subject, now: Date): number {
+  // Google and Apple keep only the latest push for a phone that is offline, so a stored one would replace a result.
+  if (type === 'daily') return 0;
+  return poll && type !== 'result' ? poll.closesAt.getTime() - now.getTime() : KEEP_FOR_ABSENT_PHONE;
+}
+
 export function composePush(subject: Subject, now: Date): Omit<Push, 'token'> {
   const { type, poll, requestId } = subject;
-  const life = poll && type !== 'result' ? poll.closesAt.getTime() - now.getTime() : KEEP_FOR_ABSENT_PHONE;
   return {
     ...wordsFor(subject),
     data: poll ? { type, pollId: poll.id } : { type },
-    ttlSeconds: Math.floor(life / SECOND),
+    ttlSeconds: Math.floor(lifeOf(subject, now) / SECOND),
     // A poll's result takes the place of its earlier push.
     collapseId: poll?.id ?? requestId!,
   };

@@ -1,11 +1,22 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
+import { MINUTE } from '../../core/clock';
+import type { Db } from '../../db/database';
 import { statement } from '../../db/statement';
 import type { Job } from '../../jobs/jobs';
+import { earliest, takeDue } from '../../jobs/takeDue';
+import { deliveries, outbox, pushLane, type Lane } from '../../schema/notifications';
+import type { Fcm } from '../../services/fcm/fcm';
+import { crowdActivityJob } from './entries';
 import { fanOut } from './fanOut';
 import { sendBatch, type Sending } from './send';
-import { deliveries, outbox, pushLane, type Lane } from '../../schema/notifications';
 
-const hasDue = (queue: typeof outbox | typeof deliveries): SQL => sql`(
+const QUEUES = [outbox, deliveries];
+
+/** A batch mostly waits for FCM, so this sets a lane's rate. */
+export const BATCHES_AT_ONCE: Record<Lane, number> = { prompt: 2, crowd: 4, daily: 4 };
+const DISCARDS_AT_ONCE = 1000;
+
+const hasDue = (queue: (typeof QUEUES)[number]): SQL => sql`(
   select min(${queue.dueAt}) <= ${sql.placeholder('now')} from ${queue} where ${queue.lane} = ${sql.placeholder('lane')})`;
 
 /** All that an idle lane costs. */
@@ -14,15 +25,50 @@ const findDue = statement<{ lane: Lane; now: Date }, { toSend: boolean | null; t
   sql`select ${hasDue(deliveries)} as "toSend", ${hasDue(outbox)} as "toFanOut"`,
 );
 
-/** A job per lane. Each sends before it fans out, so few deliveries wait however large the crowd. */
-export function notificationJobs(sending: Sending): Job[] {
+async function oldestIn(db: Db, lane: Lane): Promise<Date | null> {
+  const [event, delivery] = await Promise.all(QUEUES.map(queue => earliest(db, queue.dueAt, eq(queue.lane, lane))));
+  return event && delivery ? (event < delivery ? event : delivery) : (event ?? delivery ?? null);
+}
+
+/** A lane sends before it fans out, so few deliveries wait however large the crowd. */
+function laneJob(sending: Sending, lane: Lane): Job {
   const { db, clock } = sending;
-  return pushLane.enumValues.map(lane => ({
+  let fanningOut: Promise<boolean> | undefined;
+  return {
     name: `send ${lane} pushes`,
+    atOnce: BATCHES_AT_ONCE[lane],
+    oldestDue: () => oldestIn(db, lane),
     async run() {
       const [due] = await findDue(db, { lane, now: clock.now() });
       if (due?.toSend && (await sendBatch(sending, lane))) return true;
-      return due?.toFanOut ? db.transaction(tx => fanOut(tx, lane, clock.now())) : false;
+      if (!due?.toFanOut) return false;
+      // One step feeds all of the lane's loops.
+      fanningOut ??= db.transaction(tx => fanOut(tx, lane, clock.now())).finally(() => (fanningOut = undefined));
+      return fanningOut;
     },
-  }));
+  };
+}
+
+/** Otherwise they would pile up, and all leave on the day that FCM is set up. */
+function discardingJob({ db, clock }: Pick<Sending, 'db' | 'clock'>): Job {
+  return {
+    name: 'discard pushes',
+    idleMs: MINUTE,
+    async run() {
+      let discarded = 0;
+      for (const queue of QUEUES) {
+        const due = takeDue(db, clock.now(), { key: queue.id, dueAt: queue.dueAt, limit: DISCARDS_AT_ONCE });
+        discarded += (await db.delete(queue).where(due).returning({ id: queue.id })).length;
+      }
+      return discarded > 0;
+    },
+  };
+}
+
+/** Without FCM there are no pushes, and Activity works as ever. */
+export function notificationJobs({ fcm, ...parts }: Omit<Sending, 'fcm'> & { fcm: Fcm | undefined }): Job[] {
+  return [
+    crowdActivityJob(parts.db, parts.clock),
+    ...(fcm ? pushLane.enumValues.map(lane => laneJob({ ...parts, fcm }, lane)) : [discardingJob(parts)]),
+  ];
 }

@@ -1,40 +1,55 @@
-import { and, eq, gt, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import { users } from '../../schema/accounts';
 import type { Db } from '../../db/database';
-import { friendRequests, friends } from '../../schema/friends';
+import { statement } from '../../db/statement';
+import { users } from '../../schema/accounts';
+import { friends } from '../../schema/friends';
 import { follows, polls } from '../../schema/polls';
-import type { OutboxEvent } from '../../schema/notifications';
+
+/** A stretch of a crowd: the friends of a poll's author, its followers, or everyone in a time zone. */
+export interface Stretch {
+  crowd: 'friends' | 'followers' | 'zone';
+  pollId: string | null;
+  timeZone?: string | null;
+  afterUserId: string | null;
+  most: number;
+}
 
 export interface Recipients {
   userIds: string[];
-  /** Where the next chunk starts, or null after the last. */
+  /** Where the next stretch starts, or null after the last. */
   afterUserId: string | null;
 }
 
-/** The next chunk of those whom an event may concern. Whether each still wants it is settled when it is sent. */
-export async function nextRecipients(tx: Db, event: OutboxEvent, limit: number): Promise<Recipients> {
-  async function chunk(userId: PgColumn, among: SQL): Promise<Recipients> {
-    const rows = await tx
-      .select({ userId })
-      .from(userId.table)
-      .where(and(among, event.afterUserId ? gt(userId, event.afterUserId) : undefined))
-      .orderBy(userId)
-      .limit(limit);
-    const userIds = rows.map(row => row.userId as string);
-    return { userIds, afterUserId: userIds[limit - 1] ?? null };
-  }
+const next = (userId: PgColumn, among: SQL): SQL => sql`array(
+  select ${userId} from ${userId.table}
+  where ${among} and ${userId} > coalesce("afterUserId", '00000000-0000-0000-0000-000000000000')
+  order by 1 limit most)`;
 
-  if (event.type === 'request') return chunk(friendRequests.addresseeId, eq(friendRequests.id, event.requestId!));
-  if (event.type === 'daily') return chunk(users.id, eq(users.timeZone, event.timeZone!));
+const readStretches = statement<{ stretches: string }, { userIds: string[] }>(
+  'next_recipients',
+  sql`select case crowd
+      when 'friends' then ${next(friends.friendId, sql`${friends.userId} = ${polls.authorId}`)}
+      when 'followers' then ${next(
+        follows.userId,
+        sql`${follows.pollId} = ${polls.id} and ${follows.userId} is distinct from ${polls.authorId}`,
+      )}
+      else ${next(users.id, sql`${users.timeZone} = "timeZone"`)} end as "userIds"
+    from rows from (json_to_recordset(${sql.placeholder('stretches')}::text::json)
+        as (crowd text, "pollId" uuid, "timeZone" text, "afterUserId" uuid, most int)) with ordinality
+    left join ${polls} on ${polls.id} = "pollId"
+    order by ordinality`,
+);
 
-  const [poll] = await tx.select({ authorId: polls.authorId }).from(polls).where(eq(polls.id, event.pollId!));
-  const authorId = poll?.authorId;
-  if (event.type === 'nudge') return { userIds: authorId ? [authorId] : [], afterUserId: null };
-  if (event.type === 'friendPost') return chunk(friends.friendId, eq(friends.userId, authorId!));
-
-  // The author hears first, and once, even if they follow their own poll.
-  const followers = await chunk(follows.userId, eq(follows.pollId, event.pollId!));
-  const author = authorId && !event.afterUserId ? [authorId] : [];
-  return { ...followers, userIds: [...author, ...followers.userIds.filter(id => id !== authorId)] };
+/**
+ * Those whom each piece of news may concern, in one query. An author is never among their own poll's followers.
+ * Whether a recipient may still hear of it is settled when the push is sent or the entry is read.
+ */
+export async function nextRecipients<T extends Stretch>(tx: Db, stretches: T[]): Promise<[T, Recipients][]> {
+  if (stretches.length === 0) return [];
+  const rows = await readStretches(tx, { stretches: JSON.stringify(stretches) });
+  return stretches.map((stretch, at) => {
+    const { userIds } = rows[at]!;
+    return [stretch, { userIds, afterUserId: userIds[stretch.most - 1] ?? null }];
+  });
 }

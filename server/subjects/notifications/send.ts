@@ -1,13 +1,19 @@
+import { setImmediate as giveWay } from 'node:timers/promises';
 import { inArray, sql } from 'drizzle-orm';
 import type { BaseLogger } from 'pino';
-import { sessions } from '../../schema/accounts';
 import type { Clock } from '../../core/clock';
 import type { Db } from '../../db/database';
+import { sessions } from '../../schema/accounts';
+import { friendRequests } from '../../schema/friends';
+import { deliveries, type Lane } from '../../schema/notifications';
 import type { Fcm } from '../../services/fcm/fcm';
 import type { SendOutcome } from '../../services/fcm/outcome';
 import { claimBatch, type Claim } from './claim';
-import { deliveries, type Lane } from '../../schema/notifications';
+import { composePush } from './compose';
 import { retryAt } from './timing';
+
+/** Votes share the process, and get a turn after this many sends. */
+const SENDS_IN_A_ROW = 5;
 
 export interface Sending {
   db: Db;
@@ -19,9 +25,14 @@ export interface Sending {
 type Attempt = Claim & SendOutcome;
 
 async function recordAttempts(tx: Db, attempts: Attempt[], now: Date): Promise<void> {
-  const rejected = attempts.filter(({ fate }) => fate === 'tokenRejected').map(({ push }) => push.token);
+  const rejected = attempts.filter(({ fate }) => fate === 'tokenRejected').map(({ token }) => token);
   if (rejected.length > 0)
     await tx.update(sessions).set({ pushToken: null }).where(inArray(sessions.pushToken, rejected));
+
+  const mayHaveBuzzed = attempts.filter(({ fate }) => fate === 'accepted' || fate === 'unknown');
+  const requestIds = mayHaveBuzzed.flatMap(({ requestId }) => requestId ?? []);
+  if (requestIds.length > 0)
+    await tx.update(friendRequests).set({ notifiedAt: now }).where(inArray(friendRequests.id, requestIds));
 
   const retries = attempts.flatMap(attempt => {
     const at = attempt.fate === 'notAccepted' && retryAt(now, attempt.attempts, attempt.retryAfterSeconds);
@@ -33,17 +44,26 @@ async function recordAttempts(tx: Db, attempts: Attempt[], now: Date): Promise<v
       from json_to_recordset(${JSON.stringify(retries)}::text::json) as retry (id bigint, at timestamptz)
       where ${deliveries.id} = retry.id`);
   }
-  const finished = attempts.filter(({ id }) => !retries.some(retry => retry.id === id)).map(({ id }) => id);
-  await tx.delete(deliveries).where(inArray(deliveries.id, finished));
+  await tx.delete(deliveries).where(sql`claimed and id = any(${sql.param(attempts.map(({ id }) => id))})`);
+}
+
+async function sendAll(fcm: Fcm, claims: Claim[], now: Date): Promise<Attempt[]> {
+  const attempts: Promise<Attempt>[] = [];
+  for (const claim of claims) {
+    attempts.push(fcm.send({ token: claim.token, ...composePush(claim, now) }).then(end => ({ ...claim, ...end })));
+    if (attempts.length % SENDS_IN_A_ROW === 0) await giveWay();
+  }
+  return Promise.all(attempts);
 }
 
 /** Sends a batch of the lane's due deliveries, and says whether there were any. No transaction waits on FCM. */
 export async function sendBatch({ db, clock, fcm, log }: Sending, lane: Lane): Promise<boolean> {
-  const claims = await db.transaction(tx => claimBatch(tx, lane, clock.now()));
+  const now = clock.now();
+  const claims = await db.transaction(tx => claimBatch(tx, lane, now));
   if (!claims) return false;
 
-  const attempts = await Promise.all(claims.map(async claim => ({ ...claim, ...(await fcm.send(claim.push)) })));
-  const reasons = attempts.flatMap(attempt => ('reason' in attempt ? attempt.reason : []));
+  const attempts = await sendAll(fcm, claims, now);
+  const reasons = attempts.flatMap(attempt => ('reason' in attempt && attempt.reason) || []);
   if (reasons.length > 0) log.warn({ lane, pushes: reasons.length, reasons: [...new Set(reasons)] }, 'pushes failed');
 
   await db.transaction(tx => recordAttempts(tx, attempts, clock.now()));

@@ -17,6 +17,11 @@ export function staleAt(type: PushType, dueAt: Date): Date | null {
   return type === 'result' ? null : after(dueAt, NEWS_LASTS);
 }
 
+/** When a hidden poll's result is looked at again. Restoring the poll brings that forward. */
+export function heldUntil(now: Date): Date {
+  return after(now, HOUR);
+}
+
 /** The latest 09:00 in the zone that is not after `now`. */
 export function lastDailyPushTime(timeZone: string, now: Date): Date {
   const local = DateTime.fromJSDate(now, { zone: timeZone });

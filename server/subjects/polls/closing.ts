@@ -1,39 +1,40 @@
-import { and, inArray, lte } from 'drizzle-orm';
-import { WINNERS, winnerOf } from '../../../domain/poll';
+import { and, lte, sql } from 'drizzle-orm';
+import { winnerOf } from '../../../domain/poll';
 import type { Clock } from '../../core/clock';
+import { noteChange } from '../../db/changes';
 import type { Db } from '../../db/database';
 import type { Job } from '../../jobs/jobs';
-import { takeDue } from '../../jobs/takeDue';
-import { announce } from '../notifications/announce';
+import { takeDue, whenDue } from '../../jobs/takeDue';
 import { IS_OPEN, polls } from '../../schema/polls';
+import { announce } from '../notifications/announce';
 
-const CHUNK = 100;
+const CHUNK = 250;
 const VOTES_THAT_NEED_NO_NUDGE = 3;
 
-/** Touches only the polls and the outbox. Voters' totals follow in votes/settling.ts. */
+/** Locks only the polls. Voters' totals follow in votes/settling.ts. */
 async function closeDuePolls(tx: Db, now: Date): Promise<boolean> {
   const due = await tx
-    .select()
+    .select({ id: polls.id, authorId: polls.authorId, votesA: polls.votesA, votesB: polls.votesB })
     .from(polls)
     .where(and(IS_OPEN, lte(polls.closesAt, now)))
     .orderBy(polls.closesAt, polls.id)
     .limit(CHUNK)
     .for('update', { skipLocked: true });
+  if (due.length === 0) return false;
 
-  for (const winner of WINNERS) {
-    const ids = due.filter(poll => winnerOf(poll) === winner).map(poll => poll.id);
-    if (ids.length === 0) continue;
-    await tx
-      .update(polls)
-      .set({ status: 'closed', winner, nudgeAt: null, settleAfter: 0 })
-      .where(inArray(polls.id, ids));
-  }
+  const ids = due.map(poll => poll.id);
+  const winner = sql`(${sql.param(due.map(winnerOf))}::text[])[array_position(${sql.param(ids)}, ${polls.id})]::winner`;
+  await tx
+    .update(polls)
+    .set({ status: 'closed', winner, nudgeAt: null, settleAfter: 0 })
+    .where(sql`${polls.id} = any(${sql.param(ids)})`);
+  await noteChange(tx, [...new Set(due.map(poll => poll.authorId))], ['ownPolls']);
   await announce(
     tx,
-    due.filter(poll => !poll.hidden).map(poll => ({ type: 'result', pollId: poll.id })),
+    ids.map(pollId => ({ type: 'result', pollId })),
     now,
   );
-  return due.length > 0;
+  return true;
 }
 
 async function nudgeQuietPolls(tx: Db, now: Date): Promise<boolean> {
@@ -53,7 +54,7 @@ async function nudgeQuietPolls(tx: Db, now: Date): Promise<boolean> {
 
 export function closingJobs(db: Db, clock: Clock): Job[] {
   return [
-    { name: 'close polls', run: () => db.transaction(tx => closeDuePolls(tx, clock.now())) },
-    { name: 'nudge authors', run: () => db.transaction(tx => nudgeQuietPolls(tx, clock.now())) },
+    { name: 'close polls', ...whenDue(db, clock, { dueAt: polls.closesAt, only: IS_OPEN }, closeDuePolls) },
+    { name: 'nudge authors', ...whenDue(db, clock, { dueAt: polls.nudgeAt }, nudgeQuietPolls) },
   ];
 }

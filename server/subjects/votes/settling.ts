@@ -1,50 +1,59 @@
-import { and, eq, gt, isNotNull, sql, type SQL } from 'drizzle-orm';
-import { users } from '../../schema/accounts';
+import { isNotNull, sql } from 'drizzle-orm';
+import { changeOf } from '../../db/changes';
 import type { Db } from '../../db/database';
+import { statement } from '../../db/statement';
 import type { Job } from '../../jobs/jobs';
+import { earliest } from '../../jobs/takeDue';
+import { users } from '../../schema/accounts';
 import { polls } from '../../schema/polls';
 import { votes } from '../../schema/votes';
 
-const CHUNK = 200;
+/** A voter who is being settled holds up the votes that commit with theirs, so a step stays small. */
+const VOTES_AT_ONCE = sql.raw('500');
+const POLLS_AT_ONCE = sql.raw('250');
 
-/** Adds one chunk of a closed poll's votes to their voters' records, from which titles follow. */
-export async function settleChunk(tx: Db, among?: SQL): Promise<boolean> {
-  const [poll] = await tx
-    .select({ id: polls.id, winner: polls.winner, settleAfter: polls.settleAfter })
-    .from(polls)
-    .where(and(isNotNull(polls.settleAfter), among))
-    .orderBy(polls.closesAt)
-    .limit(1)
-    .for('no key update', { skipLocked: true });
-  if (!poll) return false;
+const AUTHOR = sql`${sql.placeholder('authorId')}::uuid`;
 
-  const chunk = await tx
-    .select({ voterId: votes.voterId, choice: votes.choice, seq: votes.seq })
-    .from(votes)
-    .where(and(eq(votes.pollId, poll.id), gt(votes.seq, poll.settleAfter ?? 0)))
-    .orderBy(votes.seq)
-    .limit(CHUNK);
-  if (chunk.length > 0) {
-    const voters = sql.param(chunk.map(vote => vote.voterId));
-    const winners = sql.param(chunk.filter(vote => vote.choice === poll.winner).map(vote => vote.voterId));
-    await tx.execute(
-      sql`select from ${users} where ${users.id} = any(${voters}) order by ${users.id} for no key update`,
-    );
-    await tx
-      .update(users)
-      .set({
-        closedVotes: sql`${users.closedVotes} + 1`,
-        majorityVotes: sql`${users.majorityVotes} + (${users.id} = any(${winners}))::int`,
-      })
-      .where(sql`${users.id} = any(${voters})`);
-  }
-  await tx
-    .update(polls)
-    .set({ settleAfter: chunk[CHUNK - 1]?.seq ?? null })
-    .where(eq(polls.id, poll.id));
-  return true;
+// One statement, so that no voter stays locked while an answer crosses the network.
+// The smallest polls go first, and share the step for as long as it has room.
+const settle = statement<{ authorId: string | null }, { id: string }>(
+  'settle_votes',
+  sql`with smallest as (
+      select id, winner, settle_after, votes_a + votes_b as size from ${polls}
+      where settle_after is not null and (${AUTHOR} is null or author_id = ${AUTHOR})
+      order by size, closes_at limit ${POLLS_AT_ONCE} for no key update skip locked),
+    taken as (
+      select * from (select *, ${VOTES_AT_ONCE} + size - sum(size) over (order by size, id) as room from smallest) shares
+      where room > 0),
+    counted as (
+      select taken.id as poll_id, voter_id, seq, choice::text = winner::text as won
+      from taken, lateral (
+        select voter_id, seq, choice from ${votes} where poll_id = taken.id and seq > settle_after
+        order by seq limit room) next),
+    voters as (select voter_id, count(*) as closed, count(*) filter (where won) as majority from counted group by 1),
+    locked as (
+      select id from ${users} where id = any(array(select voter_id from voters)) order by id for no key update),
+    recorded as (
+      update ${users} set closed_votes = closed_votes + closed, majority_votes = majority_votes + majority
+      from voters where ${users.id} = voter_id and ${users.id} = any(array(select id from locked))),
+    noted as (${changeOf(sql`select voter_id from voters`, ['profile'])})
+    update ${polls} set settle_after = case when progress.votes = room then progress.seq end
+    from taken left join (select poll_id, count(*) as votes, max(seq) as seq from counted group by 1) progress
+      on poll_id = taken.id
+    where ${polls.id} = taken.id and ${polls.id} = any(array(select id from taken))
+    returning ${polls.id}`,
+);
+
+/** Adds some votes on closed polls, anyone's or one author's, to their voters' records, from which titles follow. */
+export async function settleChunk(db: Db, authorId: string | null = null): Promise<boolean> {
+  return (await settle(db, { authorId })).length > 0;
 }
 
 export function settlingJob(db: Db): Job {
-  return { name: 'settle votes', restPerWork: 6, run: () => db.transaction(tx => settleChunk(tx)) };
+  return {
+    name: 'settle votes',
+    restPerWork: 3,
+    run: () => settleChunk(db),
+    oldestDue: () => earliest(db, polls.closesAt, isNotNull(polls.settleAfter)),
+  };
 }

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { cursor, done, nextCursor, time } from './common';
+import { person } from './friends';
+import { poll } from './polls';
+
+const ACTIVITY_TYPES = ['friendPost', 'result', 'nudge', 'request', 'friendAdded', 'decision', 'moderation'] as const;
+
+/** What an author is told about a poll that was reported. */
+export const MODERATION_NOTICES = ['hidden', 'restored', 'removed'] as const;
+export type ModerationNotice = (typeof MODERATION_NOTICES)[number];
+
+export const MOST_UNREAD = 999;
+
+export const activityEntry = z
+  .object({
+    id: z.string(),
+    type: z.enum(ACTIVITY_TYPES),
+    createdAt: time,
+    isRead: z.boolean(),
+    pollId: z.string().optional().describe('On every type but request and friendAdded.'),
+    poll: poll.optional().describe('That poll, as it is now.'),
+    user: person.optional().describe('Who asked, or the new friend.'),
+    requestId: z.string().optional().describe('On a request, to accept or decline it.'),
+    notice: z.enum(MODERATION_NOTICES).optional().describe('On a moderation entry.'),
+  })
+  .meta({ id: 'Activity' });
+
+export type ActivityEntry = z.output<typeof activityEntry>;
+
+export const activityRoutes = {
+  'GET /activity': {
+    summary: 'List what happened in the last 30 days, newest first',
+    access: 'member',
+    query: z.object({ cursor }),
+    answer: z.object({
+      items: z.array(activityEntry),
+      nextCursor,
+      unread: z.number().describe(`Among all pages, counted up to ${MOST_UNREAD}.`),
+    }),
+  },
+  'POST /activity/read': {
+    summary: 'Mark entries as read',
+    access: 'member',
+    body: z.object({
+      upTo: z.iso
+        .datetime('Use the time of the newest entry that was shown.')
+        .refine(upTo => upTo >= '1970', 'That time is too long ago.')
+        .describe('The createdAt of the newest entry that was shown.'),
+    }),
+    answer: done,
+  },
+} as const;

@@ -1,0 +1,63 @@
+import { sql } from 'drizzle-orm';
+import { bigint, boolean, check, index, pgEnum, pgTable, primaryKey, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { MODERATION_NOTICES } from '../../domain/wire/activity';
+import { users } from './accounts';
+import { moment } from './columns';
+import { polls } from './polls';
+
+/** An entry's type, with `moderation` split into its notices. */
+export const activityKind = pgEnum('activity_kind', [
+  'friendPost',
+  'result',
+  'nudge',
+  'request',
+  'friendAdded',
+  'decision',
+  ...MODERATION_NOTICES,
+]);
+export type ActivityKind = (typeof activityKind.enumValues)[number];
+
+/** An entry only points at a poll or a person. Their words, and whether it may be shown, are read with the list. */
+export const activity = pgTable(
+  'activity',
+  {
+    id: uuid('id').notNull().defaultRandom(),
+    userId: uuid('user_id')
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    pollId: uuid('poll_id').references(() => polls.id, { onDelete: 'cascade' }),
+    personId: uuid('person_id').references(() => users.id, { onDelete: 'cascade' }),
+    createdAt: moment('created_at').notNull(),
+    kind: activityKind('kind').notNull(),
+    isRead: boolean('is_read').notNull().default(false),
+  },
+  entry => [
+    primaryKey({ columns: [entry.userId, entry.createdAt, entry.id] }),
+    check('activity_one_subject', sql`num_nonnulls(${entry.pollId}, ${entry.personId}) = 1`),
+    uniqueIndex('activity_of_poll')
+      .on(entry.pollId, entry.userId, entry.kind)
+      .where(sql`${entry.pollId} is not null`),
+    uniqueIndex('activity_of_person')
+      .on(entry.personId, entry.userId, entry.kind)
+      .where(sql`${entry.personId} is not null`),
+    index('activity_by_age').on(entry.createdAt),
+  ],
+);
+
+/** News for more friends or followers than the transaction that caused it could reach. */
+export const activityBacklog = pgTable(
+  'activity_backlog',
+  {
+    id: bigint('id', { mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    /** Null when followers get no entry, and only read theirs again. */
+    kind: activityKind('kind'),
+    pollId: uuid('poll_id')
+      .notNull()
+      .references(() => polls.id, { onDelete: 'cascade' }),
+    /** Recipients are taken in id order, and those up to this one have been reached. */
+    afterUserId: uuid('after_user_id').notNull(),
+    createdAt: moment('created_at').notNull(),
+    dueAt: moment('due_at').notNull(),
+  },
+  news => [index('activity_backlog_due').on(news.dueAt), index('activity_backlog_by_poll').on(news.pollId)],
+);

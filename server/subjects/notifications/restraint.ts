@@ -1,0 +1,34 @@
+import { and, eq, isNull, lte, notExists, or, sql } from 'drizzle-orm';
+import { after, DAY, MINUTE } from '../../core/clock';
+import type { Db } from '../../db/database';
+import { friendRequests } from '../../schema/friends';
+import { deliveries, outbox, pushedPosts } from '../../schema/notifications';
+
+const POSTS_PUSHED = { most: 3, within: 10 * MINUTE };
+const REQUEST_QUIET_TIME = 7 * DAY;
+
+/** Uses up one of the author's turns, if they have one. Public polls never count: a gap would give them away. */
+export async function mayPushPost(tx: Db, authorId: string, now: Date): Promise<boolean> {
+  const most = sql.raw(String(POSTS_PUSHED.most));
+  const turns = await tx
+    .insert(pushedPosts)
+    .values({ authorId, times: [now] })
+    .onConflictDoUpdate({
+      target: pushedPosts.authorId,
+      set: { times: sql`(excluded.times || ${pushedPosts.times})[1:${most}]` },
+      setWhere: sql`(${pushedPosts.times}[${most}] > ${after(now, -POSTS_PUSHED.within)}) is not true`,
+    })
+    .returning({ authorId: pushedPosts.authorId });
+  return turns.length > 0;
+}
+
+/** One sender's requests reach a phone once a week. A push counts while it is on its way, and once it has left. */
+export async function mayPushRequest(tx: Db, requestId: string, now: Date): Promise<boolean> {
+  const { notifiedAt } = friendRequests;
+  const isDue = and(
+    eq(friendRequests.id, requestId),
+    or(isNull(notifiedAt), lte(notifiedAt, after(now, -REQUEST_QUIET_TIME)), eq(notifiedAt, now)),
+    ...[outbox, deliveries].map(queue => notExists(tx.select().from(queue).where(eq(queue.requestId, requestId)))),
+  );
+  return (await tx.$count(friendRequests, isDue)) > 0;
+}
