@@ -1,3 +1,25 @@
+CREATE TYPE "public"."activity_kind" AS ENUM('friendPost', 'result', 'nudge', 'request', 'friendAdded', 'decision', 'hidden', 'restored', 'removed');--> statement-breakpoint
+CREATE TABLE "activity" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"poll_id" uuid,
+	"person_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"kind" "activity_kind" NOT NULL,
+	"is_read" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "activity_user_id_created_at_id_pk" PRIMARY KEY("user_id","created_at","id"),
+	CONSTRAINT "activity_one_subject" CHECK (num_nonnulls("activity"."poll_id", "activity"."person_id") = 1)
+);
+--> statement-breakpoint
+CREATE TABLE "activity_backlog" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "activity_backlog_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"kind" "activity_kind",
+	"poll_id" uuid NOT NULL,
+	"after_user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "changes" (
 	"xid" "xid8" DEFAULT pg_current_xact_id() NOT NULL,
 	"noted_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
@@ -5,6 +27,11 @@ CREATE TABLE "changes" (
 	"user_tags" text[] DEFAULT '{}' NOT NULL,
 	"topics" text[] DEFAULT '{}' NOT NULL,
 	"session_tags" text[] DEFAULT '{}' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pushed_posts" (
+	"author_id" uuid PRIMARY KEY NOT NULL,
+	"times" timestamp (3) with time zone[] NOT NULL
 );
 --> statement-breakpoint
 ALTER TABLE "polls" DROP CONSTRAINT "polls_option_a";--> statement-breakpoint
@@ -18,6 +45,16 @@ ALTER TABLE "reports" ADD COLUMN "relisted" boolean DEFAULT false NOT NULL;--> s
 ALTER TABLE "reports" ADD COLUMN "by_block" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "polls" ADD COLUMN "decision" text;--> statement-breakpoint
 ALTER TABLE "polls" ADD COLUMN "removal" text;--> statement-breakpoint
+ALTER TABLE "activity" ADD CONSTRAINT "activity_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity" ADD CONSTRAINT "activity_poll_id_polls_id_fk" FOREIGN KEY ("poll_id") REFERENCES "public"."polls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity" ADD CONSTRAINT "activity_person_id_users_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity_backlog" ADD CONSTRAINT "activity_backlog_poll_id_polls_id_fk" FOREIGN KEY ("poll_id") REFERENCES "public"."polls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pushed_posts" ADD CONSTRAINT "pushed_posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "activity_of_poll" ON "activity" USING btree ("poll_id","user_id","kind") WHERE "activity"."poll_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "activity_of_person" ON "activity" USING btree ("person_id","user_id","kind") WHERE "activity"."person_id" is not null;--> statement-breakpoint
+CREATE INDEX "activity_by_age" ON "activity" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "activity_backlog_due" ON "activity_backlog" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "activity_backlog_by_poll" ON "activity_backlog" USING btree ("poll_id");--> statement-breakpoint
 CREATE INDEX "changes_by_transaction" ON "changes" USING btree ("xid");--> statement-breakpoint
 CREATE INDEX "subscriptions_to_recheck" ON "subscriptions" USING btree ("recheck_at") WHERE "subscriptions"."recheck_at" is not null;--> statement-breakpoint
 CREATE INDEX "polls_public_open" ON "polls" USING btree ("created_at","id") WHERE "polls"."audience" = 'public' and "polls"."status" = 'open' and "polls"."daily_date" is null;--> statement-breakpoint
