@@ -4,16 +4,13 @@ import { existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { readJson, type Parsed } from './files';
+import { nativeLibraries, readJson, type Parsed } from './files';
 
 const CODEGEN = 'node_modules/react-native/scripts/generate-codegen-artifacts.js';
 
 const node = (...flags: string[]): string => execFileSync(process.execPath, flags, { encoding: 'utf8', stdio: 'pipe' });
 
 const { project, dependencies: linked } = JSON.parse(node('node_modules/react-native/cli.js', 'config'));
-const nativeLibraries = Object.keys(readJson('package.json').devDependencies).filter(
-  name => name !== 'react-native' && readdirSync(`node_modules/${name}`).some(file => file.endsWith('.podspec')),
-);
 
 test('autolinking finds both projects, and every native library for both', () => {
   assert.equal(project.android.applicationId, 'app.quickpoll');

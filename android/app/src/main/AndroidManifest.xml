@@ -46,6 +46,7 @@
             <data android:host="${serverHost}" />
             <data android:pathPrefix="/p/" />
             <data android:pathPrefix="/u/" />
+            <data android:pathPrefix="/i/" />
         </intent-filter>
         <intent-filter>
             <action android:name="android.intent.action.VIEW" />
