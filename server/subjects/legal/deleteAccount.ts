@@ -3,13 +3,15 @@ import { mailLink, type Operator } from './operator';
 
 /** Shared with the Privacy page, so that the two cannot disagree. */
 export const WHAT_DELETION_DOES = html`<p>
-    Deleting your account erases your profile, polls, photos, votes, friendships, blocks and reports, signs you out
-    everywhere, and ends Quick Poll's link to your Apple Account. It starts at once and cannot be undone.
+    Deleting your account erases your profile, polls, photos, votes, friendships, invitations, Activity, blocks and
+    reports, signs you out everywhere, and ends Quick Poll's link to your Apple Account. It starts at once and cannot be
+    undone.
   </p>
   <p>Only these stay, with no link to your profile:</p>
   <ul>
     <li>the announced totals of closed polls that you voted on</li>
     <li>the state of any purchase, so that it can be restored and a refund holds</li>
+    <li>a hash of your handle, for 30 days, so that nobody takes it and receives your old links</li>
     <li>if you were banned, a keyed hash of your Apple sign-in, so that the ban holds</li>
   </ul>`;
 

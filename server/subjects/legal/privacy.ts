@@ -15,7 +15,21 @@ export function privacy(operator: Operator): string {
         you leave. Of your e-mail address we keep only a keyed hash, which cannot be used to write to you.
       </li>
       <li><b>Your profile:</b> name, handle, photo, settings, and your time zone, for daily limits and reminders.</li>
-      <li><b>What you do:</b> polls, votes, followed results, friends, requests, blocks and reports.</li>
+      <li>
+        <b>What you do:</b> polls and what you decided, votes, followed results, friends, requests, blocks and reports.
+      </li>
+      <li><b>Activity:</b> the news that the app lists for you, and how far you have read it, for 30 days.</li>
+      <li>
+        <b>Invitations:</b> the link that you make for a friends-only poll, and who became your friend through it.
+      </li>
+      <li>
+        <b>Removals:</b> whom you removed as a friend or declined, so that your invitations do not let them in. If we
+        remove a poll of yours, its words and photos are erased, and its place and our reason stay in your Profile.
+      </li>
+      <li>
+        <b>Held handles:</b> a handle that you give up is held for you for 30 days, so that your old links lead to no
+        stranger.
+      </li>
       <li>
         <b>Photos:</b> with their location and all other metadata removed. An unused upload is erased after a day.
       </li>
@@ -24,13 +38,17 @@ export function privacy(operator: Operator): string {
     </ul>
     <p>
       Your network address is used briefly to limit abuse, and is not stored with your account. Your device keeps your
-      sign-in, your draft and a copy of your feeds until you sign out. We set no cookies.
+      sign-in, your draft and a copy of your feeds until you sign out. An option that you tap on a poll's link stays in
+      that browser tab for up to 15 minutes, until you have signed in. We set no cookies.
     </p>
 
     <h2>Who sees what</h2>
     <ul>
       <li><b>Public polls</b> can be seen by anyone with the link. Other users are never told who asked.</li>
-      <li><b>Friends-only polls</b> are shown to your friends, with your name.</li>
+      <li>
+        <b>Friends-only polls</b> are shown to your friends, with your name and title. Anyone who is signed in and holds
+        your invitation link sees your name, and by accepting becomes your friend and sees your earlier ones too.
+      </li>
       <li>
         <b>Your vote is not secret from the asker.</b> If they subscribe, they see your name and pick, on public polls
         too.

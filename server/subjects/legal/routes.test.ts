@@ -11,7 +11,7 @@ beforeAll(async () => {
 });
 afterAll(() => app.close());
 
-test.each(['/terms', '/privacy', '/support', '/delete-account'])(
+test.each(['/terms', '/privacy', '/support', '/child-safety', '/delete-account'])(
   "%s names the operator as plain text, and may be framed by the app's own pages only",
   async path => {
     const response = await fetch(url + path);
@@ -26,4 +26,15 @@ test.each(['/terms', '/privacy', '/support', '/delete-account'])(
 
 test('the deletion page leads to deletion in the browser build', async () => {
   expect(await (await fetch(`${url}/delete-account`)).text()).toContain('href="/app/delete-account"');
+});
+
+test.each(['/terms', '/support'])('%s leads to the child safety standards', async path => {
+  expect(await (await fetch(url + path)).text()).toContain('href="/child-safety"');
+});
+
+test('the privacy policy names each kind of record that is kept for a while, with its time', async () => {
+  const words = (await (await fetch(`${url}/privacy`)).text()).replace(/<[^>]+>/g, '').replace(/\s+/g, ' ');
+  for (const kept of [/Activity:[^.]* 30 days/, /Invitations:/, /handle that you give up[^.]* 30 days/, /Removals:/]) {
+    expect(words).toMatch(kept);
+  }
 });

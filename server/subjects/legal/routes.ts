@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { html } from 'ghtml';
 import { sendPage } from '../../pages/page';
+import { childSafety } from './childSafety';
 import { deleteAccount } from './deleteAccount';
 import type { Operator } from './operator';
 import { privacy } from './privacy';
@@ -11,6 +12,7 @@ const PAGES = [
   { path: '/terms', title: 'Quick Poll terms of use', write: terms },
   { path: '/privacy', title: 'Quick Poll privacy policy', write: privacy },
   { path: '/support', title: 'Help with Quick Poll', write: support },
+  { path: '/child-safety', title: 'Quick Poll child safety standards', write: childSafety },
   { path: '/delete-account', title: 'Delete your Quick Poll account', write: deleteAccount },
 ];
 

@@ -12,18 +12,26 @@ export function support(operator: Operator): string {
     <h2>Someone posted something awful</h2>
     <p>
       Open the poll or the person's menu and choose Report. A poll that you report leaves your feeds at once, and its
-      author is not told who reported it. If someone is in danger, call your local emergency services first.
+      author is not told who reported it. If someone is in danger, call your local emergency services first. If it
+      concerns a child, see our <a href="/child-safety">child safety standards</a>.
     </p>
 
     <h2>What does blocking do?</h2>
     <p>
       Blocking a person by name ends your friendship and stops their requests. Blocking the author of an anonymous poll
-      hides that poll and the public polls that they post from then on. The two are kept apart, so that neither reveals
-      who asked. You can undo either in Profile, under Settings, then Blocked.
+      hides that poll and reports it. If we then remove it, you are also shown none of the public polls that they post
+      from then on. The two kinds are kept apart, so that neither reveals who asked. You can undo either in Profile,
+      under Settings, then Blocked.
     </p>
 
     <h2>My poll says "Under review"</h2>
-    <p>It was reported by ${REPORTS_THAT_HIDE} people, so only you can see it until we restore or remove it.</p>
+    <p>
+      It was reported by ${REPORTS_THAT_HIDE} people, so only you can see it until we restore or remove it. Activity
+      tells you which we did.
+    </p>
+
+    <h2>My account is banned</h2>
+    <p>We ban accounts that break the <a href="/terms">terms</a>. If you think that we got it wrong, write to us.</p>
 
     <h2>Why can't I post or swipe?</h2>
     <p>

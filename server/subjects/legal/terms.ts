@@ -10,10 +10,13 @@ export function terms(operator: Operator): string {
 
     <h2>What you may not post</h2>
     <p class="note">There is no tolerance here for objectionable content or abusive users.</p>
-    <p>In a poll, a photo, a name or a handle, do not:</p>
+    <p>In a poll, a photo, a caption, a name or a handle, do not:</p>
     <ul>
       <li>bully, threaten or shame anyone, or attack people for who they are</li>
-      <li>post anything sexual, and above all nothing that sexualises or endangers a child</li>
+      <li>
+        post anything sexual, and above all nothing that sexualises or endangers a child (see our
+        <a href="/child-safety">child safety standards</a>)
+      </li>
       <li>show graphic violence, or encourage self-harm or crime</li>
       <li>share someone's photo or private details without their consent, or pretend to be them</li>
       <li>post spam, scams, or work that you have no right to use</li>
@@ -23,14 +26,15 @@ export function terms(operator: Operator): string {
     <h2>Reports, blocks and bans</h2>
     <p>
       You can report or block from any poll or person. A poll that ${REPORTS_THAT_HIDE} people report is hidden until we
-      review it. We may remove content and ban accounts that break these terms. Anonymous polls are anonymous to other
-      users, not to us.
+      review it. We may remove content and ban accounts that break these terms, and the app tells you when a poll of
+      yours is hidden, restored or removed. Anonymous polls are anonymous to other users, not to us.
     </p>
 
     <h2>Your content</h2>
     <p>
       What you post stays yours. You let us store it and show it to the audience that you chose, until you delete it.
-      Anyone with the link can see a public poll, and other apps may show a preview of it.
+      Anyone with the link can see a public poll, and other apps may show a preview of it. Whoever accepts your
+      invitation to a friends-only poll becomes your friend, and can see your other friends-only polls too.
     </p>
 
     <h2>Subscription</h2>

@@ -26,3 +26,14 @@ test('leaves out causes, extra fields and thrown values', () => {
   expect(Object.getOwnPropertyNames(error).sort()).toEqual(['message', 'name', 'stack']);
   expect(scrub('SECRET').message).toBe('A value of type string was thrown.');
 });
+
+test.each(['0123456789abcdef0123456789abcdef', 'abcdefabcdefabcdefabcdefabcdefab'])(
+  "an invitation's token %s is in neither the message nor the stack",
+  token => {
+    const thrown = new Error(`GET /invitations/${token} failed for ${token} at /app/i/${token}`);
+    thrown.stack += `\n    at onclick (https://quickpoll.example/app/i/${token}:1:20)`;
+    const { message, stack } = scrub(thrown);
+    expect(`${message} ${stack}`).not.toContain(token);
+    expect(stack).toContain('/app/i/[token]:1:20');
+  },
+);
