@@ -28,7 +28,12 @@ export const me = z
     title: z.enum(TITLES),
     isPro: z.boolean(),
     proExpiresAt: time.nullable(),
-    subscription: z.object({ platform: z.enum(['ios', 'android']), willRenew: z.boolean() }).nullable(),
+    subscription: z
+      .object({
+        platform: z.enum(['ios', 'android']),
+        willRenew: z.boolean().nullable().describe('Null while the store has not said.'),
+      })
+      .nullable(),
     friendCount: z.number(),
     waitingRequests: z.number(),
     notifPrefs,
@@ -41,7 +46,8 @@ const profileChange = z
     displayName: checked(typed => checkText(TEXT_RULES.displayName, typed)),
     handle: checked(checkHandle),
     photoPath: photoPath.nullable(),
-    timeZone: z.string().max(64),
+    timeZone: z.string().max(64).describe('A name such as Europe/Paris, or an offset such as GMT+05:30.'),
+    utcOffsetMinutes: z.number().optional().describe('Minutes east of UTC, used if timeZone names no known zone.'),
     findableByContacts: z.boolean(),
     notifPrefs: notifPrefs.partial(),
   })
@@ -72,6 +78,12 @@ export const accountRoutes = {
   'POST /auth/sign-out': { summary: 'End this sign-in', access: 'account', answer: done },
   'GET /me': { summary: 'Read your profile and quotas', access: 'account', answer: me },
   'PATCH /me': { summary: 'Finish setup or edit your profile', access: 'account', body: profileChange, answer: me },
+  'GET /me/free-handle': {
+    summary: 'Suggest a handle that is free, made from a name',
+    access: 'account',
+    query: z.object({ name: z.string().max(200) }),
+    answer: z.object({ handle: z.string() }),
+  },
   'DELETE /me': { summary: 'Delete your account', access: 'account', answer: done },
   'PUT /me/push-token': {
     summary: "Register this device's FCM token",

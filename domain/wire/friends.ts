@@ -1,12 +1,14 @@
 import { z } from 'zod';
 import { CONTACTS_PER_LOOKUP } from '../limits';
-import { byId, done } from './common';
+import { TITLES } from '../titles';
+import { byId, cursor, done, nextCursor } from './common';
 
 export const person = z.object({
   id: z.string(),
   handle: z.string(),
   displayName: z.string(),
   photoPath: z.string().nullable(),
+  title: z.enum(TITLES).optional().describe("Given for a friend, and for a friends-only poll's author."),
 });
 
 const people = z.object({ users: z.array(person) });
@@ -14,7 +16,7 @@ const friendRequest = z.object({ id: z.string(), user: person });
 
 export const friendRoutes = {
   'GET /users': {
-    summary: 'Search other people by the start of their handle',
+    summary: 'Search other people by the start of their handle, or by their invite link',
     access: 'member',
     query: z.object({ handle: z.string().max(200) }),
     answer: people,
@@ -26,9 +28,15 @@ export const friendRoutes = {
     answer: people,
   },
   'GET /friends': {
-    summary: 'List your friends and waiting requests',
+    summary: 'List your waiting requests, and a page of your friends in order of handle',
     access: 'member',
-    answer: z.object({ friends: z.array(person), incoming: z.array(friendRequest), outgoing: z.array(friendRequest) }),
+    query: z.object({ cursor }),
+    answer: z.object({
+      friends: z.array(person),
+      incoming: z.array(friendRequest),
+      outgoing: z.array(friendRequest),
+      nextCursor,
+    }),
   },
   'DELETE /friends/:id': { summary: 'Remove a friend, by user id', access: 'member', params: byId, answer: done },
   'POST /friend-requests': {

@@ -82,7 +82,7 @@ export const sessions = pgTable(
   ],
 );
 
-/** One row whose mark changes whenever a sign-in ends, which tells every process to recheck its sockets. */
+/** Unused. 1.0.0 reads it while both versions run during an upgrade, so only a later release can drop it. */
 export const lastSignOut = pgTable('last_sign_out', {
   only: boolean('only').primaryKey().default(true),
   mark: uuid('mark').notNull().defaultRandom(),
@@ -92,4 +92,16 @@ export const nonces = pgTable(
   'nonces',
   { hash: key('hash').primaryKey(), expiresAt: moment('expires_at').notNull() },
   nonce => [index('nonces_by_expiry').on(nonce.expiresAt)],
+);
+
+/** A handle that was given up lately. It is kept as a hash, so that a deleted account leaves no name behind. */
+export const heldHandles = pgTable(
+  'held_handles',
+  {
+    hash: key('hash').primaryKey(),
+    /** The one person who may take it back. Null once their account is deleted. */
+    userId: uuid('user_id').references(() => users.id, { onDelete: 'set null' }),
+    expiresAt: moment('expires_at').notNull(),
+  },
+  held => [index('held_handles_by_user').on(held.userId), index('held_handles_by_expiry').on(held.expiresAt)],
 );

@@ -18,6 +18,9 @@ export const friends = pgTable('friends', { userId: user('user_id'), friendId: u
 /** To its sender, a declined request still looks pending. */
 export const requestStatus = pgEnum('request_status', ['pending', 'declined', 'accepted', 'cancelled']);
 
+/** As far as its sender knows. */
+export const UNANSWERED: (typeof requestStatus.enumValues)[number][] = ['pending', 'declined'];
+
 /** One row per sender and addressee. It outlives the request, to remember when the phone last buzzed. */
 export const friendRequests = pgTable(
   'friend_requests',
@@ -35,3 +38,12 @@ export const friendRequests = pgTable(
     check('friend_requests_two_people', sql`${request.requesterId} <> ${request.addresseeId}`),
   ],
 );
+
+/**
+ * The user has declined or removed the other, and they have not become friends since. A request's status cannot
+ * remember that, since its sender can cancel it or send it again.
+ */
+export const rebuffs = pgTable('rebuffs', { userId: user('user_id'), otherId: user('other_id') }, rebuff => [
+  primaryKey({ columns: [rebuff.userId, rebuff.otherId] }),
+  index('rebuffs_by_other').on(rebuff.otherId),
+]);

@@ -2,7 +2,7 @@ import { MINUTE, type Clock } from '../../core/clock';
 import type { Db } from '../../db/database';
 import type { Job } from '../../jobs/jobs';
 import { takeDue } from '../../jobs/takeDue';
-import { nonces, sessions } from '../../schema/accounts';
+import { heldHandles, nonces, sessions } from '../../schema/accounts';
 
 const CHUNK = 1000;
 
@@ -10,6 +10,7 @@ export function expiryJobs(db: Db, clock: Clock): Job[] {
   const kinds = [
     { name: 'forget nonces', table: nonces, key: nonces.hash },
     { name: 'forget sessions', table: sessions, key: sessions.tokenHash },
+    { name: 'release held handles', table: heldHandles, key: heldHandles.hash },
   ];
   return kinds.map(({ name, table, key }) => ({
     name,

@@ -1,4 +1,6 @@
 import { and, inArray, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { titleFor, type VotingRecord } from '../../../domain/titles';
+import type { Person } from '../../../domain/wire/friends';
 import type { Db } from '../../db/database';
 import { signedOut } from '../../sessions/sessions';
 import { users, type User } from '../../schema/accounts';
@@ -10,6 +12,19 @@ export const person = {
   displayName: sql<string>`${users.displayName}`,
   photoPath: users.photoPath,
 };
+
+/** A friend also sees the title that these totals earn. Pass each row through `withTitle`. */
+export const friend = {
+  ...person,
+  votesCast: users.votesCast,
+  closedVotes: users.closedVotes,
+  majorityVotes: users.majorityVotes,
+};
+
+export function withTitle(row: Person & VotingRecord): Person {
+  const { id, handle, displayName, photoPath } = row;
+  return { id, handle, displayName, photoPath, title: titleFor(row) };
+}
 
 /** Someone whom others can find: set up, not banned and not being deleted. */
 export const isMember: SQL = sql`${users.handle} is not null and ${users.bannedAt} is null`;

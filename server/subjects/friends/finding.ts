@@ -1,5 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { cleanHandle, HANDLE_CHARACTERS } from '../../../domain/handle';
+import { handlesMeant } from '../../../domain/handle';
 import { CONTACTS_PER_LOOKUP } from '../../../domain/limits';
 import type { Person } from '../../../domain/wire/friends';
 import { isMember } from '../accounts/people';
@@ -12,7 +12,9 @@ const SEARCH_RESULTS = 20;
 const { placeholder } = sql;
 const viewer = sql`${placeholder('viewerId')}::uuid`;
 
-function others<Values>(name: string, which: SQL, limit: number): Statement<Values & { viewerId: string }, Person> {
+type Stranger = Omit<Person, 'title'>;
+
+function others<Values>(name: string, which: SQL, limit: number): Statement<Values & { viewerId: string }, Stranger> {
   return statement(
     name,
     sql`select id, handle, display_name as "displayName", photo_path as "photoPath" from ${users}
@@ -35,8 +37,14 @@ const byEmail = others<{ emailHashes: string[] }>(
 );
 
 export async function searchHandles(db: Db, viewerId: string, typed: string): Promise<Person[]> {
-  const prefix = cleanHandle(typed);
-  return HANDLE_CHARACTERS.test(prefix) ? byPrefix(db, { viewerId, prefix }) : [];
+  const found = await Promise.all(handlesMeant(typed).map(prefix => byPrefix(db, { viewerId, prefix })));
+  // Shortest first, so that a whole handle is never crowded out by longer ones that start with its other spelling.
+  return found.length > 1
+    ? found
+        .flat()
+        .sort((a, b) => a.handle.length - b.handle.length)
+        .slice(0, SEARCH_RESULTS)
+    : found.flat();
 }
 
 export function matchContacts(db: Db, viewerId: string, emailHashes: string[]): Promise<Person[]> {

@@ -1,11 +1,13 @@
+import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import type { Client } from '../../testing/client';
+import { addCrowd } from '../../testing/crowd';
 import { useServer } from '../../testing/testServer';
 import { users } from '../../schema/accounts';
 
 const server = useServer();
 const ask = (from: Client, to: Client) => from.ok('POST', '/friend-requests', { userId: to.id });
-const NOBODY = { friends: [], incoming: [], outgoing: [] };
+const NOBODY = { friends: [], incoming: [], outgoing: [], nextCursor: null };
 
 test('a request is sent, accepted, and the friendship removed', async () => {
   const [ann, bob] = await server.signUpMany(2);
@@ -72,4 +74,91 @@ test('contacts find only those who chose it, keep no address, and are limited', 
   for (let lookUps = 1; lookUps < 10; lookUps++) expect((await lookUp()).body.users).toEqual([]);
   const refused = await lookUp();
   expect([refused.body.error, Number(refused.headers.get('retry-after')) > 0]).toEqual(['rate_limited', true]);
+});
+
+test('search finds a handle typed as words, or pasted as an invite link', async () => {
+  const searcher = await server.signUp();
+  for (const handle of ['kimlee', 'kim_lee2', 'kimberly']) await server.signUp({ handle });
+  const find = async (typed: string) =>
+    (await searcher.get(`/users?handle=${encodeURIComponent(typed)}`)).users.map((user: any) => user.handle);
+  expect(await find('Kim  Lee')).toEqual(['kimlee', 'kim_lee2']);
+  for (const pasted of [
+    `${server.url}/u/kimlee`,
+    'quickpoll.example/u/KimLee/',
+    'Be my friend on Quick Poll and help me decide things: (https://quickpoll.example/u/kimlee).',
+    'https://quickpoll.example/p/0b9f7c3e-1111-4222-8333-444455556666?from=kimlee',
+  ]) {
+    expect(await find(pasted), pasted).toEqual(['kimlee']);
+  }
+});
+
+test('someone you blocked is not among your contact matches, and their own matches do not give it away', async () => {
+  const blocker = await server.signUp({ email: 'blocker@example.com', findableByContacts: true });
+  const pest = await server.signUp({ email: 'pest@example.com', findableByContacts: true });
+  const matches = async (seeker: Client) =>
+    (await seeker.ok('POST', '/contacts/matches', { emails: ['blocker@example.com', 'pest@example.com'] })).users;
+  await blocker.ok('POST', `/users/${pest.id}/block`);
+  expect(await matches(blocker)).toEqual([]);
+  expect(await matches(pest)).toMatchObject([{ id: blocker.id }]);
+});
+
+test('a sender sees the same whether a request waits, was declined or was blocked', async () => {
+  const [sender, ...addressees] = await server.signUpMany(4);
+  const requests = [];
+  for (const addressee of addressees) requests.push(await ask(sender, addressee));
+  const before = await sender.get('/friends');
+  await addressees[0].ok('POST', `/friend-requests/${requests[0].id}/decline`);
+  await addressees[1].ok('POST', `/users/${sender.id}/block`);
+  expect(await sender.get('/friends')).toEqual(before);
+
+  await server.advance(60);
+  for (const [place, addressee] of addressees.entries()) expect(await ask(sender, addressee)).toEqual(requests[place]);
+  expect(await sender.get('/friends')).toEqual(before);
+  expect((await addressees[1].get('/friends')).incoming).toEqual([]);
+});
+
+test('a friend has a title, and a stranger or a sender shows none', async () => {
+  const [ann, bob, cyd] = await server.signUpMany(3);
+  await ann.befriend(bob);
+  await ask(cyd, ann);
+  await server.db.execute(sql`update users set votes_cast = 20 where id = ${bob.id}`);
+  const circle = await ann.get('/friends');
+  expect(circle.friends).toEqual([
+    { id: bob.id, handle: bob.handle, displayName: expect.any(String), photoPath: null, title: 'Pickle' },
+  ]);
+  expect(circle.incoming[0].user).not.toHaveProperty('title');
+  expect((await cyd.get(`/users?handle=${bob.handle}`)).users[0]).not.toHaveProperty('title');
+});
+
+test('friends come in pages of 500, each one once', async () => {
+  const host = await server.signUp();
+  await addCrowd(server.db, 'guest', 1000, 'UTC');
+  await server.db.execute(sql`insert into friends select ${host.id}, id from users where display_name = 'guest'`);
+  const first = await host.get('/friends');
+  const second = await host.get(`/friends?cursor=${first.nextCursor}`);
+  expect([first.friends.length, second.friends.length, second.nextCursor]).toEqual([500, 500, null]);
+  const handles = [...first.friends, ...second.friends].map(friend => friend.handle);
+  expect(handles).toEqual([...new Set(handles)].sort());
+  expect((await host.send('GET', '/friends?cursor=%00')).body.error).toBe('invalid');
+});
+
+test('100 requests a day: cancelling gives none back, while repeats and answers are free', async () => {
+  const [sender, other, admirer, latecomer] = await server.signUpMany(4);
+  for (let sent = 1; sent < 100; sent++) await sender.ok('DELETE', `/friend-requests/${(await ask(sender, other)).id}`);
+  const hundredth = await ask(sender, other);
+
+  const refused = await sender.send('POST', '/friend-requests', { userId: latecomer.id });
+  expect(refused).toMatchObject({
+    status: 429,
+    body: { message: expect.stringContaining('100 friend requests a day') },
+  });
+  expect((await latecomer.get('/friends')).incoming).toEqual([]);
+  expect(await ask(sender, other)).toEqual(hundredth);
+  await other.ok('POST', `/friend-requests/${hundredth.id}/decline`);
+  expect(await ask(sender, other)).toEqual(hundredth);
+  await ask(admirer, sender);
+  expect((await ask(sender, admirer)).status).toBe('accepted');
+
+  await server.advance(Number(refused.headers.get('retry-after')));
+  expect((await ask(sender, latecomer)).status).toBe('pending');
 });

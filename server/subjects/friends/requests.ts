@@ -1,30 +1,44 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { Topic } from '../../../domain/wire/events';
 import type { Answer } from '../../../domain/wire/routes';
-import { lockUsers } from '../accounts/people';
-import { after, DAY } from '../../core/clock';
-import type { Db } from '../../db/database';
 import { notFound, Refusal } from '../../core/refusal';
-import { hasBlockedByName } from '../visibility/feedConditions';
+import { noteChange } from '../../db/changes';
+import type { Db } from '../../db/database';
+import type { User } from '../../schema/accounts';
+import { friendRequests, UNANSWERED } from '../../schema/friends';
+import { lockUsers } from '../accounts/people';
 import { announce } from '../notifications/announce';
-import { areFriends, befriend, requestsBetween } from './friendships';
-import { friendRequests } from '../../schema/friends';
+import { spendDailyCap } from '../quotas/allowances';
+import { hasBlockedByName } from '../visibility/feedConditions';
+import { areFriends, befriend, rebuff, removeFriend, requestsBetween } from './friendships';
 
-const QUIET_TIME = 7 * DAY;
 export const MAX_WAITING = 500;
+
+/** All that changes for an addressee when a request comes or goes. */
+const INCOMING: Topic[] = ['friends', 'profile', 'activity'];
 
 type Request = typeof friendRequests.$inferSelect;
 
-/** As far as its sender knows. */
-export const UNANSWERED: Request['status'][] = ['pending', 'declined'];
-
-async function lockPair(tx: Db, a: string, b: string): Promise<void> {
+/** Locks two members, and returns the first. */
+async function lockPair(tx: Db, a: string, b: string): Promise<User> {
   const members = (await lockUsers(tx, [a, b])).filter(user => user.handle !== null);
-  if (members.length < 2) throw notFound();
+  const first = members.find(user => user.id === a);
+  if (!first || members.length < 2) throw notFound();
+  return first;
 }
 
 async function blocked(tx: Db, blockerId: string, blockedId: string): Promise<boolean> {
   const { rows } = await tx.execute(sql`select where ${hasBlockedByName(blockerId, blockedId)}`);
   return rows.length > 0;
+}
+
+async function countNewRequest(tx: Db, requester: User, now: Date): Promise<void> {
+  const waiting = and(eq(friendRequests.requesterId, requester.id), inArray(friendRequests.status, UNANSWERED));
+  if ((await tx.$count(friendRequests, waiting)) >= MAX_WAITING) {
+    throw new Refusal('forbidden', `You have ${MAX_WAITING} requests waiting. Cancel some first.`);
+  }
+  await spendDailyCap(tx, requester, 'friendRequests', now);
+  await noteChange(tx, [requester.id], ['friends']);
 }
 
 export async function sendRequest(
@@ -34,39 +48,41 @@ export async function sendRequest(
   now: Date,
 ): Promise<Answer<'POST /friend-requests'>> {
   if (requesterId === addresseeId) throw new Refusal('invalid', "You can't befriend yourself.", { field: 'userId' });
-  await lockPair(tx, requesterId, addresseeId);
+  const requester = await lockPair(tx, requesterId, addresseeId);
   if (await blocked(tx, requesterId, addresseeId)) throw new Refusal('forbidden', 'Unblock this person first.');
 
   const earlier = await tx.select().from(friendRequests).where(requestsBetween(requesterId, addresseeId));
   const mine = earlier.find(request => request.requesterId === requesterId);
   const theirs = earlier.find(request => request.requesterId === addresseeId);
-  const either = theirs ?? mine;
-  if (either && (await areFriends(tx, requesterId, addresseeId))) return { id: either.id, status: 'accepted' };
+  if (await areFriends(tx, requesterId, addresseeId)) {
+    // Friends who met through an invitation have no request to name.
+    return { id: (theirs ?? mine)?.id ?? addresseeId, status: 'accepted' };
+  }
 
   // To a blocked sender, the request looks like any other that goes unanswered.
   const unwanted = await blocked(tx, addresseeId, requesterId);
   if (theirs && UNANSWERED.includes(theirs.status) && !unwanted) {
-    await befriend(tx, requesterId, addresseeId);
+    await befriend(tx, requesterId, addresseeId, now);
     return { id: theirs.id, status: 'accepted' };
   }
   if (mine?.status === 'pending') return { id: mine.id, status: 'pending' };
 
-  const waiting = and(eq(friendRequests.requesterId, requesterId), inArray(friendRequests.status, UNANSWERED));
-  if ((await tx.$count(friendRequests, waiting)) >= MAX_WAITING) {
-    throw new Refusal('forbidden', `You have ${MAX_WAITING} requests waiting. Cancel some first.`);
-  }
-  const buzz = !unwanted && (!mine?.notifiedAt || after(mine.notifiedAt, QUIET_TIME) <= now);
+  // Repeating a declined request costs nothing and keeps its place in the list, as repeating a pending one does.
+  const isRepeat = mine?.status === 'declined';
+  if (!isRepeat) await countNewRequest(tx, requester, now);
   const state = {
     status: unwanted ? 'declined' : 'pending',
-    createdAt: now,
-    ...(buzz && { notifiedAt: now }),
+    createdAt: isRepeat ? mine.createdAt : now,
   } as const;
   const [{ id }] = (await tx
     .insert(friendRequests)
     .values({ requesterId, addresseeId, ...state })
     .onConflictDoUpdate({ target: [friendRequests.requesterId, friendRequests.addresseeId], set: state })
     .returning()) as [Request];
-  if (buzz) await announce(tx, [{ type: 'request', requestId: id }], now);
+  if (!unwanted) {
+    await noteChange(tx, [addresseeId], INCOMING);
+    await announce(tx, [{ type: 'request', requestId: id }], now);
+  }
   return { id, status: 'pending' };
 }
 
@@ -90,22 +106,44 @@ async function lockRequest(
   return read();
 }
 
-export async function acceptRequest(tx: Db, id: string, viewerId: string): Promise<void> {
+/** Its sender sees no change, and hears of none. */
+async function decline(tx: Db, { id, status, requesterId, addresseeId }: Request): Promise<void> {
+  if (status !== 'pending') return;
+  await tx.update(friendRequests).set({ status: 'declined' }).where(eq(friendRequests.id, id));
+  await rebuff(tx, addresseeId, requesterId);
+  await noteChange(tx, [addresseeId], INCOMING);
+}
+
+async function cancel(tx: Db, { id, status, requesterId, addresseeId }: Request): Promise<void> {
+  if (!UNANSWERED.includes(status)) return;
+  await tx.update(friendRequests).set({ status: 'cancelled' }).where(eq(friendRequests.id, id));
+  await noteChange(tx, [requesterId], ['friends']);
+  if (status === 'pending') await noteChange(tx, [addresseeId], INCOMING);
+}
+
+export async function acceptRequest(tx: Db, id: string, viewerId: string, now: Date): Promise<void> {
   const { status, requesterId } = await lockRequest(tx, id, 'addresseeId', viewerId);
   if (status === 'accepted') return;
-  if (status !== 'pending') throw notFound();
+  if (status !== 'pending') throw new Refusal('not_found', 'That request is no longer waiting.');
   await lockPair(tx, requesterId, viewerId);
-  await befriend(tx, requesterId, viewerId);
+  await befriend(tx, viewerId, requesterId, now);
 }
 
 export async function declineRequest(tx: Db, id: string, viewerId: string): Promise<void> {
-  const { status } = await lockRequest(tx, id, 'addresseeId', viewerId);
-  if (status === 'pending')
-    await tx.update(friendRequests).set({ status: 'declined' }).where(eq(friendRequests.id, id));
+  await decline(tx, await lockRequest(tx, id, 'addresseeId', viewerId));
 }
 
 export async function cancelRequest(tx: Db, id: string, viewerId: string): Promise<void> {
-  const { status } = await lockRequest(tx, id, 'requesterId', viewerId);
-  if (UNANSWERED.includes(status))
-    await tx.update(friendRequests).set({ status: 'cancelled' }).where(eq(friendRequests.id, id));
+  await cancel(tx, await lockRequest(tx, id, 'requesterId', viewerId));
+}
+
+/**
+ * What a block does between two locked users. It is made of a removal, a decline and a cancellation, so the
+ * blocked person sees nothing that those would not have shown.
+ */
+export async function cutOff(tx: Db, blockerId: string, blockedId: string): Promise<void> {
+  await removeFriend(tx, blockerId, blockedId);
+  for (const request of await tx.select().from(friendRequests).where(requestsBetween(blockerId, blockedId))) {
+    await (request.requesterId === blockerId ? cancel(tx, request) : decline(tx, request));
+  }
 }

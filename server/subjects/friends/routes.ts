@@ -9,7 +9,7 @@ import type { Keys } from '../../core/secrets';
 import { readCircle } from './circle';
 import { emailHash } from './emailHash';
 import { matchContacts, searchHandles } from './finding';
-import { areFriends, partWays } from './friendships';
+import { removeFriend } from './friendships';
 import { acceptRequest, cancelRequest, declineRequest, sendRequest } from './requests';
 
 const CONTACTS_BODY_BYTES = 256 * 1024;
@@ -33,12 +33,12 @@ export function friendRoutes(route: Route, deps: { db: Db; lists: Db; clock: Clo
     { bodyLimit: CONTACTS_BODY_BYTES },
   );
 
-  route('GET /friends', ({ viewer }) => readCircle(db, viewer.id));
+  route('GET /friends', ({ viewer, query }) => readCircle(lists, viewer.id, query.cursor));
 
   route('DELETE /friends/:id', ({ viewer, params }) =>
     commit(async tx => {
       await lockUsers(tx, [viewer.id, params.id]);
-      if (await areFriends(tx, viewer.id, params.id)) await partWays(tx, viewer.id, params.id);
+      await removeFriend(tx, viewer.id, params.id);
     }),
   );
 
@@ -48,7 +48,7 @@ export function friendRoutes(route: Route, deps: { db: Db; lists: Db; clock: Clo
     return db.transaction(tx => sendRequest(tx, viewer.id, userId, clock.now()));
   });
   route('POST /friend-requests/:id/accept', ({ viewer, params }) =>
-    commit(tx => acceptRequest(tx, params.id, viewer.id)),
+    commit(tx => acceptRequest(tx, params.id, viewer.id, clock.now())),
   );
   route('POST /friend-requests/:id/decline', ({ viewer, params }) =>
     commit(tx => declineRequest(tx, params.id, viewer.id)),

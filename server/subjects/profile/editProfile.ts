@@ -1,38 +1,42 @@
 import { eq } from 'drizzle-orm';
-import { IANAZone } from 'luxon';
 import type { ProfileChange } from '../../../domain/wire/accounts';
+import { Refusal } from '../../core/refusal';
+import { noteChange } from '../../db/changes';
 import type { Db } from '../../db/database';
 import { violates } from '../../db/errors';
-import { Refusal } from '../../core/refusal';
-import { attachPhoto, discardPhotos } from '../media/photos';
-import { photos } from '../../schema/media';
-import { refuseOffensive } from '../wordFilter/refuseOffensive';
-import { moveAllowances } from '../quotas/allowances';
-import { lockViewer } from '../accounts/people';
 import { users } from '../../schema/accounts';
+import { photos } from '../../schema/media';
+import { lockViewer } from '../accounts/people';
+import { noteToCircle } from '../friends/friendships';
+import { attachPhoto, discardPhotos } from '../media/photos';
+import { moveAllowances } from '../quotas/allowances';
+import { refuseOffensive } from '../wordFilter/refuseOffensive';
+import { handleTaken, settleHandle } from './handles';
+import { zoneFor } from './timeZones';
 
-function canonicalZone(name: string): string {
-  if (!IANAZone.isValidZone(name)) {
-    throw new Refusal('invalid', 'timeZone must be an IANA name, such as Europe/Paris.', { field: 'timeZone' });
-  }
-  return new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone;
-}
+const SHOWN_TO_OTHERS = ['displayName', 'handle', 'photoPath'] as const;
 
-async function store(tx: Db, userId: string, change: ProfileChange, now: Date): Promise<void> {
+async function store(tx: Db, userId: string, { utcOffsetMinutes, ...change }: ProfileChange, now: Date): Promise<void> {
   const user = await lockViewer(tx, userId);
   if (change.handle && !(change.displayName ?? user.displayName)) {
-    throw new Refusal('invalid', 'Your name is needed too: send displayName.', { field: 'displayName' });
+    throw new Refusal('invalid', 'Your name is needed too.', { field: 'displayName' });
   }
-  const timeZone = change.timeZone === undefined ? user.timeZone : canonicalZone(change.timeZone);
+  const timeZone = change.timeZone === undefined ? user.timeZone : zoneFor(change.timeZone, utcOffsetMinutes);
   if (timeZone !== user.timeZone) await moveAllowances(tx, userId, timeZone);
 
-  const newPhoto = change.photoPath !== undefined && change.photoPath !== user.photoPath;
+  const changed = SHOWN_TO_OTHERS.filter(field => change[field] !== undefined && change[field] !== user[field]);
+  const newPhoto = changed.includes('photoPath');
   if (newPhoto && change.photoPath) await attachPhoto(tx, userId, change.photoPath, { profileOf: userId }, 'photoPath');
   await tx
     .update(users)
     .set({ ...change, timeZone, notifPrefs: { ...user.notifPrefs, ...change.notifPrefs } })
     .where(eq(users.id, userId));
+  if (change.handle && changed.includes('handle')) await settleHandle(tx, user, change.handle, now);
   if (newPhoto && user.photoPath) await discardPhotos(tx, eq(photos.path, user.photoPath), now);
+
+  // The user's own friends-only polls bear their name too.
+  await noteChange(tx, [userId], changed.length > 0 ? ['profile', 'ownPolls', 'friendPolls'] : ['profile']);
+  if (changed.length > 0) await noteToCircle(tx, userId);
 }
 
 export async function editProfile(db: Db, userId: string, change: ProfileChange, now: Date): Promise<void> {
@@ -40,7 +44,6 @@ export async function editProfile(db: Db, userId: string, change: ProfileChange,
   try {
     await db.transaction(tx => store(tx, userId, change, now));
   } catch (error) {
-    if (!violates(error, 'users_handle_unique')) throw error;
-    throw new Refusal('handle_taken', `The handle @${change.handle} is taken. Try another.`, { field: 'handle' });
+    throw change.handle && violates(error, 'users_handle_unique') ? handleTaken(change.handle) : error;
   }
 }

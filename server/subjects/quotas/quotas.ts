@@ -1,4 +1,3 @@
-import { eq } from 'drizzle-orm';
 import { planFor, type QuotaKind } from '../../../domain/plans';
 import type { Me, Quota } from '../../../domain/wire/accounts';
 import { isPro } from '../accounts/people';
@@ -7,7 +6,7 @@ import type { Db } from '../../db/database';
 import { Refusal } from '../../core/refusal';
 import { spend } from './allowances';
 import { currentAllowance, type Allowance } from './periods';
-import { allowances, type AllowanceKind } from '../../schema/quotas';
+import type { AllowanceKind } from '../../schema/quotas';
 
 const USED_UP: Record<QuotaKind, string> = {
   textPolls: "You've used today's text polls.",
@@ -21,10 +20,6 @@ export function quotaUsedUp(kind: QuotaKind, resetsAt: Date): Refusal {
 
 export function quotaLeft(limit: number | null, { used, resetsAt }: Omit<Allowance, 'period'>): Quota {
   return { remaining: limit === null ? null : Math.max(0, limit - used), resetsAt: resetsAt.toISOString() };
-}
-
-export async function quotasOf(db: Db, user: User, now: Date): Promise<Me['quota']> {
-  return quotasFrom(user, await db.select().from(allowances).where(eq(allowances.userId, user.id)), now);
 }
 
 export function quotasFrom(

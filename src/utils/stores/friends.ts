@@ -10,7 +10,7 @@ import { session } from './session';
 export type Relation = { kind: 'none' | 'friend' } | { kind: 'incoming' | 'outgoing'; requestId: string };
 
 class Friends {
-  readonly circle = new Remote(() => api('GET /friends'));
+  readonly circle = new Remote(() => api('GET /friends', { query: {} }));
   private readonly busy = observable.set<string>();
 
   relationTo({ id }: Person): Relation {

@@ -1,0 +1,43 @@
+import { INVITATION_PLACES } from '../../../domain/limits';
+import type { Answer } from '../../../domain/wire/routes';
+import type { Clock } from '../../core/clock';
+import type { Db } from '../../db/database';
+import type { Route } from '../../http/api';
+import { accept, readInvitedPoll, readOffer } from './accepting';
+import { invite, readGuestList, revoke } from './hosting';
+
+export function invitationRoutes(route: Route, parts: { db: Db; clock: Clock; settings: { publicUrl: string } }): void {
+  const { db, clock, settings } = parts;
+  const link = (token: string): Answer<'POST /polls/:id/invitation'> => ({
+    token,
+    url: `${settings.publicUrl}/i/${token}`,
+  });
+
+  route('POST /polls/:id/invitation', async ({ viewer, params }) =>
+    link(await db.transaction(tx => invite(tx, viewer.id, params.id, clock.now()))),
+  );
+
+  route('GET /polls/:id/invitation', async ({ viewer, params }) => {
+    const { invitation, arrived } = await readGuestList(db, viewer.id, params.id);
+    return {
+      invitation: invitation ? { ...link(invitation.token), placesLeft: INVITATION_PLACES - invitation.brought } : null,
+      arrivals: arrived,
+    };
+  });
+
+  route('DELETE /polls/:id/invitation', async ({ viewer, params }) => {
+    await db.transaction(tx => revoke(tx, viewer.id, params.id));
+    return {};
+  });
+
+  route('GET /invitations/:token', async ({ viewer, params }) => {
+    const { author } = await readOffer(db, viewer.id, params.token, clock.now());
+    return { author };
+  });
+
+  route('POST /invitations/:token/accept', ({ viewer, params }) =>
+    db.transaction(tx => accept(tx, viewer.id, params.token, clock.now())),
+  );
+
+  route('GET /invitations/:token/poll', ({ viewer, params }) => readInvitedPoll(db, viewer.id, params.token));
+}

@@ -1,0 +1,98 @@
+import { eq } from 'drizzle-orm';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { heldHandles, users } from '../../schema/accounts';
+import type { Client } from '../../testing/client';
+import { everyRow } from '../../testing/stored';
+import { useServer } from '../../testing/testServer';
+
+const server = useServer();
+const DAY = 86_400;
+
+const take = async (user: Client, handle: string) => (await user.send('PATCH', '/me', { handle })).body.error ?? 'ok';
+const suggest = async (user: Client, name: string): Promise<string> =>
+  (await user.get(`/me/free-handle?name=${encodeURIComponent(name)}`)).handle;
+
+test('a handle that was given up is held for its owner for 30 days', async () => {
+  const [owner, stranger] = [await server.signUp({ handle: 'old_name' }), await server.signUp()];
+  await take(owner, 'new_name');
+  expect(await take(stranger, 'old_name')).toBe('handle_taken');
+  expect((await stranger.get('/me')).handle).toBe(stranger.handle);
+  expect(await take(owner, 'old_name')).toBe('ok');
+
+  await server.advance(30 * DAY - 60);
+  expect(await take(stranger, 'new_name')).toBe('handle_taken');
+  await server.advance(60);
+  expect(await server.db.select().from(heldHandles)).toEqual([]);
+  expect(await take(stranger, 'new_name')).toBe('ok');
+});
+
+test('an account holds its last three handles', async () => {
+  const [owner, stranger] = [await server.signUp({ handle: 'mood_0' }), await server.signUp()];
+  for (const number of [1, 2, 3, 4]) {
+    await server.advance(1);
+    await take(owner, `mood_${number}`);
+  }
+  for (const number of [1, 2, 3]) expect(await take(stranger, `mood_${number}`)).toBe('handle_taken');
+  expect(await take(stranger, 'mood_0')).toBe('ok');
+});
+
+test('nobody slips in at the moment when a handle is given up', async () => {
+  const [owner, ...rivals] = await server.signUpMany(6);
+  const answers = await Promise.all([take(owner, 'moved_on'), ...rivals.map(rival => take(rival, owner.handle))]);
+  expect(answers).toEqual(['ok', ...rivals.map(() => 'handle_taken')]);
+});
+
+test("a deleted account's handles are held for nobody, and leave neither its id nor its name", async () => {
+  const leaver = await server.signUp({ handle: 'leaver_before' });
+  await take(leaver, 'leaver_after');
+  await leaver.ok('DELETE', '/me');
+  await server.advance();
+  expect(JSON.stringify(await everyRow(server.db))).not.toMatch(new RegExp(`${leaver.id}|leaver`));
+
+  const returned = await server.signUp({ sub: leaver.sub });
+  for (const handle of ['leaver_before', 'leaver_after']) expect(await take(returned, handle)).toBe('handle_taken');
+  await server.advance(30 * DAY);
+  expect(await take(returned, 'leaver_after')).toBe('ok');
+});
+
+test('reserved handles are refused, but whoever has one keeps it', async () => {
+  const [early, late] = await server.signUpMany(2);
+  for (const handle of ['admin', '@Admin_', 'quickpoll', 'quick_poll_team', 'support']) {
+    expect((await late.send('PATCH', '/me', { handle })).body).toMatchObject({
+      field: 'handle',
+      message: expect.stringContaining('is reserved'),
+    });
+  }
+  expect(await take(late, 'badminton')).toBe('ok');
+
+  await server.db.update(users).set({ handle: 'admin' }).where(eq(users.id, early.id));
+  expect(await early.ok('PATCH', '/me', { handle: 'admin', displayName: 'Renamed' })).toMatchObject({
+    handle: 'admin',
+  });
+  expect([await take(early, 'not_admin'), await take(early, 'admin')]).toEqual(['ok', 'ok']);
+});
+
+test('the suggested handle is the name, numbered when that is taken, held or reserved', async () => {
+  const newcomer = await server.signIn();
+  expect(await suggest(newcomer, 'Zoë  O’Neil')).toBe('zoeoneil');
+  const owner = await server.signUp({ handle: 'zoeoneil' });
+  expect(await suggest(newcomer, 'Zoë  O’Neil')).toMatch(/^zoeoneil\d+$/);
+  await take(owner, 'zoe_moved');
+  expect(await suggest(newcomer, 'Zoë  O’Neil')).toMatch(/^zoeoneil\d+$/);
+  expect(await suggest(newcomer, 'Jo')).toMatch(/^jo\d+$/);
+  for (const name of ['山田太郎', '', 'Quick Poll']) expect(await suggest(newcomer, name)).toMatch(/^pickle\d+$/);
+});
+
+test('whatever the name, the suggested handle can be saved', async () => {
+  const user = await server.signUp();
+  await fc.assert(
+    fc.asyncProperty(
+      fc.oneof(fc.string({ maxLength: 30 }), fc.string({ unit: 'grapheme', maxLength: 30 })),
+      async name => {
+        expect(await take(user, await suggest(user, name))).toBe('ok');
+      },
+    ),
+    { seed: 11, numRuns: 40 },
+  );
+});
