@@ -1,7 +1,6 @@
 import type { IncomingMessage } from 'node:http';
 import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
-import type { AppConfig } from '../domain/wire/service';
 import { appleJobs } from './subjects/signIn/jobs';
 import { signInRoutes } from './subjects/signIn/routes';
 import { expiryJobs } from './subjects/accounts/expiry';
@@ -12,6 +11,8 @@ import { billingRoutes } from './subjects/billing/routes';
 import type { Clock } from './core/clock';
 import { dailyPollJob } from './subjects/daily/dailyPoll';
 import type { Database } from './db/database';
+import { activityExpiryJob } from './subjects/activity/expiry';
+import { activityRoutes } from './subjects/activity/routes';
 import { erasingJob } from './subjects/deletion/erasing';
 import { deletionRoutes } from './subjects/deletion/routes';
 import { faultHandler } from './faults';
@@ -22,12 +23,15 @@ import { browserBuild } from './http/browserBuild';
 import { createApp } from './http/createApp';
 import { drainable } from './http/draining';
 import { protectPages } from './http/pageHeaders';
+import { LIMITS } from './core/limits';
 import { Refusal } from './core/refusal';
 import { serviceRoutes } from './http/serviceRoutes';
 import { createJobs, type Jobs, type OnFault } from './jobs/jobs';
 import { legalPages } from './subjects/legal/routes';
+import { forgetChangesJob } from './subjects/live/changeLog';
 import { serveLive } from './subjects/live/live';
 import { photoJobs } from './subjects/media/erasing';
+import { measuringJob } from './subjects/media/measuring';
 import { holdsPhotos } from './subjects/media/photos';
 import { openPhotoStore } from './subjects/media/photoStore';
 import { mediaRoutes } from './subjects/media/routes';
@@ -42,7 +46,7 @@ import { createAppStore } from './services/appStore/appStore';
 import { createErrorReports } from './services/bugsnag/bugsnag';
 import { createFcm } from './services/fcm/fcm';
 import { createPlay } from './services/play/play';
-import type { Settings } from './settings';
+import { configOf, type Settings } from './settings';
 import { sharePages } from './subjects/share/routes';
 import { listenFailure } from './core/startupError';
 import { voteRoutes } from './subjects/votes/routes';
@@ -70,18 +74,17 @@ export interface QuickPollServer {
 export async function assemble({ settings, database, clock, log, allowRequest }: Parts): Promise<QuickPollServer> {
   const { db, lists } = database;
   const { mode, publicUrl, bugsnag, trustedProxies } = settings;
-  const { servicesId, redirectUri } = settings.appleId;
-  const config: AppConfig = { mode, publicUrl, bugsnag, apple: { servicesId, redirectUri } };
+  const config = configOf(settings);
 
   const reports = createErrorReports(bugsnag);
   const onFault = faultHandler(log, reports);
   const keys = deriveKeys(settings.secret);
   const sessions = createSessions(database, clock, keys.sessions);
-  const photoStore = await openPhotoStore(settings.photoDir, { inUse: await holdsPhotos(db), log });
+  const photoStore = await openPhotoStore(settings.photos, { inUse: await holdsPhotos(db), log });
   const appleId = createAppleId(settings.appleId);
-  const appStore = createAppStore(settings.appStore);
-  const play = createPlay(settings.play);
-  const fcm = createFcm(settings.fcm);
+  const appStore = settings.appStore && createAppStore(settings.appStore);
+  const play = settings.play && createPlay(settings.play);
+  const fcm = settings.fcm ? createFcm(settings.fcm) : undefined;
 
   const app = await createApp({ clock, database, log, onFault, trustedProxies });
   const drain = drainable(app.server, log);
@@ -117,6 +120,7 @@ export async function assemble({ settings, database, clock, log, allowRequest }:
   friendRoutes(route, parts);
   safetyRoutes(route, parts);
   pushRoutes(route, parts);
+  activityRoutes(route, parts);
   billingRoutes(route, parts);
   await app.register(async scope => {
     scope.removeAllContentTypeParsers();
@@ -138,8 +142,11 @@ export async function assemble({ settings, database, clock, log, allowRequest }:
       ...closingJobs(db, clock),
       daily,
       settlingJob(db),
-      erasingJob(db, clock),
+      erasingJob(db, clock, onFault),
+      activityExpiryJob(parts),
       ...photoJobs(db, clock, photoStore),
+      measuringJob(db, photoStore),
+      forgetChangesJob(db),
       ...expiryJobs(db, clock),
       ...appleJobs(parts),
       ...billingJobs(parts),
@@ -161,7 +168,8 @@ export async function assemble({ settings, database, clock, log, allowRequest }:
     onFault,
     async listen(host, port) {
       await daily.run();
-      await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
+      // Node's own backlog, of 511, would drop most of the apps that reconnect after a restart.
+      await app.listen({ host, port, backlog: LIMITS.connections }).catch((error: NodeJS.ErrnoException) => {
         throw listenFailure(error, host, port);
       });
       jobs.start();

@@ -1,25 +1,45 @@
+import type { AppConfig } from '../domain/wire/service';
 import type { Mode } from './db/stamp';
 import type { AppleIdSettings } from './services/appleId/appleId';
 import type { AppStoreSettings } from './services/appStore/appStore';
 import type { BugsnagSettings } from './services/bugsnag/bugsnag';
 import type { FcmSettings } from './services/fcm/fcm';
 import type { PlaySettings } from './services/play/play';
+import type { PhotoPlace } from './subjects/media/storage';
 
-/** All that differs between two servers. Production reads it from the environment; local mode makes it up. */
+/**
+ * All that differs between two servers. Production reads it from the environment; local mode makes it up.
+ * A service that is null is off.
+ */
 export interface Settings {
   mode: Mode;
   secret: string;
   /** An origin, with no trailing slash. */
   publicUrl: string;
-  photoDir: string;
+  photos: PhotoPlace;
   webDir: string;
   trustedProxies: string[];
   operator: { name: string; email: string };
-  /** SHA-256 fingerprints of the Android signing certificates, for app links. */
-  androidFingerprints: string[];
+  /** For Android's app links: the SHA-256 fingerprints of the app's signing certificates. */
+  androidApp: { packageName: string; fingerprints: string[] } | null;
+  listings: AppConfig['listings'];
   appleId: AppleIdSettings;
-  appStore: AppStoreSettings;
-  play: PlaySettings;
-  fcm: FcmSettings;
+  appStore: AppStoreSettings | null;
+  play: PlaySettings | null;
+  fcm: FcmSettings | null;
   bugsnag: BugsnagSettings | null;
+  alertWebhookUrl: string | null;
+}
+
+/** What an app needs to know of these settings, so that it offers only what this server can do. */
+export function configOf({ mode, publicUrl, appleId, appStore, play, fcm, listings, bugsnag }: Settings): AppConfig {
+  return {
+    mode,
+    publicUrl,
+    apple: { servicesId: appleId.servicesId, redirectUri: appleId.redirectUri },
+    stores: { ios: appStore !== null, android: play !== null },
+    pushes: fcm !== null,
+    listings,
+    bugsnag,
+  };
 }

@@ -8,9 +8,9 @@ export const mediaRoutes = {
     answer: z.object({ photoPath: z.string() }),
   },
   'GET /media/:photoPath': {
-    summary: 'Fetch a photo. size=card is a smaller copy',
+    summary: 'Fetch a photo. size=card is a smaller copy, and size=avatar a small square',
     access: 'optional',
     params: z.object({ photoPath }),
-    query: z.object({ size: omissible(z.enum(['card', 'full'])) }),
+    query: z.object({ size: omissible(z.enum(['avatar', 'card', 'full'])) }),
   },
 } as const;

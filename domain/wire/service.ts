@@ -5,7 +5,20 @@ const appConfig = z.object({
   mode: z.enum(['local', 'production']),
   publicUrl: z.string().describe('Where share and invite links point.'),
   apple: z.object({ servicesId: z.string(), redirectUri: z.string() }),
-  bugsnag: z.object({ apiKey: z.string(), notifyUrl: z.string(), sessionsUrl: z.string() }).nullable(),
+  stores: z.object({ ios: z.boolean(), android: z.boolean() }).describe('Whose purchases the server can verify.'),
+  pushes: z.boolean().describe('Whether the server sends pushes.'),
+  listings: z
+    .object({ ios: z.string().nullable(), android: z.string().nullable() })
+    .describe("The app's page in each store, where it has one."),
+  bugsnag: z
+    .object({
+      apiKey: z.string(),
+      endpoints: z
+        .object({ notify: z.string(), sessions: z.string() })
+        .optional()
+        .describe("Left out unless the operator set them, so that Bugsnag's client picks the key's own host."),
+    })
+    .nullable(),
 });
 
 const clock = z.object({ now: time });

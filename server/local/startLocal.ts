@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import { assemble, type QuickPollServer } from '../assemble';
 import { SECOND } from '../core/clock';
 import type { Db } from '../db/database';
+import type { Settings } from '../settings';
 import { openDataFolder, type LocalClock } from './dataFolder';
 import { localRoutes } from './localRoutes';
 import { isFromOwnPage } from './loopbackOnly';
@@ -16,6 +17,8 @@ export interface LocalOptions {
   webDir: string;
   databaseUrl: string | undefined;
   log: Logger;
+  /** Settings to use in place of local mode's own. */
+  changes?: Partial<Settings>;
 }
 
 export interface LocalServer extends Pick<QuickPollServer, 'app' | 'jobs' | 'onFault' | 'close'> {
@@ -33,6 +36,7 @@ export async function startLocal({
   webDir,
   databaseUrl,
   log,
+  changes,
 }: LocalOptions): Promise<LocalServer> {
   const opened: (() => Promise<void>)[] = [];
   async function close(): Promise<void> {
@@ -58,16 +62,19 @@ export async function startLocal({
         mode: 'local',
         secret,
         publicUrl: url,
-        photoDir,
+        photos: { dir: photoDir },
         webDir,
         trustedProxies: [],
         operator: { name: 'Quick Poll (local mode)', email: 'support@quick-poll.example' },
-        androidFingerprints: [],
+        androidApp: { packageName: standIns.play.settings.packageName, fingerprints: [] },
+        listings: { ios: null, android: null },
         appleId: standIns.appleId.settings,
         appStore: standIns.appStore.settings,
         play: standIns.play.settings,
         fcm: standIns.fcm.settings,
         bugsnag: null,
+        alertWebhookUrl: null,
+        ...changes,
       },
     });
     opened.push(server.close);

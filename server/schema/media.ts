@@ -32,6 +32,9 @@ export const photos = pgTable(
     unique('photos_as_option_a').on(photo.path, photo.optionAOf),
     unique('photos_as_option_b').on(photo.path, photo.optionBOf),
     index('photos_by_uploader').on(photo.uploaderId),
+    index('photos_unmeasured')
+      .on(photo.path)
+      .where(sql`${photo.width} is null`),
     index('photos_unused')
       .on(photo.unusedUntil)
       .where(sql`${photo.unusedUntil} is not null`),

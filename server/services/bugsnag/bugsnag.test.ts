@@ -1,7 +1,7 @@
 import Bugsnag from '@bugsnag/js';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { serveOnLoopback } from '../../local/standIns/loopback';
-import { createErrorReports } from './bugsnag';
+import { createErrorReports, ownEndpoints } from './bugsnag';
 
 const API_KEY = '0123456789abcdef0123456789abcdef';
 // Assembled here because a report quotes the source lines around each stack frame.
@@ -17,7 +17,10 @@ async function startBugsnag() {
   });
   onTestFinished(server.close);
   const { url } = server;
-  const reports = createErrorReports({ apiKey: API_KEY, notifyUrl: `${url}/notify`, sessionsUrl: `${url}/sessions` });
+  const reports = createErrorReports({
+    apiKey: API_KEY,
+    endpoints: { notify: `${url}/notify`, sessions: `${url}/sessions` },
+  });
   return { ...server, received, reports };
 }
 
@@ -55,6 +58,13 @@ test('a storm of errors sends a bounded number, and a Bugsnag that hangs cannot 
   bugsnag.setOutage(null);
   bugsnag.reports.reportError(new Error('Later'));
   await expect.poll(() => bugsnag.received.length, { timeout: 20_000 }).toBe(1);
+});
+
+test.each([API_KEY, `00000${API_KEY.slice(5)}`])('with no endpoints set, Bugsnag picks the host for key %s', apiKey => {
+  const createClient = vi.spyOn(Bugsnag, 'createClient');
+  onTestFinished(() => createClient.mockRestore());
+  createErrorReports({ apiKey });
+  expect(createClient.mock.results[0]!.value._config.endpoints).toEqual(ownEndpoints(apiKey));
 });
 
 test('without a key no client is made, and reporting still works', async () => {

@@ -1,17 +1,20 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import Bugsnag from '@bugsnag/js';
 
-export const BUGSNAG_NOTIFY_URL = 'https://notify.bugsnag.com';
-export const BUGSNAG_SESSIONS_URL = 'https://sessions.bugsnag.com';
-
 // Bugsnag's client has no time-out and no limit of its own, and an outage can fail every request at once.
 const WAIT_MS = 3000;
 const MAX_IN_FLIGHT = 20;
 
 export interface BugsnagSettings {
   apiKey: string;
-  notifyUrl: string;
-  sessionsUrl: string;
+  /** Given only when the operator set them. Any at all stop Bugsnag's client from picking a host by the key. */
+  endpoints?: { notify: string; sessions: string };
+}
+
+/** The hosts that Bugsnag's client picks: the second pair for a key that starts with 00000. */
+export function ownEndpoints(apiKey: string): NonNullable<BugsnagSettings['endpoints']> {
+  const domain = apiKey.startsWith('00000') ? 'bugsnag.smartbear.com' : 'bugsnag.com';
+  return { notify: `https://notify.${domain}`, sessions: `https://sessions.${domain}` };
 }
 
 export interface ErrorReports {
@@ -25,8 +28,7 @@ export function createErrorReports(settings: BugsnagSettings | null): ErrorRepor
   if (!settings) return { reportError() {}, async flush() {} };
 
   const client = Bugsnag.createClient({
-    apiKey: settings.apiKey,
-    endpoints: { notify: settings.notifyUrl, sessions: settings.sessionsUrl },
+    ...settings,
     appType: 'server',
     autoDetectErrors: false,
     autoTrackSessions: false,

@@ -2,7 +2,7 @@ import { eq, lte } from 'drizzle-orm';
 import { MINUTE, type Clock } from '../../core/clock';
 import type { Db } from '../../db/database';
 import type { Job } from '../../jobs/jobs';
-import { takeDue } from '../../jobs/takeDue';
+import { earliest, takeDue } from '../../jobs/takeDue';
 import { discardPhotos } from './photos';
 import type { PhotoStore } from './photoStore';
 import { photoErasures, photos } from '../../schema/media';
@@ -13,7 +13,7 @@ function discardUnused(tx: Db, now: Date): Promise<number> {
   return discardPhotos(tx, takeDue(tx, now, { key: photos.path, dueAt: photos.unusedUntil, limit: CHUNK }), now);
 }
 
-/** Erasing twice is harmless, so no row is claimed, and no transaction waits on the disk. */
+/** Erasing twice is harmless, so no row is claimed, and no transaction waits on the storage. */
 async function eraseFiles(db: Db, store: PhotoStore, now: Date): Promise<boolean> {
   const due = await db
     .select()
@@ -40,8 +40,13 @@ export function photoJobs(db: Db, clock: Clock, store: PhotoStore): Job[] {
     {
       name: 'discard unused uploads',
       idleMs: MINUTE,
+      oldestDue: () => earliest(db, photos.unusedUntil),
       run: async () => (await db.transaction(tx => discardUnused(tx, clock.now()))) > 0,
     },
-    { name: 'erase photo files', run: () => eraseFiles(db, store, clock.now()) },
+    {
+      name: 'erase photo files',
+      oldestDue: () => earliest(db, photoErasures.dueAt),
+      run: () => eraseFiles(db, store, clock.now()),
+    },
   ];
 }

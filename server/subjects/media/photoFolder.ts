@@ -1,67 +1,44 @@
-import { existsSync } from 'node:fs';
-import { access, mkdir, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
-import pLimit from 'p-limit';
-import type { Logger } from 'pino';
-import { LIMITS } from '../../core/limits';
-import { unavailable } from '../../core/refusal';
-import { StartupError } from '../../core/startupError';
+import { access, mkdir, open, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { MARKER, type Storage } from './storage';
 
-// An unmounted volume looks like an empty folder, where erasing would succeed and erase nothing.
-const MARKER = '.quick-poll-photos';
 // A volume that hangs keeps every thread that touches it. Sign-in and DNS need one of Node's four.
 const THREADS = 3;
 
-export interface FolderOptions {
-  /** Whether the database names any photo, so that the folder cannot be a new one. */
-  inUse: boolean;
-  log: Pick<Logger, 'warn'>;
+function nullIfMissing(error: NodeJS.ErrnoException): null {
+  if (error.code !== 'ENOENT' && error.code !== 'ENOTDIR') throw error;
+  return null;
 }
 
-/** Runs file operations, one after another within `work`. A failure or a hang is refused as `unavailable`. */
-export type OnDisk = <T>(work: () => Promise<T>) => Promise<T>;
-
-async function claim(dir: string, inUse: boolean): Promise<void> {
-  if (inUse && !existsSync(join(dir, MARKER))) {
-    throw new StartupError(
-      `${dir} is not the folder that holds this database's photos; mount that one, or create ${MARKER} in this one to go on without them.`,
-    );
-  }
-  try {
-    await mkdir(dir, { recursive: true });
-    await writeFile(join(dir, MARKER), '', { flush: true });
-  } catch (error) {
-    throw new StartupError(`The photo folder ${dir} cannot be written (${(error as NodeJS.ErrnoException).code}).`);
-  }
+async function syncFolder(folder: string): Promise<void> {
+  if (process.platform === 'win32') return;
+  const handle = await open(folder);
+  await handle.sync().finally(() => handle.close());
 }
 
-export async function openPhotoFolder(dir: string, { inUse, log }: FolderOptions): Promise<OnDisk> {
-  await claim(dir, inUse);
-  const inTurn = pLimit(THREADS);
-  let failing = false;
+export function photoFolder(dir: string): Storage {
+  /** The change outlasts a power cut, as the row that records it will. */
+  async function change(key: string, apply: (file: string) => Promise<void>): Promise<void> {
+    const file = join(dir, key);
+    await mkdir(dirname(file), { recursive: true });
+    await apply(file);
+    await syncFolder(dirname(file));
+  }
 
-  return async <T>(work: () => Promise<T>) => {
-    if (inTurn.pendingCount >= LIMITS.waitingFiles) throw unavailable('Photo storage is busy.');
-    let timer: NodeJS.Timeout | undefined;
-    let waitingWork: typeof work | null = work;
-    try {
-      const result = await new Promise<T>((resolve, reject) => {
-        timer = setTimeout(reject, LIMITS.fileMs, { code: 'ETIMEDOUT' });
-        inTurn(async () => {
-          await access(join(dir, MARKER));
-          if (waitingWork) resolve(await waitingWork());
-        }).catch(reject);
-      });
-      failing = false;
-      return result;
-    } catch (error) {
-      if (!failing) log.warn({ code: (error as NodeJS.ErrnoException).code }, 'The photo folder failed');
-      failing = true;
-      throw unavailable('Photo storage is out of reach.');
-    } finally {
-      clearTimeout(timer);
-      // Work that timed out in the queue is never started, and lets go of its upload's bytes.
-      waitingWork = null;
-    }
+  return {
+    kind: 'folder',
+    atOnce: THREADS,
+    read: key => readFile(join(dir, key)).catch(nullIfMissing),
+    write: (key, bytes) => change(key, file => writeFile(file, bytes, { flush: true })),
+    remove: key => change(key, file => rm(file, { force: true })),
+    async list(shard) {
+      const sizes = new Map<string, number>();
+      for (const name of (await readdir(join(dir, shard)).catch(nullIfMissing)) ?? []) {
+        const file = await stat(join(dir, shard, name)).catch(nullIfMissing);
+        if (file) sizes.set(`${shard}/${name}`, file.size);
+      }
+      return sizes;
+    },
+    expectPresent: () => access(join(dir, MARKER)),
   };
 }

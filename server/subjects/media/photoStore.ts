@@ -1,51 +1,111 @@
-import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
-import { notFound } from '../../core/refusal';
-import { openPhotoFolder, type FolderOptions } from './photoFolder';
+import pLimit from 'p-limit';
+import type { Logger } from 'pino';
+import { LIMITS } from '../../core/limits';
+import { notFound, unavailable } from '../../core/refusal';
+import { StartupError } from '../../core/startupError';
+import { photoFolder } from './photoFolder';
+import {
+  addressOf,
+  codeOf,
+  MARKER,
+  photoKey,
+  STORED_SIZES,
+  type PhotoPlace,
+  type Storage,
+  type StoredSize,
+} from './storage';
 
-const PHOTO_SIZES = ['full', 'card'] as const;
-export type PhotoSize = (typeof PHOTO_SIZES)[number];
-export type PhotoFiles = Record<PhotoSize, Buffer>;
+export type PhotoFiles = Record<StoredSize, Buffer>;
 
-/** Photos as files in one folder, which several processes may share. An outage is refused as `unavailable`. */
+/** The photos that all processes share. A failure or a hang is refused as `unavailable`. */
 export interface PhotoStore {
   save(path: string, files: PhotoFiles): Promise<void>;
-  read(path: string, size: PhotoSize): Promise<Buffer>;
+  read(path: string, size: StoredSize): Promise<Buffer>;
   erase(path: string): Promise<void>;
 }
 
-export function photoFile(dir: string, path: string, size: PhotoSize): string {
-  return join(dir, path.slice(0, 2), size === 'full' ? path : `${size}-${path}`);
+interface Options {
+  /** Whether the database names any photo, so that the storage cannot be a new one. */
+  inUse: boolean;
+  log: Pick<Logger, 'warn'>;
 }
 
-async function syncFolder(folder: string): Promise<void> {
-  if (process.platform === 'win32') return;
-  const handle = await open(folder);
-  await handle.sync().finally(() => handle.close());
+export function photoFile(dir: string, path: string, size: StoredSize): string {
+  return addressOf({ dir }, photoKey(path, size));
 }
 
-function nullIfMissing(error: NodeJS.ErrnoException): null {
-  if (error.code !== 'ENOENT') throw error;
-  return null;
+export async function storageAt(place: PhotoPlace): Promise<Storage> {
+  // Amazon's client is large, and a server with a folder has no use for it.
+  return 'dir' in place ? photoFolder(place.dir) : (await import('./photoBucket')).photoBucket(place);
 }
 
-export async function openPhotoStore(dir: string, options: FolderOptions): Promise<PhotoStore> {
-  const onDisk = await openPhotoFolder(dir, options);
+/** Turns a failure of the storage into a sentence for the operator. */
+export function cannotBe(done: 'read' | 'written', place: PhotoPlace): (error: unknown) => never {
+  const [kind, advice] = 'dir' in place ? ['folder', ''] : ['bucket', ' Check that it exists, and the S3_ settings.'];
+  return error => {
+    throw new StartupError(`The photo ${kind} ${addressOf(place)} cannot be ${done} (${codeOf(error)}).${advice}`);
+  };
+}
 
-  /** The change outlasts a power cut, as the row that records it will. */
-  const changeFiles = (path: string, change: (file: string, size: PhotoSize) => Promise<void>): Promise<void> =>
-    onDisk(async () => {
-      const folder = dirname(photoFile(dir, path, 'full'));
-      await mkdir(folder, { recursive: true });
-      for (const size of PHOTO_SIZES) await change(photoFile(dir, path, size), size);
-      await syncFolder(folder);
+export async function isMarked(storage: Storage, place: PhotoPlace): Promise<boolean> {
+  return (await storage.read(MARKER).catch(cannotBe('read', place))) !== null;
+}
+
+/** Refuses storage that cannot be read, or that lacks the database's photos. It changes nothing. */
+export async function expectOwnStorage(storage: Storage, place: PhotoPlace, inUse: boolean): Promise<void> {
+  if ((await isMarked(storage, place)) || !inUse) return;
+  const remedy = 'dir' in place ? 'mount that one' : 'bring them with `quick-poll photos import`';
+  throw new StartupError(
+    `${addressOf(place)} is not the ${storage.kind} that holds this database's photos; ${remedy}, or create ${MARKER} in this one to go on without them.`,
+  );
+}
+
+export async function mark(storage: Storage, place: PhotoPlace): Promise<void> {
+  await storage.write(MARKER, Buffer.alloc(0)).catch(cannotBe('written', place));
+}
+
+export async function openPhotoStore(place: PhotoPlace, { inUse, log }: Options): Promise<PhotoStore> {
+  const storage = await storageAt(place);
+  await expectOwnStorage(storage, place, inUse);
+  await mark(storage, place);
+  const queue = pLimit(storage.atOnce);
+  let failing = false;
+
+  async function inTurn<T>(work: () => Promise<T>): Promise<T> {
+    if (queue.pendingCount >= LIMITS.waitingFiles) throw unavailable('Photo storage is busy.');
+    let timer: NodeJS.Timeout | undefined;
+    let waitingWork: typeof work | null = work;
+    try {
+      const result = await new Promise<T>((resolve, reject) => {
+        timer = setTimeout(reject, LIMITS.fileMs, { code: 'ETIMEDOUT' });
+        queue(async () => {
+          await storage.expectPresent();
+          if (waitingWork) resolve(await waitingWork());
+        }).catch(reject);
+      });
+      failing = false;
+      return result;
+    } catch (error) {
+      if (!failing) log.warn({ code: codeOf(error) }, `The photo ${storage.kind} failed`);
+      failing = true;
+      throw unavailable('Photo storage is out of reach.');
+    } finally {
+      clearTimeout(timer);
+      // Work that timed out in the queue is never started, and lets go of its upload's bytes.
+      waitingWork = null;
+    }
+  }
+
+  const eachFile = (path: string, change: (key: string, size: StoredSize) => Promise<void>): Promise<void> =>
+    inTurn(async () => {
+      for (const size of STORED_SIZES) await change(photoKey(path, size), size);
     });
 
   return {
-    save: (path, files) => changeFiles(path, (file, size) => writeFile(file, files[size], { flush: true })),
-    erase: path => changeFiles(path, file => rm(file, { force: true })),
+    save: (path, files) => eachFile(path, (key, size) => storage.write(key, files[size])),
+    erase: path => eachFile(path, key => storage.remove(key)),
     async read(path, size) {
-      const jpeg = await onDisk(() => readFile(photoFile(dir, path, size)).catch(nullIfMissing));
+      const jpeg = await inTurn(() => storage.read(photoKey(path, size)));
       if (!jpeg) throw notFound();
       return jpeg;
     },

@@ -9,12 +9,18 @@ const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 // Every upload is new, so the cache would only hold memory.
 sharp.cache(false);
 
+/** A photo that is ready to store, and its size once upright. */
+export interface Prepared extends PhotoFiles {
+  width: number;
+  height: number;
+}
+
 function refuseDamaged(): never {
   throw new Refusal('invalid', 'The photo is cut short or damaged. Pick it again.');
 }
 
 /** Upright, in sRGB, held to its size, and with no metadata: sharp writes none unless asked. */
-export async function preparePhoto(upload: unknown): Promise<PhotoFiles> {
+export async function preparePhoto(upload: unknown): Promise<Prepared> {
   // Checked first, so that no other decoder ever sees an upload.
   if (!Buffer.isBuffer(upload) || !upload.subarray(0, 3).equals(JPEG_START)) {
     throw new Refusal('invalid', 'The photo is not a JPEG. Send its raw bytes as image/jpeg.');
@@ -26,8 +32,12 @@ export async function preparePhoto(upload: unknown): Promise<PhotoFiles> {
     throw new Refusal('too_large', `The photo is too large: the limit is ${PHOTO_MAX_PIXELS / 1e6} megapixels.`);
   }
 
-  const within = (edge: number): Promise<Buffer> =>
-    photo.clone().resize(edge, edge, { fit: 'inside', withoutEnlargement: true }).jpeg({ quality: 80 }).toBuffer();
+  const within = (edge: number) =>
+    photo
+      .clone()
+      .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
+      .jpeg({ quality: 80 })
+      .toBuffer({ resolveWithObject: true });
   const [full, card] = await Promise.all([within(PHOTO_MAX_EDGE), within(CARD_EDGE)]).catch(refuseDamaged);
-  return { full, card };
+  return { full: full.data, card: card.data, width: full.info.width, height: full.info.height };
 }

@@ -4,10 +4,12 @@ import type { Viewer } from '../../sessions/sessions';
 import type { Clock } from '../../core/clock';
 import type { Db } from '../../db/database';
 import type { Route } from '../../http/api';
+import { sendPicture } from '../../http/sendPicture';
 import { LIMITS } from '../../core/limits';
 import { notFound } from '../../core/refusal';
 import { polls } from '../../schema/polls';
 import { canSee } from '../visibility/canSee';
+import { createAvatars } from './avatars';
 import type { PhotoStore } from './photoStore';
 import { photos } from '../../schema/media';
 import { keepUpload, refuseHoarding } from './upload';
@@ -30,6 +32,7 @@ export function mediaRoutes(
   { db, clock, photoStore }: { db: Db; clock: Clock; photoStore: PhotoStore },
 ): void {
   const queue = createUploadQueue();
+  const avatarOf = createAvatars(photoStore);
 
   route(
     'POST /media',
@@ -47,12 +50,12 @@ export function mediaRoutes(
 
   route('GET /media/:photoPath', async ({ viewer, params: { photoPath }, query }, reply) => {
     if (!(await mayView(db, viewer, photoPath))) throw notFound();
-    const jpeg = await photoStore.read(photoPath, query.size ?? 'full');
-    reply.type('image/jpeg').headers({
-      'cache-control': 'private, max-age=86400',
-      vary: 'authorization',
-      'x-content-type-options': 'nosniff',
+    const size = query.size ?? 'full';
+    return sendPicture(reply.header('vary', 'authorization'), {
+      // A path is never given to another picture.
+      tag: `${size}-${photoPath}`,
+      cacheControl: 'private, max-age=86400',
+      load: () => (size === 'avatar' ? avatarOf(photoPath) : photoStore.read(photoPath, size)),
     });
-    return jpeg;
   });
 }

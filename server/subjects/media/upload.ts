@@ -5,7 +5,8 @@ import { after, DAY, HOUR } from '../../core/clock';
 import type { Db } from '../../db/database';
 import { LIMITS } from '../../core/limits';
 import { Refusal } from '../../core/refusal';
-import type { PhotoFiles, PhotoStore } from './photoStore';
+import type { PhotoStore } from './photoStore';
+import type { Prepared } from './prepare';
 import { photoErasures, photos } from '../../schema/media';
 
 export async function refuseHoarding(db: Db, uploaderId: string): Promise<void> {
@@ -20,7 +21,7 @@ export async function keepUpload(
   db: Db,
   store: PhotoStore,
   uploaderId: string,
-  files: PhotoFiles,
+  { width, height, ...files }: Prepared,
   now: Date,
 ): Promise<string> {
   const path = `${randomBytes(16).toString('hex')}.jpg`;
@@ -29,7 +30,7 @@ export async function keepUpload(
   await store.save(path, files);
   await db.transaction(async tx => {
     await lockViewer(tx, uploaderId);
-    await tx.insert(photos).values({ path, uploaderId, unusedUntil: after(now, DAY) });
+    await tx.insert(photos).values({ path, uploaderId, width, height, unusedUntil: after(now, DAY) });
     await tx.delete(photoErasures).where(eq(photoErasures.path, path));
   });
   return path;

@@ -2,14 +2,13 @@ import type { ServerResponse } from 'node:http';
 import pLimit, { type LimitFunction } from 'p-limit';
 import { LIMITS } from '../../core/limits';
 import { Refusal, unavailable } from '../../core/refusal';
-import type { PhotoFiles } from './photoStore';
-import { preparePhoto } from './prepare';
+import { preparePhoto, type Prepared } from './prepare';
 
 /** Bounds the memory that uploads hold, from the first byte read to the last one decoded. */
 export interface UploadQueue {
   /** Waits, with the body unread, for a place that it keeps until the response closes. Refuses if too many wait. */
   admit(userId: string, response: ServerResponse): Promise<void>;
-  prepare(upload: unknown, response: ServerResponse): Promise<PhotoFiles>;
+  prepare(upload: unknown, response: ServerResponse): Promise<Prepared>;
 }
 
 const abandoned = (): Refusal => new Refusal('invalid', 'The upload was abandoned.');

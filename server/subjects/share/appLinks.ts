@@ -1,27 +1,29 @@
 import type { FastifyInstance } from 'fastify';
+import { notFound } from '../../core/refusal';
 
 export interface AppLinkSettings {
   appleId: { teamId: string; bundleId: string };
-  play: { packageName: string };
-  androidFingerprints: string[];
+  androidApp: { packageName: string; fingerprints: string[] } | null;
 }
 
+const LINKS = ['/p/*', '/u/*', '/i/*'];
+
 /** What lets each phone open share and invite links in the installed app. Neither file may be behind a redirect. */
-export function appLinks(scope: FastifyInstance, { appleId, play, androidFingerprints }: AppLinkSettings): void {
+export function appLinks(scope: FastifyInstance, { appleId, androidApp }: AppLinkSettings): void {
   scope.get('/.well-known/apple-app-site-association', async () => ({
     applinks: {
-      details: [{ appIDs: [`${appleId.teamId}.${appleId.bundleId}`], components: [{ '/': '/p/*' }, { '/': '/u/*' }] }],
+      details: [{ appIDs: [`${appleId.teamId}.${appleId.bundleId}`], components: LINKS.map(path => ({ '/': path })) }],
     },
   }));
 
-  scope.get('/.well-known/assetlinks.json', async () => [
-    {
-      relation: ['delegate_permission/common.handle_all_urls'],
-      target: {
-        namespace: 'android_app',
-        package_name: play.packageName,
-        sha256_cert_fingerprints: androidFingerprints,
+  scope.get('/.well-known/assetlinks.json', async () => {
+    if (!androidApp) throw notFound();
+    const { packageName, fingerprints } = androidApp;
+    return [
+      {
+        relation: ['delegate_permission/common.handle_all_urls'],
+        target: { namespace: 'android_app', package_name: packageName, sha256_cert_fingerprints: fingerprints },
       },
-    },
-  ]);
+    ];
+  });
 }

@@ -1,0 +1,33 @@
+import { bigint, boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { moment } from './columns';
+import { polls } from './polls';
+
+/** What the operator has yet to be told. A row holds no user's words, and goes once the webhook has taken it. */
+export const alerts = pgTable(
+  'alerts',
+  {
+    id: bigint('id', { mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    kind: text('kind', { enum: ['report', 'hidden'] }).notNull(),
+    /** Null when a person was reported. */
+    pollId: uuid('poll_id').references(() => polls.id, { onDelete: 'cascade' }),
+    dueAt: moment('due_at').notNull(),
+    attempts: integer('attempts').notNull().default(0),
+  },
+  alert => [index('alerts_by_poll').on(alert.pollId)],
+);
+
+export type Alert = typeof alerts.$inferSelect;
+
+/** The one secret that this database's bans, tokens and hashes were made with. */
+export const secretStamp = pgTable('secret_stamp', {
+  only: boolean('only').primaryKey().default(true),
+  fingerprint: text('fingerprint').notNull(),
+  /** Keys carried over from a replaced secret, encrypted under the present one. */
+  inheritedKeys: text('inherited_keys'),
+});
+
+/** How many were subscribed as each UTC day ended. An account's own row tells only of now. */
+export const subscriberCounts = pgTable('subscriber_counts', {
+  day: date('day').primaryKey(),
+  subscribers: integer('subscribers').notNull(),
+});

@@ -1,0 +1,58 @@
+/** Where photos are kept: a folder that all processes share, or an S3-compatible bucket. */
+export type PhotoPlace = { dir: string } | BucketSettings;
+
+export interface BucketSettings {
+  bucket: string;
+  /** Left out for Amazon's own S3. */
+  endpoint?: string;
+  region: string;
+  accessKeyId: string;
+  secretAccessKey: string;
+}
+
+/** Files by key. A folder and a bucket use the same keys, so a copy of one can stand for the other. */
+export interface Storage {
+  /** For the operator, as in "The photo folder failed". */
+  kind: 'folder' | 'bucket';
+  /** How many operations it should be given at once. */
+  atOnce: number;
+  /** Null if there is no such file. */
+  read(key: string): Promise<Buffer | null>;
+  /** Resolves once the file would outlast a power cut. */
+  write(key: string, bytes: Buffer): Promise<void>;
+  /** Removing a file that is not there succeeds. */
+  remove(key: string): Promise<void>;
+  /** The size of each file in a shard, by its key. */
+  list(shard: string): Promise<Map<string, number>>;
+  /** Rejects if the storage has gone away in a way that the other operations would not notice. */
+  expectPresent(): Promise<void>;
+}
+
+/** An unmounted volume or the wrong bucket looks like an empty one, where erasing would succeed and erase nothing. */
+export const MARKER = '.quick-poll-photos';
+
+export const STORED_SIZES = ['full', 'card'] as const;
+export type StoredSize = (typeof STORED_SIZES)[number];
+
+/** A photo's path is random hexadecimal, and its first two digits name its shard. */
+export const SHARDS = Array.from({ length: 256 }, (_, shard) => shard.toString(16).padStart(2, '0'));
+
+export function photoKey(path: string, size: StoredSize): string {
+  return `${path.slice(0, 2)}/${size === 'full' ? path : `${size}-${path}`}`;
+}
+
+export function isPhotoKey(key: string): boolean {
+  return /^[0-9a-f]{2}\/(card-)?[0-9a-f]{32}\.jpg$/.test(key);
+}
+
+/** A path or an s3:// address, for the operator. */
+export function addressOf(place: PhotoPlace, key?: string): string {
+  const root = 'dir' in place ? place.dir : `s3://${place.bucket}`;
+  return key ? `${root}/${key}` : root;
+}
+
+/** A failure in a word, such as EACCES or AccessDenied. Messages are left out, since they name files. */
+export function codeOf(error: unknown): string {
+  const { code, name } = error as NodeJS.ErrnoException;
+  return typeof code === 'string' ? code : name;
+}
