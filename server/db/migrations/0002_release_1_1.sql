@@ -60,6 +60,25 @@ CREATE TABLE "pushed_posts" (
 	"times" timestamp (3) with time zone[] NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "alerts" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "alerts_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"kind" text NOT NULL,
+	"poll_id" uuid,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "secret_stamp" (
+	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"fingerprint" text NOT NULL,
+	"inherited_keys" text
+);
+--> statement-breakpoint
+CREATE TABLE "subscriber_counts" (
+	"day" date PRIMARY KEY NOT NULL,
+	"subscribers" integer NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "polls" DROP CONSTRAINT "polls_option_a";--> statement-breakpoint
 ALTER TABLE "polls" DROP CONSTRAINT "polls_option_b";--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD COLUMN "recheck_at" timestamp (3) with time zone DEFAULT now();--> statement-breakpoint
@@ -82,6 +101,7 @@ ALTER TABLE "arrivals" ADD CONSTRAINT "arrivals_poll_id_polls_id_fk" FOREIGN KEY
 ALTER TABLE "arrivals" ADD CONSTRAINT "arrivals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_poll_id_polls_id_fk" FOREIGN KEY ("poll_id") REFERENCES "public"."polls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pushed_posts" ADD CONSTRAINT "pushed_posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_poll_id_polls_id_fk" FOREIGN KEY ("poll_id") REFERENCES "public"."polls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "held_handles_by_user" ON "held_handles" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "held_handles_by_expiry" ON "held_handles" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "activity_of_poll" ON "activity" USING btree ("poll_id","user_id","kind") WHERE "activity"."poll_id" is not null;--> statement-breakpoint
@@ -92,7 +112,9 @@ CREATE INDEX "activity_backlog_by_poll" ON "activity_backlog" USING btree ("poll
 CREATE INDEX "changes_by_transaction" ON "changes" USING btree ("xid");--> statement-breakpoint
 CREATE INDEX "rebuffs_by_other" ON "rebuffs" USING btree ("other_id");--> statement-breakpoint
 CREATE INDEX "arrivals_by_user" ON "arrivals" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "alerts_by_poll" ON "alerts" USING btree ("poll_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_to_recheck" ON "subscriptions" USING btree ("recheck_at") WHERE "subscriptions"."recheck_at" is not null;--> statement-breakpoint
+CREATE INDEX "photos_unmeasured" ON "photos" USING btree ("path") WHERE "photos"."width" is null;--> statement-breakpoint
 CREATE INDEX "polls_public_open" ON "polls" USING btree ("created_at","id") WHERE "polls"."audience" = 'public' and "polls"."status" = 'open' and "polls"."daily_date" is null;--> statement-breakpoint
 CREATE INDEX "polls_friends_open" ON "polls" USING btree ("author_id","created_at","id") WHERE "polls"."audience" = 'friends' and "polls"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "polls_ended_by_author" ON "polls" USING btree ("author_id","created_at","id") WHERE ("polls"."status" = 'closed' or "polls"."removal" is not null);--> statement-breakpoint
