@@ -1,12 +1,15 @@
 import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
 import type { AppConfig } from '../../domain/wire/service';
+import { ownEndpoints } from '../services/bugsnag/bugsnag';
 
 const APPLE_SIGN_IN = ['https://appleid.cdn-apple.com', 'https://appleid.apple.com'];
 
 /** Browser protections for every page in `scope`. JSON answers need none of them. */
 export async function protectPages(scope: FastifyInstance, { mode, bugsnag }: AppConfig): Promise<void> {
-  const errorReports = bugsnag ? [bugsnag.notifyUrl, bugsnag.sessionsUrl].map(url => new URL(url).origin) : [];
+  const errorReports = bugsnag
+    ? Object.values(bugsnag.endpoints ?? ownEndpoints(bugsnag.apiKey)).map(url => new URL(url).origin)
+    : [];
   await scope.register(helmet, {
     contentSecurityPolicy: {
       directives: {
