@@ -1,7 +1,7 @@
 import { MINUTE, type Clock } from '../../core/clock';
 import type { Db } from '../../db/database';
 import type { Job } from '../../jobs/jobs';
-import { takeDue } from '../../jobs/takeDue';
+import { earliest, takeDue } from '../../jobs/takeDue';
 import { heldHandles, nonces, sessions } from '../../schema/accounts';
 
 const CHUNK = 1000;
@@ -15,6 +15,7 @@ export function expiryJobs(db: Db, clock: Clock): Job[] {
   return kinds.map(({ name, table, key }) => ({
     name,
     idleMs: MINUTE,
+    oldestDue: () => earliest(db, table.expiresAt),
     async run() {
       const expired = takeDue(db, clock.now(), { key, dueAt: table.expiresAt, limit: CHUNK });
       return (await db.delete(table).where(expired).returning({ key })).length > 0;

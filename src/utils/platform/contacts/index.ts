@@ -1,8 +1,7 @@
 import { PermissionsAndroid, Platform } from 'react-native';
 import Contacts from 'react-native-contacts';
 import { reportError } from '../errorReports';
-import { distinctEmails } from './distinctEmails';
-import type { ReadContactEmails } from './types';
+import { distinctEmails, type ReadContactEmails } from './emails';
 
 // The library's `checkPermission` can hang on iOS 18, and its `requestPermission` on Android.
 async function askPermission(): Promise<boolean> {

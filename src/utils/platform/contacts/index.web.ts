@@ -1,5 +1,4 @@
-import { distinctEmails } from './distinctEmails';
-import type { ReadContactEmails } from './types';
+import { distinctEmails, type ReadContactEmails } from './emails';
 
 interface ContactPicker {
   select(properties: ['email'], options: { multiple: true }): Promise<{ email?: string[] }[]>;
