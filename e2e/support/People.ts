@@ -34,6 +34,14 @@ export class People {
   }
 
   async deleteAll(): Promise<void> {
-    for (const name of this.names) await (await this.signIn(name)).api('DELETE /me');
+    for (const name of this.names) {
+      const person = await this.signIn(name);
+      // A deleted account's last three handles stay held, so three more push out those that the next test will want.
+      for (let renames = 0; renames < 3; renames++) {
+        const { handle } = await person.api('GET /me/free-handle', { query: { name: 'Gone' } });
+        await person.api('PATCH /me', { body: { displayName: 'Gone', handle } });
+      }
+      await person.api('DELETE /me');
+    }
   }
 }
