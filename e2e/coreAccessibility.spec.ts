@@ -59,7 +59,7 @@ test('axe: Poll Detail, open and closed, locked and with voters', async ({ openA
   await server.advance(3600);
   await app.page.reload();
   await expect(app.text('Voter1')).toBeVisible();
-  await expect(app.heading('B wins')).toBeVisible();
+  await expect(app.heading('Photo B')).toBeVisible();
   await expectAccessible(app.page);
 });
 

@@ -27,7 +27,7 @@ test('a poll that closes names its winner and sends its author one result push',
   await expect(app.totalVotes).toHaveText('6 votes');
 
   await server.advance(3600);
-  await expect(app.heading('A wins')).toBeVisible();
+  await expect(app.heading('Tacos')).toBeVisible();
   await expect(app.option('A')).toHaveAccessibleName('A: Tacos, 67%, 4 votes, winner');
   await server.advance(3600);
   const results = (await server.pushes()).filter(push => push.token === token && push.data.type === 'result');

@@ -1,10 +1,11 @@
 import Timer from 'lucide-react-native/icons/timer';
 import { computed } from 'mobx';
 import { observer } from 'mobx-react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Poll } from '../../../domain/wire/polls';
 import { clock } from '../../utils/api/clock';
-import { formatCountdown, spokenCountdown } from '../../utils/format/time';
+import { formatCountdown, formatDay, formatDuration, spokenCountdown } from '../../utils/format/time';
 import { makeStyles, radius, space, type ColorName } from '../../utils/theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -21,7 +22,7 @@ export const Countdown = observer(function Countdown({ poll: { closesAt, status 
     return (
       <View style={styles.pill}>
         <Text variant="chip" color="muted">
-          {status === 'open' ? 'Closing…' : 'Closed'}
+          {status === 'open' ? 'Closing…' : `Closed ${formatDay(closesAt, clock.read())}`}
         </Text>
       </View>
     );
@@ -35,6 +36,19 @@ export const Countdown = observer(function Countdown({ poll: { closesAt, status 
     </View>
   );
 });
+
+/** The countdown of a poll that has not started. */
+export function DurationPill({ minutes }: { minutes: number }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.pill, styles.open]}>
+      <Icon icon={Timer} color="accent" size={15} />
+      <Text variant="chip" color="accent">
+        {formatDuration(minutes)}
+      </Text>
+    </View>
+  );
+}
 
 /** The only part of a card that follows the ticker. It renders only when its words change. */
 const TimeLeft = observer(function TimeLeft({ closesAt, color }: { closesAt: string; color: ColorName }) {

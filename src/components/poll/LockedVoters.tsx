@@ -2,33 +2,31 @@ import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CHOICES } from '../../../domain/poll';
-import { space } from '../../utils/theme';
+import { PICKLE, space, useColors, useLargeText } from '../../utils/theme';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { ChoiceMark } from '../ui/ChoiceMark';
-import { Bone } from '../ui/Skeleton';
+import { CrinkleCoin } from '../ui/CrinkleCoin';
+import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 export function LockedVoters(): ReactElement {
   const navigation = useNavigation();
+  const { accentSoft } = useColors();
   return (
     <Card>
-      {CHOICES.map(choice => (
-        <View key={choice} style={styles.voter}>
-          <Bone height={32} width={32} round />
-          <View style={styles.name}>
-            <Bone height={14} width={choice === 'A' ? '70%' : '50%'} />
-          </View>
-          <ChoiceMark choice={choice} size={24} />
+      <View style={useLargeText() ? styles.column : styles.row}>
+        <CrinkleCoin size={52} fill={accentSoft} edge={PICKLE.skin}>
+          <Icon icon={Lock} color="accent" size={22} />
+        </CrinkleCoin>
+        <View style={styles.words}>
+          <Text variant="button">Who picked what?</Text>
+          <Text variant="caption" color="muted">
+            Subscribe to see who voted, and what they picked.
+          </Text>
         </View>
-      ))}
-      <Text color="muted" center>
-        Subscribe to see who voted, and what they picked.
-      </Text>
+      </View>
       <Button
         label="See who voted"
-        icon={Lock}
         variant="secondary"
         onPress={() => navigation.navigate('Paywall', { reason: 'voters' })}
       />
@@ -37,6 +35,7 @@ export function LockedVoters(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  voter: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  name: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  column: { gap: space.sm },
+  words: { flexShrink: 1 },
 });

@@ -1,87 +1,91 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Option } from '../../../domain/wire/polls';
-import { EDGE, LIP, makeStyles, radius } from '../../utils/theme';
-import { Photo } from '../ui/Photo';
+import { EDGE, LIP, makeStyles, radius, space } from '../../utils/theme';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
-import { EnlargePhotoButton } from './EnlargePhotoButton';
-import { OptionStrip } from './OptionStrip';
-import { speakOption, type OptionView } from './optionView';
+import { OptionPhoto } from './OptionPhoto';
+import { OptionStrip, SlimStrip } from './OptionStrip';
+import { speakOption, wordsOf, type OptionView } from './optionView';
+import type { Size } from './photoLayout';
+import { EnlargePhotoButton } from './PhotoViewer';
+
+/** `detail` adds each option's count, `compact` is one slim line, and `preview` is only a picture of a card. */
+export type OptionsLook = 'card' | 'detail' | 'compact' | 'preview';
 
 interface Props {
   view: OptionView;
+  look: OptionsLook;
+  frame: Size | null;
   /** It stands beside the other option. */
   isHalf: boolean;
   canVote: boolean;
-  detailed?: boolean;
   onPress?: () => void;
 }
 
 /** One option. It stands on its lip while it can be voted for, and lies flat afterwards. */
-export function OptionKey({ view, isHalf, canVote, detailed, onPress }: Props): ReactElement {
+export function OptionKey({ view, look, frame, isHalf, canVote, onPress }: Props): ReactElement {
   const { choice, option } = view;
   const styles = useStyles();
-  const isTile = isHalf || option.kind === 'photo';
-  const strip = { view, canVote, showVotes: detailed };
-  const key = (
-    <Tappable
-      role="button"
-      aria-label={speakOption(view, canVote)}
-      // `disabled` would drop the focus of a keyboard that has just voted.
-      aria-disabled={!onPress}
-      onPress={onPress}
-      style={({ pressed }) => [
-        styles.key,
-        styles[choice],
-        canVote ? styles.raised : styles.flat,
-        pressed && onPress && styles.sunk,
-      ]}
-    >
-      {isTile ? (
-        <>
-          <TileFace option={option} isTall={detailed} />
-          <View>
-            <OptionStrip {...strip} />
+  const words = wordsOf(option);
+  const strip = { view, canVote, showVotes: look === 'detail' };
+  const resting = look === 'compact' ? styles.slim : styles.flat;
+
+  function face(): ReactElement {
+    if (look === 'compact') return <SlimStrip view={view} />;
+    if (option.kind === 'text') return <OptionStrip {...strip} text={words} />;
+    return (
+      <>
+        <View style={{ height: frame?.height }}>
+          <OptionPhoto option={option} />
+        </View>
+        {isHalf && (
+          <View style={styles.caption}>
+            {!!words && (
+              <Text variant="chip" style={styles.words}>
+                {words}
+              </Text>
+            )}
           </View>
-        </>
-      ) : (
-        <OptionStrip {...strip} text={option.text} />
-      )}
-    </Tappable>
-  );
-  if (!isTile) return key;
+        )}
+        <View>
+          <OptionStrip {...strip} text={isHalf ? undefined : words} />
+        </View>
+      </>
+    );
+  }
+
   return (
-    <View style={isHalf && styles.half}>
-      {key}
-      {option.kind === 'photo' && <EnlargePhotoButton choice={choice} photoPath={option.photoPath} />}
+    <View style={isHalf && { flex: frame?.width }}>
+      <Tappable
+        role="button"
+        aria-label={speakOption(view, canVote)}
+        // `disabled` would drop the focus of a keyboard that has just voted.
+        aria-disabled={!onPress}
+        disabled={look === 'preview'}
+        onPress={onPress}
+        style={({ pressed }) => [
+          styles.key,
+          styles[choice],
+          canVote ? styles.raised : resting,
+          pressed && onPress && styles.sunk,
+        ]}
+      >
+        {face()}
+      </Tappable>
+      {frame && 'photoPath' in option && <EnlargePhotoButton choice={choice} photo={option} />}
     </View>
   );
 }
 
-const TileFace = memo(function TileFace({ option, isTall }: { option: Option; isTall?: boolean }) {
-  const styles = useStyles();
-  return (
-    <View style={[styles.face, isTall && styles.tallFace]}>
-      {option.kind === 'photo' ? (
-        <Photo photoPath={option.photoPath} />
-      ) : (
-        <Text variant={option.text.length > 24 ? 'chip' : 'heading'} center>
-          {option.text}
-        </Text>
-      )}
-    </View>
-  );
-});
-
 const useStyles = makeStyles(({ A, B }) => ({
   A: { backgroundColor: A.soft, borderColor: A.edge },
   B: { backgroundColor: B.soft, borderColor: B.edge },
-  half: { flex: 1 },
   key: { flexGrow: 1, overflow: 'hidden', borderWidth: EDGE, borderRadius: radius.md },
   raised: { borderBottomWidth: LIP },
   flat: { marginTop: LIP - EDGE },
+  slim: { borderWidth: 0, borderRadius: radius.sm },
   sunk: { transform: [{ translateY: 2 }] },
-  face: { flexGrow: 1, minHeight: 184, justifyContent: 'center', padding: 14 },
-  tallFace: { minHeight: 232 },
+  // It takes up the slack, so that both results stay level under captions of different lengths.
+  caption: { flexGrow: 1 },
+  words: { paddingHorizontal: 10, paddingVertical: space.sm - 2 },
 }));

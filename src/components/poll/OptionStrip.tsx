@@ -4,12 +4,13 @@ import { formatCount } from '../../utils/format/count';
 import { space, useLargeText } from '../../utils/theme';
 import { Text } from '../ui/Text';
 import { OptionMark } from './OptionMark';
-import type { OptionView } from './optionView';
+import { OptionPhoto } from './OptionPhoto';
+import { wordsOf, type OptionView } from './optionView';
 import { ResultBar } from './ResultBar';
 
 interface Props {
   view: OptionView;
-  /** Left out under a tile, which shows the option above the strip. */
+  /** Left out under a photo that has no caption, or no room for it here. */
   text?: string;
   canVote: boolean;
   showVotes?: boolean;
@@ -20,25 +21,51 @@ const SHORT_TEXT = 36;
 
 /** An option's letter and result, over a bar that fills the parent's height. */
 export function OptionStrip({ view, text, canVote, showVotes }: Props): ReactElement {
-  const { choice, percent, votes, isMyPick, isWinner } = view;
+  const { option, percent, votes, ...mark } = view;
   const isStacked = useLargeText();
   const words = text !== undefined && (
-    <Text variant={text.length > SHORT_TEXT ? 'button' : 'option'} style={isStacked ? styles.below : styles.beside}>
+    <Text
+      variant={text.length > SHORT_TEXT || option.kind === 'photo' ? 'button' : 'option'}
+      style={isStacked ? styles.below : styles.beside}
+    >
       {text}
     </Text>
   );
   return (
     <>
-      <ResultBar choice={choice} percent={percent ?? 0} />
-      <View style={[styles.strip, words ? styles.tall : styles.short]}>
-        <OptionMark choice={choice} isMyPick={isMyPick} isWinner={isWinner} />
+      <ResultBar choice={view.choice} percent={percent ?? 0} />
+      <View style={[styles.strip, option.kind === 'text' ? styles.tall : styles.short]}>
+        <OptionMark {...mark} />
         {!isStacked && words}
         <View style={styles.result}>
           {percent !== null && <Text variant="option">{`${percent}%`}</Text>}
           {percent !== null && showVotes && <Text variant="badge">{formatCount(votes, 'vote')}</Text>}
-          {percent === null && canVote && !words && <Text variant="chip">Pick</Text>}
+          {percent === null && canVote && option.kind === 'photo' && <Text variant="chip">Pick</Text>}
         </View>
         {isStacked && words}
+      </View>
+    </>
+  );
+}
+
+/** The same in one low line, for a poll that asks nothing more of the viewer. */
+export function SlimStrip({ view }: { view: OptionView }): ReactElement {
+  const { option, percent, votes, ...mark } = view;
+  const lines = useLargeText() ? undefined : 2;
+  return (
+    <>
+      <ResultBar choice={view.choice} percent={percent ?? 0} />
+      <View style={styles.slim}>
+        <OptionMark {...mark} size={22} />
+        {option.kind === 'photo' && (
+          <View style={styles.thumbnail}>
+            <OptionPhoto option={option} />
+          </View>
+        )}
+        <Text variant="chip" numberOfLines={lines} style={styles.beside}>
+          {wordsOf(option) ?? 'Photo'}
+        </Text>
+        {percent !== null && <Text variant="chip">{`${percent}%`}</Text>}
       </View>
     </>
   );
@@ -47,7 +74,16 @@ export function OptionStrip({ view, text, canVote, showVotes }: Props): ReactEle
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center' },
   tall: { minHeight: 64, columnGap: 10, padding: space.md },
-  short: { minHeight: 52, paddingHorizontal: 10, paddingVertical: space.xs },
+  short: { minHeight: 48, columnGap: space.sm, paddingHorizontal: 10, paddingVertical: space.xs },
+  slim: {
+    minHeight: 40,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 10,
+    paddingVertical: space.xs,
+  },
+  thumbnail: { width: 44, height: 44 },
   beside: { flex: 1 },
   below: { width: '100%', paddingTop: space.xs },
   // Room for "100%" is kept from the start, so that a vote rewraps nothing.

@@ -1,8 +1,9 @@
 import Sun from 'lucide-react-native/icons/sun';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Poll } from '../../../domain/wire/polls';
 import { PICKLE, space, useColors, useLargeText } from '../../utils/theme';
+import { TitleTag } from '../friends/TitleTag';
 import { Avatar } from '../ui/Avatar';
 import { CrinkleCoin } from '../ui/CrinkleCoin';
 import { Icon } from '../ui/Icon';
@@ -10,62 +11,93 @@ import { Text } from '../ui/Text';
 import { Countdown } from './Countdown';
 import { CATEGORY_ICONS } from './icons';
 
-const MARK = 38;
-const SHOWN = ['author', 'category', 'closesAt', 'isDaily', 'isMine', 'status'] as const;
-
-interface Props {
-  poll: Pick<Poll, (typeof SHOWN)[number]>;
-  /** On the Daily Poll's dark green card. */
-  onBrine?: boolean;
+interface Asker extends Pick<Poll, 'category' | 'isDaily' | 'isMine'> {
+  author: Omit<NonNullable<Poll['author']>, 'handle'> | null;
 }
 
-/** Who asked, about what, and how long is left. */
-export const PollByline = memo(function PollByline({ poll, onBrine }: Props): ReactElement {
-  const name = poll.isDaily ? 'Daily Poll' : (poll.author?.displayName ?? 'Anonymous');
+interface Look {
+  /** On the Daily Poll's dark green card. */
+  onBrine?: boolean;
+  /** One low line, with no category. */
+  compact?: boolean;
+}
+
+/** Who asked and about what, with the time beside it. */
+export function Byline({
+  asker,
+  onBrine,
+  compact,
+  children,
+}: Look & { asker: Asker; children: ReactNode }): ReactElement {
+  const { author, category, isDaily, isMine } = asker;
+  const name = isDaily ? 'Daily Poll' : (author?.displayName ?? 'Anonymous');
+  const details = [!compact && category, isMine && 'Yours'].filter(Boolean).join(' · ');
   return (
     <View style={styles.byline}>
       <View style={[styles.asker, useLargeText() && styles.ownLine]}>
-        <AskerMark poll={poll} />
-        <View style={styles.words}>
-          <Text variant="chip" color={onBrine ? 'onBrine' : 'ink'} numberOfLines={1} style={styles.name}>
-            {name}
-          </Text>
-          <Text variant="caption" color={onBrine ? 'onBrineMuted' : 'muted'}>
-            {poll.isMine ? `${poll.category} · Yours` : poll.category}
-          </Text>
+        <AskerMark asker={asker} size={compact ? 28 : 38} />
+        <View style={[styles.words, compact && styles.inLine]}>
+          <View style={styles.nameLine}>
+            <Text variant="chip" color={onBrine ? 'onBrine' : 'ink'} numberOfLines={1} style={styles.name}>
+              {name}
+            </Text>
+            {author && !isMine && <TitleTag title={author.title} />}
+          </View>
+          {!!details && (
+            <Text variant="caption" color={onBrine ? 'onBrineMuted' : 'muted'}>
+              {details}
+            </Text>
+          )}
         </View>
       </View>
-      <Countdown poll={poll} />
+      {children}
     </View>
+  );
+}
+
+const SHOWN = ['author', 'category', 'closesAt', 'isDaily', 'isMine', 'status'] as const;
+
+interface Props extends Look {
+  poll: Pick<Poll, (typeof SHOWN)[number]>;
+}
+
+export const PollByline = memo(function PollByline({ poll, ...look }: Props): ReactElement {
+  return (
+    <Byline asker={poll} {...look}>
+      <Countdown poll={poll} />
+    </Byline>
   );
 }, isUnchanged);
 
 /** Votes change a poll many times a second, and never this part of it. */
 function isUnchanged(before: Props, after: Props): boolean {
-  return before.onBrine === after.onBrine && SHOWN.every(field => before.poll[field] === after.poll[field]);
+  const looksAlike = before.onBrine === after.onBrine && before.compact === after.compact;
+  return looksAlike && SHOWN.every(field => before.poll[field] === after.poll[field]);
 }
 
-function AskerMark({ poll: { author, isDaily, category } }: Pick<Props, 'poll'>): ReactElement {
+function AskerMark({ asker: { author, isDaily, category }, size }: { asker: Asker; size: number }): ReactElement {
   const colors = useColors();
-  if (author) return <Avatar name={author.displayName} photoPath={author.photoPath} size={MARK} />;
+  if (author) return <Avatar name={author.displayName} photoPath={author.photoPath} size={size} />;
   if (isDaily) {
     return (
-      <CrinkleCoin size={MARK} fill={PICKLE.flesh} edge={PICKLE.skin}>
-        <Icon icon={Sun} color="brine" size={19} />
+      <CrinkleCoin size={size} fill={PICKLE.flesh} edge={PICKLE.skin}>
+        <Icon icon={Sun} color="brine" size={size / 2} />
       </CrinkleCoin>
     );
   }
   return (
-    <CrinkleCoin size={MARK} fill={colors.sunken} edge={colors.sunken}>
-      <Icon icon={CATEGORY_ICONS[category]} color="muted" size={18} />
+    <CrinkleCoin size={size} fill={colors.sunken} edge={colors.sunken}>
+      <Icon icon={CATEGORY_ICONS[category]} color="muted" size={size / 2} />
     </CrinkleCoin>
   );
 }
 
 const styles = StyleSheet.create({
   byline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  asker: { flexGrow: 1, flexBasis: 140, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  asker: { flexGrow: 1, flexBasis: 120, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   ownLine: { flexBasis: '100%' },
   words: { flex: 1, alignItems: 'flex-start' },
+  inLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  nameLine: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   name: { maxWidth: '100%' },
 });

@@ -1,55 +1,76 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { observer } from 'mobx-react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Poll } from '../../../domain/wire/polls';
 import { formatCount } from '../../utils/format/count';
+import { polls } from '../../utils/stores/polls';
 import { space, TOUCH } from '../../utils/theme';
 import { Icon } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { FollowButton } from './FollowButton';
-import { optionName, verdictOf } from './optionView';
+import { nameOf } from './optionView';
+
+/** A longer name would only repeat the line above it, which wears the crown. */
+const SHORT_NAME = 24;
+
+function summaryOf(poll: Poll): string {
+  const total = poll.votesA + poll.votesB;
+  const votes = formatCount(total, 'vote');
+  if (poll.winner === null) return total === 0 ? 'No votes yet' : votes;
+  if (poll.winner === 'tie') return `Tie · ${total === 0 ? 'No votes' : votes}`;
+  const name = nameOf(poll, poll.winner);
+  return `${name.length > SHORT_NAME ? `Option ${poll.winner}` : name} wins · ${votes}`;
+}
 
 interface Props {
   poll: Poll;
-  offersFollow: boolean;
+  isCompact: boolean;
   onOpen: () => void;
 }
 
-export function PollCardFooter({ poll, offersFollow, onOpen }: Props): ReactElement {
-  const color = poll.isDaily ? 'onBrineMuted' : 'muted';
-  const total = poll.votesA + poll.votesB;
-  const votes = total === 0 && poll.status === 'open' ? 'No votes yet' : formatCount(total, 'vote');
-  const summary = [verdictOf(poll), votes].filter(Boolean).join(' · ');
-  const name = poll.question ?? `${optionName(poll.optionA)} or ${optionName(poll.optionB)}`;
+export const PollCardFooter = observer(function PollCardFooter({ poll, isCompact, onOpen }: Props) {
+  const summary = summaryOf(poll);
+  const name = poll.question ?? `${nameOf(poll, 'A')} or ${nameOf(poll, 'B')}`;
+  const offersFollow = poll.status === 'open' && polls.justVoted(poll.id);
   return (
-    <View style={styles.footer}>
-      <Tappable
-        role="button"
-        aria-label={`Open poll: ${name}, ${summary}`}
-        onPress={onOpen}
-        style={({ pressed }) => [styles.open, pressed && styles.pressed]}
-      >
-        <Text variant="label" color={color} style={styles.summary}>
-          {summary}
-        </Text>
-        <Icon icon={ChevronRight} color={color} size={16} />
-      </Tappable>
-      {offersFollow && poll.status === 'open' && <FollowButton poll={poll} small />}
+    <View style={[styles.footer, isCompact && (offersFollow ? styles.padded : styles.tucked)]}>
+      <Link label={`Open poll: ${name}, ${summary}`} title={summary} onBrine={poll.isDaily} onPress={onOpen} />
+      {offersFollow && <FollowButton poll={poll} small />}
     </View>
+  );
+});
+
+interface LinkProps {
+  label: string;
+  title: string;
+  onBrine: boolean;
+  onPress: () => void;
+}
+
+function Link({ label, title, onBrine, onPress }: LinkProps): ReactElement {
+  const color = onBrine ? 'onBrineMuted' : 'muted';
+  return (
+    <Tappable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      style={({ pressed }) => [styles.link, pressed && styles.pressed]}
+    >
+      <Text variant="label" color={color} style={styles.title}>
+        {title}
+      </Text>
+      <Icon icon={ChevronRight} color={color} size={16} />
+    </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  open: {
-    flexGrow: 1,
-    maxWidth: '100%',
-    minHeight: TOUCH,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: space.xs,
-  },
-  summary: { flexShrink: 1 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  tucked: { marginTop: -space.sm },
+  padded: { paddingBottom: 10 },
+  link: { maxWidth: '100%', minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
+  title: { flexShrink: 1 },
   pressed: { opacity: 0.6 },
 });

@@ -12,8 +12,8 @@ test('the close shows the winner and announces it once', async () => {
   await press(/^Open poll/);
   await act(() => network.socket.receive('poll:closed', { pollId: 'one', winner: 'A' }));
   await wait(3000);
-  expect(screen.getByRole('heading', { name: 'A wins' })).toBeOnTheScreen();
-  expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual([['A wins. Tacos one']]);
+  expect(screen.getByRole('heading', { name: 'Tacos one' })).toBeOnTheScreen();
+  expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual([['Tacos one. Wins by 1 vote']]);
 });
 
 test("Share hands the poll's link to the system sheet", async () => {
@@ -25,7 +25,7 @@ test("Share hands the poll's link to the system sheet", async () => {
 });
 
 test('the Voters list locks when the subscription runs out on screen', async () => {
-  const voter = { id: 'ben', handle: 'ben', displayName: 'Ben', photoPath: null, choice: 'A' };
+  const voter = { id: 'ben', handle: 'ben', displayName: 'Ben', photoPath: null, choice: 'A', isBlocked: false };
   await launchApp({
     me: aMember({ isPro: true, proExpiresAt: inMinutes(0.25) }),
     polls: [mine],

@@ -13,7 +13,7 @@ import { useWatch } from './useWatch';
 export const PollDetailScreen = observer(function PollDetailScreen({ route }: ScreenProps<'PollDetail'>) {
   const { id, from, prompt } = route.params;
   const poll = polls.get(id);
-  useWatch(polls.isMissing(id) ? undefined : id);
+  useWatch(id);
   useFocusEffect(useCallback(() => void polls.load(id), [id]));
 
   const frame = { title: 'Poll', back: true, banner: <OfflineBanner /> };

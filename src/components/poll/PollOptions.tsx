@@ -1,20 +1,54 @@
+import { observer } from 'mobx-react';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Choice } from '../../../domain/poll';
 import type { Poll } from '../../../domain/wire/polls';
 import { polls } from '../../utils/stores/polls';
 import { castVote } from '../../utils/stores/vote';
-import { useLargeText } from '../../utils/theme';
-import { OptionKey } from './OptionKey';
+import { COLUMN, space } from '../../utils/theme';
+import { OptionKey, type OptionsLook } from './OptionKey';
 import { canVoteOn, speakOption, viewOption, type OptionView } from './optionView';
 import { OrCoin } from './OrCoin';
+import { layOutPhotos, shapeOf } from './photoLayout';
 
-interface Props {
-  poll: Poll;
-  /** Poll Detail shows bars and counts to everyone. A card waits until the viewer can no longer vote. */
-  detailed?: boolean;
-  /** What a tap does when it cannot be a vote. */
-  onOpen?: () => void;
+/** What the page, the card and a key's edges take from the window's width. */
+const MARGINS = 70;
+/** Of the window's height, so that both options and the question can be seen together. */
+const PHOTOS_SHARE = 0.54;
+/** A key's strip, and the gap to the next key. */
+const STRIP = 60;
+const NO_PHOTOS = { isSideBySide: false, A: null, B: null };
+
+interface PairProps {
+  a: OptionView;
+  b: OptionView;
+  look: OptionsLook;
+  canVote: boolean;
+  onPress?: (choice: Choice) => void;
+}
+
+/** Two options, laid out by the shapes of their photos. */
+export function OptionPair({ a, b, look, canVote, onPress }: PairProps): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const room = { width: Math.min(width, COLUMN) - MARGINS, height: Math.max(height * PHOTOS_SHARE, 300) };
+  const layout = look === 'compact' ? NO_PHOTOS : layOutPhotos(shapeOf(a.option), shapeOf(b.option), room, STRIP);
+  const draw = (view: OptionView): ReactElement => (
+    <OptionKey
+      view={view}
+      look={look}
+      frame={layout[view.choice]}
+      isHalf={layout.isSideBySide}
+      canVote={canVote}
+      onPress={onPress && (() => onPress(view.choice))}
+    />
+  );
+  return (
+    <View style={[layout.isSideBySide && styles.row, look === 'compact' && styles.close]}>
+      {draw(a)}
+      {look !== 'compact' && <OrCoin />}
+      {draw(b)}
+    </View>
+  );
 }
 
 /** A screen reader hears the result once, here, and never as the counts move. */
@@ -24,34 +58,23 @@ async function vote(pollId: string, choice: Choice): Promise<void> {
   if (view) AccessibilityInfo.announceForAccessibility(speakOption(view, false));
 }
 
-export function PollOptions({ poll, detailed = false, onOpen }: Props): ReactElement | null {
-  const isLargeText = useLargeText();
-  const canVote = canVoteOn(poll);
-  const a = viewOption(poll, 'A', detailed || !canVote);
-  const b = viewOption(poll, 'B', detailed || !canVote);
-  if (!a || !b) return null;
-  const photoCount = [a, b].filter(({ option }) => option.kind === 'photo').length;
-  // Large text needs the card's whole width, even beside a photo.
-  const sideBySide = photoCount === 2 || (photoCount === 1 && !isLargeText);
-
-  const draw = (view: OptionView): ReactElement => (
-    <OptionKey
-      view={view}
-      isHalf={sideBySide}
-      canVote={canVote}
-      detailed={detailed}
-      onPress={canVote ? () => void vote(poll.id, view.choice) : onOpen}
-    />
-  );
-
-  return (
-    // The key stops a recycled card's bars from sliding over from the last poll's.
-    <View key={poll.id} style={sideBySide && styles.row}>
-      {draw(a)}
-      <OrCoin />
-      {draw(b)}
-    </View>
-  );
+interface Props {
+  poll: Poll;
+  look: OptionsLook;
+  /** What a tap does when it cannot be a vote. */
+  onOtherTap?: () => void;
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row' } });
+/** Poll Detail shows bars and counts to everyone. A card waits until the viewer can no longer vote. */
+export const PollOptions = observer(function PollOptions({ poll, look, onOtherTap }: Props) {
+  const canVote = canVoteOn(poll);
+  const showResults = look === 'detail' || !canVote;
+  const a = viewOption(poll, 'A', showResults);
+  const b = viewOption(poll, 'B', showResults);
+  if (!a || !b) return null;
+  const onPress = canVote ? (choice: Choice): void => void vote(poll.id, choice) : onOtherTap;
+  // The key stops a recycled card's bars from sliding over from the last poll's.
+  return <OptionPair key={poll.id} a={a} b={b} look={look} canVote={canVote} onPress={onPress} />;
+});
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row' }, close: { gap: space.xs } });

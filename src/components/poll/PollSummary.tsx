@@ -21,7 +21,7 @@ export function PollSummary({ poll }: { poll: Poll }): ReactElement {
           {poll.question}
         </Text>
       )}
-      <PollOptions poll={poll} detailed />
+      <PollOptions poll={poll} look="detail" />
       <View style={styles.totals}>
         {poll.status === 'open' && <View style={styles.live} />}
         <Text variant="button" testID="total-votes" style={styles.total}>

@@ -2,11 +2,15 @@ import { FlashList } from '@shopify/flash-list';
 import { observer } from 'mobx-react';
 import { useCallback, useState, type ReactElement } from 'react';
 import type { Voter } from '../../../domain/wire/polls';
+import type { PagedList } from '../../utils/stores/PagedList';
 import { useVoters } from '../../utils/stores/useVoters';
 import { PersonSafetyMenu } from '../safety/PersonSafetyMenu';
+import { EmptyState } from '../ui/EmptyState';
+import { ErrorState } from '../ui/ErrorState';
+import { ListFooter } from '../ui/ListFooter';
+import { RowsSkeleton } from '../ui/Skeleton';
 import { useBottomInset } from '../ui/useBottomInset';
 import { VoterRow } from './VoterRow';
-import { VotersStatus } from './VotersStatus';
 
 /** It can run to many pages, so the poll scrolls with it as its header. */
 export const VotersList = observer(function VotersList({ pollId, header }: { pollId: string; header: ReactElement }) {
@@ -28,4 +32,12 @@ export const VotersList = observer(function VotersList({ pollId, header }: { pol
       <PersonSafetyMenu person={inMenu} onClose={() => setInMenu(null)} />
     </>
   );
+});
+
+/** What follows the Voters heading or its rows. */
+const VotersStatus = observer(function VotersStatus({ voters }: { voters: PagedList<Voter> }) {
+  if (voters.items.length > 0) return <ListFooter list={voters} />;
+  if (voters.isLoading) return <RowsSkeleton rows={2} />;
+  if (voters.error) return <ErrorState message={voters.error} onRetry={voters.refresh} />;
+  return <EmptyState mood="sleepy" title="No voters to show" message="Names and picks appear here as people vote." />;
 });

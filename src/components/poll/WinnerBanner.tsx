@@ -6,27 +6,35 @@ import { makeStyles, radius, space, useLargeText } from '../../utils/theme';
 import { Pickle } from '../ui/Pickle';
 import { Text } from '../ui/Text';
 import { useAnnouncement } from '../ui/useAnnouncement';
-import { verdictOf } from './optionView';
+import { nameOf } from './optionView';
 
-function detailOf(poll: Poll): string {
-  if (poll.winner === 'A' || poll.winner === 'B') {
-    const option = poll[`option${poll.winner}`];
-    return option?.kind === 'text' ? option.text : `By ${formatCount(Math.abs(poll.votesA - poll.votesB), 'vote')}`;
+/** Longer names than this drop a size. */
+const SHORT_NAME = 18;
+
+function resultOf(poll: Poll): { headline: string; detail: string } {
+  const { winner, votesA, votesB } = poll;
+  if (winner === 'A' || winner === 'B') {
+    return { headline: nameOf(poll, winner), detail: `Wins by ${formatCount(Math.abs(votesA - votesB), 'vote')}` };
   }
-  return poll.votesA === 0 ? 'Nobody voted in time.' : 'Split right down the middle.';
+  return { headline: 'Tie', detail: votesA === 0 ? 'No votes came in.' : 'Split right down the middle.' };
 }
 
 export function WinnerBanner({ poll }: { poll: Poll }): ReactElement {
   const styles = useStyles();
   const isLargeText = useLargeText();
-  const [verdict, detail] = [verdictOf(poll), detailOf(poll)];
-  useAnnouncement(`${verdict}. ${detail}`);
+  const { headline, detail } = resultOf(poll);
+  useAnnouncement(`${headline}. ${detail}`);
   return (
     <View role="alert" style={styles.banner}>
       <Pickle mood={poll.winner === 'tie' ? 'curious' : 'cheering'} size={isLargeText ? 56 : 84} />
       <View style={styles.words}>
-        <Text variant="title" color="onBrine" role="heading" aria-level={2}>
-          {verdict}
+        <Text
+          variant={headline.length > SHORT_NAME ? 'heading' : 'title'}
+          color="onBrine"
+          role="heading"
+          aria-level={2}
+        >
+          {headline}
         </Text>
         <Text variant="strong" color="onBrineMuted">
           {detail}

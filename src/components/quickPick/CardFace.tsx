@@ -1,47 +1,53 @@
 import { observer } from 'mobx-react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { polls } from '../../utils/stores/polls';
-import { COLUMN, LIP, space, useLargeText } from '../../utils/theme';
+import { EDGE, LIP, space, useLargeText } from '../../utils/theme';
 import { OrCoin } from '../poll/OrCoin';
+import type { Size } from '../poll/photoLayout';
 import { PollByline } from '../poll/PollByline';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
+import { fitQuestion, layOutCard, LINE } from './cardLayout';
 import { CardOption } from './CardOption';
-import { fitText } from './fitText';
 
-/** What the page and the card take from the window's width. */
-const MARGINS = 60;
-/** About what the header, the buttons, the tab bar and the card's byline take from its height. */
-export const CHROME = 440;
+/** A card lower than this saves room on its byline and margins. */
+const LOW = 400;
+const BYLINE = { compact: 28, full: 38 };
 
-export const CardFace = observer(function CardFace({ pollId }: { pollId: string }) {
-  const window = useWindowDimensions();
+/** Draws a poll within `size`. Only large text makes it taller, and then the page scrolls. */
+export const CardFace = observer(function CardFace({ pollId, size }: { pollId: string; size: Size }) {
   const isLargeText = useLargeText();
   const poll = polls.confirmed(pollId);
   if (!poll?.optionA || !poll.optionB) return null;
 
-  const texts = [poll.optionA, poll.optionB].flatMap(option => (option.kind === 'text' ? option.text : []));
-  const isSideBySide = texts.length === 0 || (texts.length === 1 && !isLargeText);
-  const width = (Math.min(window.width, COLUMN) - MARGINS) / (isSideBySide ? 2 : 1);
-  const height = (window.height - CHROME) / (isSideBySide ? 1 : 2);
-  // Less the padding that CardOption gives its text.
-  const fontSize = isSideBySide ? fitText(texts, width - 32, height - 72) : fitText(texts, width - 84, height - 32);
-  const shape = { isSideBySide, fontSize: isLargeText ? undefined : fontSize };
-  const isTight = height < 100 || (poll.question?.length ?? 0) > 60;
+  const isLow = size.height < LOW && !isLargeText;
+  const gap = isLow ? space.sm : space.md;
+  const width = size.width - 2 * (gap + EDGE);
+  const { fontSize, height: questionHeight } = fitQuestion(poll.question, { width, height: size.height });
+  const headHeight = (isLow ? BYLINE.compact : BYLINE.full) + (poll.question ? gap + questionHeight : 0);
+  const height = size.height - 3 * gap - EDGE - LIP - headHeight;
+  const layout = layOutCard(poll.optionA, poll.optionB, { width, height: isLargeText ? 1.2 * width : height });
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.content}>
-        <PollByline poll={poll} />
+    <Card style={[styles.card, { padding: gap, gap }, !isLargeText && { height: size.height }]}>
+      <View style={{ gap }}>
+        <PollByline poll={poll} compact={isLow} />
         {!!poll.question && (
-          <Text variant={isTight ? 'button' : 'heading'} center>
+          <Text
+            variant="heading"
+            center
+            allowFontScaling={isLargeText}
+            style={!isLargeText && { fontSize, lineHeight: fontSize * LINE }}
+          >
             {poll.question}
           </Text>
         )}
-        <View style={[styles.options, isSideBySide && styles.sideBySide]}>
-          <CardOption choice="A" option={poll.optionA} {...shape} />
+      </View>
+      <View style={[styles.room, !isLargeText && styles.fixed]}>
+        <View style={[styles.pair, layout.isSideBySide && styles.row, !(layout.A && layout.B) && styles.fill]}>
+          <CardOption choice="A" option={poll.optionA} layout={layout} />
           <OrCoin />
-          <CardOption choice="B" option={poll.optionB} {...shape} />
+          <CardOption choice="B" option={poll.optionB} layout={layout} />
         </View>
       </View>
     </Card>
@@ -49,9 +55,11 @@ export const CardFace = observer(function CardFace({ pollId }: { pollId: string 
 });
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexShrink: 1, padding: space.md, borderBottomWidth: LIP },
   // A longer card further down the deck must not show its words under the top one.
-  content: { flexGrow: 1, flexShrink: 1, gap: space.md, overflow: 'hidden' },
-  options: { flexGrow: 1 },
-  sideBySide: { flexDirection: 'row' },
+  card: { flexGrow: 1, flexShrink: 1, overflow: 'hidden', borderBottomWidth: LIP },
+  room: { flexGrow: 1, justifyContent: 'center' },
+  fixed: { flexBasis: 0, flexShrink: 1 },
+  row: { flexDirection: 'row' },
+  pair: { flexShrink: 1 },
+  fill: { flexGrow: 1 },
 });

@@ -2,48 +2,52 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Choice } from '../../../domain/poll';
 import type { Option } from '../../../domain/wire/polls';
-import { EDGE, radius, space, useColors } from '../../utils/theme';
-import { optionName } from '../poll/optionView';
+import { EDGE, radius, space, useColors, useLargeText } from '../../utils/theme';
+import { OptionPhoto } from '../poll/OptionPhoto';
+import { labelOf } from '../poll/optionView';
 import { ChoiceMark } from '../ui/ChoiceMark';
 import { Text } from '../ui/Text';
-import { LINE } from './fitText';
-import { WholePhoto } from './WholePhoto';
+import { CAPTION_BAR, LINE, TEXT_INSET, type CardLayout } from './cardLayout';
 
 interface Props {
   choice: Choice;
   option: Option;
-  isSideBySide: boolean;
-  /** Left out when text takes the user's own large size. */
-  fontSize?: number;
+  layout: CardLayout;
 }
 
 /** Its letter sits on the side that the card is swiped to. */
-export function CardOption({ choice, option, isSideBySide, fontSize }: Props): ReactElement {
+export function CardOption({ choice, option, layout }: Props): ReactElement {
   const { soft, edge } = useColors()[choice];
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={`${choice}: ${optionName(option)}`}
-      style={[styles.option, isSideBySide && styles.half, { backgroundColor: soft, borderColor: edge }]}
-    >
-      {option.kind === 'photo' ? (
-        <View style={styles.photo}>
-          <WholePhoto photoPath={option.photoPath} />
+  const isLargeText = useLargeText();
+  const { fontSize, isSideBySide, [choice]: frame } = layout;
+  const panel = [styles.panel, { backgroundColor: soft, borderColor: edge }];
+  const spoken = { accessible: true, role: 'img', 'aria-label': labelOf(choice, option) } as const;
+
+  if (option.kind === 'photo') {
+    return (
+      <View {...spoken} style={[panel, isSideBySide ? { flex: frame?.width } : styles.yielding]}>
+        <View style={[styles.yielding, { height: frame?.height }]}>
+          <OptionPhoto option={option} />
         </View>
-      ) : (
-        <Text
-          variant="option"
-          center
-          allowFontScaling={!fontSize}
-          style={[
-            isSideBySide || !fontSize ? styles.belowMark : styles.besideMark,
-            !!fontSize && { fontSize, lineHeight: fontSize * LINE },
-          ]}
-        >
-          {option.text}
-        </Text>
-      )}
+        <View style={[styles.bar, choice === 'B' && styles.reversed]}>
+          <ChoiceMark choice={choice} />
+          <Text variant="chip" numberOfLines={isLargeText ? undefined : layout.captionLines} style={styles.caption}>
+            {option.caption}
+          </Text>
+        </View>
+      </View>
+    );
+  }
+  return (
+    <View {...spoken} style={[panel, styles.text, !isLargeText && styles.even]}>
+      <Text
+        variant="option"
+        center
+        allowFontScaling={isLargeText}
+        style={isLargeText ? styles.belowMark : [styles.besideMark, { fontSize, lineHeight: fontSize * LINE }]}
+      >
+        {option.text}
+      </Text>
       <View style={[styles.mark, styles[choice]]}>
         <ChoiceMark choice={choice} />
       </View>
@@ -52,18 +56,24 @@ export function CardOption({ choice, option, isSideBySide, fontSize }: Props): R
 }
 
 const styles = StyleSheet.create({
-  option: {
+  panel: { overflow: 'hidden', borderWidth: EDGE, borderRadius: radius.md, pointerEvents: 'none' },
+  // Should the words above take more room than was left for them, a photo gets smaller and is not cut.
+  yielding: { flexShrink: 1 },
+  text: { flexGrow: 1, justifyContent: 'center' },
+  even: { flexBasis: 0, flexShrink: 1 },
+  bar: {
     flexGrow: 1,
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderWidth: EDGE,
-    borderRadius: radius.md,
-    pointerEvents: 'none',
+    minHeight: CAPTION_BAR,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
   },
-  half: { flexBasis: 0 },
-  photo: { flexGrow: 1, minHeight: 140 },
+  reversed: { flexDirection: 'row-reverse' },
+  caption: { flexShrink: 1 },
   belowMark: { paddingHorizontal: 14, paddingTop: 40, paddingBottom: space.xxl },
-  besideMark: { paddingHorizontal: 40, paddingVertical: space.lg },
+  besideMark: { paddingHorizontal: TEXT_INSET.width / 2 - 2 },
   mark: { position: 'absolute', top: space.sm },
   A: { left: space.sm },
   B: { right: space.sm },

@@ -2,7 +2,8 @@ import { observer } from 'mobx-react';
 import { useEffect, useRef, useState, type ComponentRef, type PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { quickPick } from '../../utils/stores/quickPick';
-import { space } from '../../utils/theme';
+import { space, useLargeText } from '../../utils/theme';
+import type { Size } from '../poll/photoLayout';
 import { useWatch } from '../poll/useWatch';
 import { BlankCard } from './BlankCard';
 import { NoCards } from './NoCards';
@@ -12,9 +13,13 @@ import type { Play } from './usePlay';
 /** Lets a card fly over the header. In a style sheet, it would lose to ScrollView's own rule in a browser. */
 const UNCLIPPED = { overflow: 'visible' } as const;
 
+/** Room for the edges of the cards under the top one. */
+const EDGES_BELOW = 22;
+
 export const Deck = observer(function Deck({ flying, play, children }: PropsWithChildren<Play>) {
-  const [heights, setHeights] = useState({ window: 0, content: 0 });
-  const scrolls = heights.window > 0 && heights.content > heights.window + 1;
+  const [size, setSize] = useState<Size>();
+  // Otherwise a card fits its words to the room, and a swipe up is always a skip.
+  const scrolls = useLargeText();
   const cards = quickPick.cards.filter(id => !flying.has(id));
   // The next card mounts once the last one has flown, which keeps that work out of the swipe.
   const shown = cards.slice(0, flying.size > 0 ? 1 : 2);
@@ -30,28 +35,32 @@ export const Deck = observer(function Deck({ flying, play, children }: PropsWith
   return (
     <ScrollView
       ref={scroller}
+      testID="deck"
       alwaysBounceVertical={false}
       tabIndex={scrolls ? 0 : undefined}
       style={[styles.window, !scrolls && UNCLIPPED]}
       contentContainerStyle={styles.content}
-      onLayout={({ nativeEvent: { layout } }) => setHeights(known => ({ ...known, window: layout.height }))}
-      onContentSizeChange={(_, content) => setHeights(known => ({ ...known, content }))}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setSize({ width: layout.width - 2 * space.lg, height: layout.height - EDGES_BELOW })
+      }
     >
       <View style={styles.deck}>
         {cards.length === 0 && <NoCards />}
         {cards.length > 2 && <BlankCard depth={2} />}
         {cards.length > 1 && <BlankCard depth={1} />}
-        {[...flying.keys(), ...shown].map(id => (
-          <SwipeCard
-            key={id}
-            pollId={id}
-            depth={Math.max(0, shown.indexOf(id))}
-            exit={flying.get(id)}
-            canVote={quickPick.canVote}
-            sidewaysOnly={scrolls}
-            onMove={play}
-          />
-        ))}
+        {size &&
+          [...flying.keys(), ...shown].map(id => (
+            <SwipeCard
+              key={id}
+              pollId={id}
+              size={size}
+              depth={Math.max(0, shown.indexOf(id))}
+              exit={flying.get(id)}
+              canVote={quickPick.canVote}
+              sidewaysOnly={scrolls}
+              onMove={play}
+            />
+          ))}
       </View>
       {children}
     </ScrollView>
@@ -61,5 +70,5 @@ export const Deck = observer(function Deck({ flying, play, children }: PropsWith
 const styles = StyleSheet.create({
   window: { zIndex: 1, marginBottom: space.xs },
   content: { flexGrow: 1 },
-  deck: { flexGrow: 1, marginHorizontal: space.lg, marginBottom: 22 },
+  deck: { flexGrow: 1, marginHorizontal: space.lg, marginBottom: EDGES_BELOW },
 });

@@ -6,7 +6,7 @@ import { quickPick } from '../../utils/stores/quickPick';
 import { session } from '../../utils/stores/session';
 import { space, TOUCH, useLargeText } from '../../utils/theme';
 import { FollowButton } from '../poll/FollowButton';
-import { optionName } from '../poll/optionView';
+import { wordsOf } from '../poll/optionView';
 import { useWatch } from '../poll/useWatch';
 import { VoterNotice } from '../poll/VoterNotice';
 import { ChoiceMark } from '../ui/ChoiceMark';
@@ -36,7 +36,7 @@ const Result = observer(function Result({ pollId }: { pollId: string }) {
   const poll = polls.get(pollId);
   useWatch(pollId);
   if (!poll?.myVote) return null;
-  const pick = optionName(poll[`option${poll.myVote}`]);
+  const pick = wordsOf(poll[`option${poll.myVote}`]) ?? 'Photo';
   return (
     <View style={styles.result}>
       <Tappable

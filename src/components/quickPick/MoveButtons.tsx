@@ -5,10 +5,11 @@ import { observer } from 'mobx-react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Choice } from '../../../domain/poll';
+import type { Option } from '../../../domain/wire/polls';
 import { polls } from '../../utils/stores/polls';
 import { quickPick } from '../../utils/stores/quickPick';
 import { EDGE, LIP, radius, space, useColors, useLargeText } from '../../utils/theme';
-import { optionName } from '../poll/optionView';
+import { labelOf } from '../poll/optionView';
 import { Button } from '../ui/Button';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
@@ -21,20 +22,28 @@ export const MoveButtons = observer(function MoveButtons({ play }: Pick<Play, 'p
   if (!poll) return null;
   return (
     <View style={styles.row}>
-      <VoteKey choice="A" name={optionName(poll.optionA)} onPress={() => play(poll.id, 'A')} />
+      <VoteKey choice="A" option={poll.optionA} onPress={() => play(poll.id, 'A')} />
       <Button label="Skip" icon={icon} variant="secondary" onPress={() => play(poll.id, 'skip')} />
-      <VoteKey choice="B" name={optionName(poll.optionB)} onPress={() => play(poll.id, 'B')} />
+      <VoteKey choice="B" option={poll.optionB} onPress={() => play(poll.id, 'B')} />
     </View>
   );
 });
 
-function VoteKey({ choice, name, onPress }: { choice: Choice; name: string; onPress: () => void }): ReactElement {
+function VoteKey({
+  choice,
+  option,
+  onPress,
+}: {
+  choice: Choice;
+  option: Option | null;
+  onPress: () => void;
+}): ReactElement {
   const { solid, onSolid } = useColors()[choice];
   const Arrow = choice === 'A' ? ArrowLeft : ArrowRight;
   return (
     <Tappable
       role="button"
-      aria-label={`Vote ${choice}: ${name}`}
+      aria-label={`Vote ${labelOf(choice, option)}`}
       onPress={onPress}
       style={({ pressed }) => [styles.key, styles[choice], { backgroundColor: solid }, pressed && styles.sunk]}
     >

@@ -7,7 +7,9 @@ import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
 import { Bone, Skeleton } from '../ui/Skeleton';
-import { CHROME } from './CardFace';
+
+/** About what the header, the buttons, the tab bar and the card's byline take from the window's height. */
+const CHROME = 440;
 
 export const NoCards = observer(function NoCards() {
   const optionHeight = Math.max(40, (useWindowDimensions().height - CHROME) / 2 - 24);

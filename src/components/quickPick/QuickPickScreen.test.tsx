@@ -53,7 +53,7 @@ test('left votes A, right votes B and up skips, with a tick for each vote', asyn
   await openDeck(['one', 'two', 'three', 'four']);
   expect(screen.getByText('The asker may be able to see your name and pick.')).toBeOnTheScreen();
   await swipe('one', -120);
-  expect(screen.getByText('75% agree')).toBeOnTheScreen();
+  expect(screen.getByText('3 of 4 agree')).toBeOnTheScreen();
   await swipe('two', 40, 0, 900);
   await swipe('three', 10, -150);
   expect(network.bodiesSentTo(VOTES)).toEqual([

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { polls } from '../../utils/stores/polls';
 import { radius, space, useColors } from '../../utils/theme';
+import { wordsOf } from '../poll/optionView';
 import { Text } from '../ui/Text';
 import { leaning, REACH, travel, type Move } from './moves';
 
@@ -20,7 +21,7 @@ export const Stamps = memo(function Stamps(props: Props) {
 function Stamp({ pollId, move, x, y }: Props & { move: Move }): ReactElement {
   const colors = useColors();
   const { solid, onSolid } = move === 'skip' ? { solid: colors.ink, onSolid: colors.ground } : colors[move];
-  const option = move === 'skip' ? null : polls.confirmed(pollId)?.[`option${move}`];
+  const words = move !== 'skip' && wordsOf(polls.confirmed(pollId)?.[`option${move}`] ?? null);
   const strength = useAnimatedStyle(() => ({
     opacity: leaning(x.get(), y.get()) === move ? Math.min(1, travel(move, x.get(), y.get()) / REACH) : 0,
   }));
@@ -30,9 +31,9 @@ function Stamp({ pollId, move, x, y }: Props & { move: Move }): ReactElement {
         <Text variant="title" center style={{ color: onSolid }}>
           {move === 'skip' ? 'Skip' : `Vote ${move}`}
         </Text>
-        {option?.kind === 'text' && (
+        {!!words && (
           <Text variant="chip" center numberOfLines={1} style={{ color: onSolid }}>
-            {option.text}
+            {words}
           </Text>
         )}
       </View>

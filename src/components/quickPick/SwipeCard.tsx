@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import type { Size } from '../poll/photoLayout';
 import { STACK } from './BlankCard';
 import { CardFace } from './CardFace';
 import { moveOnRelease, type Move } from './moves';
@@ -14,6 +15,7 @@ const DEGREES_PER_POINT = 1 / 22;
 
 interface Props {
   pollId: string;
+  size: Size;
   /** 0 is the top card. */
   depth: number;
   /** Set once the card has been played, while it flies away. */
@@ -26,7 +28,8 @@ interface Props {
 }
 
 /** Follows the finger on the UI thread. Reanimated skips each flight and spring under reduced motion. */
-export const SwipeCard = memo(function SwipeCard({ pollId, depth, exit, canVote, sidewaysOnly, onMove }: Props) {
+export const SwipeCard = memo(function SwipeCard(props: Props) {
+  const { pollId, size, depth, exit, canVote, sidewaysOnly, onMove } = props;
   const { width, height } = useWindowDimensions();
   const x = useSharedValue(0);
   const y = useSharedValue(0);
@@ -84,7 +87,7 @@ export const SwipeCard = memo(function SwipeCard({ pollId, depth, exit, canVote,
         testID={isTop ? 'top-card' : undefined}
         style={[styles.card, isTop ? styles.top : styles.other, { zIndex: exit ? 3 : 2 - depth }, position]}
       >
-        <CardFace pollId={pollId} />
+        <CardFace pollId={pollId} size={size} />
         <Stamps pollId={pollId} x={x} y={y} />
       </Animated.View>
     </GestureDetector>
@@ -93,7 +96,7 @@ export const SwipeCard = memo(function SwipeCard({ pollId, depth, exit, canVote,
 
 const styles = StyleSheet.create({
   card: { transformOrigin: 'center bottom' },
-  // The top card sets the deck's height, so that long text makes the page scroll and is never cut.
+  // The top card sets the deck's height, so that large text makes the page scroll and is never cut.
   top: { flexGrow: 1 },
   other: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

@@ -1,16 +1,22 @@
 import { percentages } from '../../../domain/poll';
 import type { Poll } from '../../../domain/wire/polls';
-import { optionName } from '../poll/optionView';
+import { nameOf } from '../poll/optionView';
+
+/** Of fewer votes than this, a percentage says more than is known. */
+const ENOUGH_FOR_PERCENT = 10;
 
 export function agreementOn(poll: Poll | undefined): string | null {
   if (!poll?.myVote) return null;
-  return poll.votesA + poll.votesB === 1 ? 'First vote!' : `${percentages(poll)?.[poll.myVote]}% agree`;
+  const total = poll.votesA + poll.votesB;
+  if (total === 1) return 'First vote!';
+  if (total >= ENOUGH_FOR_PERCENT) return `${percentages(poll)?.[poll.myVote]}% agree`;
+  return `${poll[`votes${poll.myVote}`]} of ${total} agree`;
 }
 
 /** One announcement for each move, so that a screen reader's user can keep their finger on the buttons. */
 export function spokenTurn(played: Poll | undefined, next: Poll | undefined): string {
   const outcome = agreementOn(played) ?? 'Skipped';
   if (!next) return outcome;
-  const options = `${optionName(next.optionA)}, or ${optionName(next.optionB)}`;
+  const options = `${nameOf(next, 'A')}, or ${nameOf(next, 'B')}`;
   return `${outcome}. Next: ${[next.question, options].filter(Boolean).join(' ')}`;
 }

@@ -23,13 +23,13 @@ interface Props {
 export function ConfirmDialog(props: Props): ReactElement {
   const { message, confirmLabel, cancelLabel = 'Cancel', danger, busy, error, onConfirm, ...sheet } = props;
   return (
-    <Sheet {...sheet}>
+    <Sheet {...sheet} busy={busy}>
       <Text color="muted" style={styles.message}>
         {message}
       </Text>
       {!!error && <Notice tone="error" message={error} />}
       <Button label={confirmLabel} variant={danger ? 'danger' : 'primary'} busy={busy} onPress={onConfirm} />
-      <Button label={cancelLabel} variant="secondary" onPress={sheet.onClose} />
+      <Button label={cancelLabel} variant="secondary" disabled={busy} onPress={sheet.onClose} />
     </Sheet>
   );
 }

@@ -27,7 +27,7 @@ export function Sheet({ visible, onDismiss, ...panel }: SheetProps): ReactElemen
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={panel.title}
-      onRequestClose={panel.onClose}
+      onRequestClose={() => (panel.busy ? undefined : panel.onClose())}
       onDismiss={onDismiss}
     >
       <SheetPanel {...panel} />
@@ -68,6 +68,8 @@ interface SheetPanelProps {
   onClose: () => void;
   /** Takes the screen's height, for content that scrolls by itself. */
   tall?: boolean;
+  /** It cannot be closed, since that would not stop what it has started. */
+  busy?: boolean;
   children: ReactNode;
 }
 
@@ -78,22 +80,22 @@ const RISE: CSSAnimationProperties = {
 };
 
 /** What every kind of sheet draws: a scrim, and a panel that keeps clear of the keyboard. */
-function SheetPanel({ title, onClose, tall, children }: SheetPanelProps): ReactElement {
+function SheetPanel({ title, onClose, tall, busy, children }: SheetPanelProps): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const still = useReducedMotion();
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + space.xl }]}>
-      <Tappable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <Tappable aria-hidden tabIndex={-1} disabled={busy} onPress={onClose} style={StyleSheet.absoluteFill} />
       <Animated.View
-        onAccessibilityEscape={onClose}
+        onAccessibilityEscape={busy ? undefined : onClose}
         style={[styles.panel, tall && styles.tall, { paddingBottom: bottom }, !still && RISE]}
       >
         <View style={styles.header}>
           <Text variant="heading" role="heading" style={styles.title}>
             {title}
           </Text>
-          <IconButton icon={X} label="Close" onPress={onClose} plain color="muted" />
+          <IconButton icon={X} label="Close" disabled={busy} onPress={onClose} plain color="muted" />
         </View>
         {tall ? (
           children

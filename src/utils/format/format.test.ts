@@ -1,6 +1,6 @@
+import { formatCountdown, formatDay, formatDuration, formatResetTime, spokenCountdown } from './time';
 import { DURATIONS } from '../../../domain/poll';
 import { formatCount } from './count';
-import { formatCountdown, formatDuration, formatResetTime, spokenCountdown } from './time';
 import { rankProgress } from './rankProgress';
 
 test.each([
@@ -23,11 +23,18 @@ test('a reset time names its day by the local calendar', () => {
   const tuesdayNight = new Date(2027, 0, 5, 23, 30).getTime();
   const at = (day: number, hour: number) =>
     formatResetTime(new Date(2027, 0, day, hour, 45).toISOString(), tuesdayNight);
-  expect([at(5, 23), at(6, 0), at(11, 0)].map(words => words.split(' at ')[0])).toEqual([
+  expect([at(5, 23), at(6, 0), at(11, 0), at(12, 0)].map(words => words.split(' at ')[0])).toEqual([
     'today',
     'tomorrow',
     'Monday',
+    'next Tuesday',
   ]);
+});
+
+test('a day has its year only when that is not this one', () => {
+  const now = new Date(2027, 0, 5).getTime();
+  const days = [new Date(2027, 0, 4, 23, 59), new Date(2026, 11, 31, 0, 1)];
+  expect(days.map(day => formatDay(day.toISOString(), now))).toEqual(['Jan 4', 'Dec 31, 2026']);
 });
 
 test.each([

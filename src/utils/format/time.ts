@@ -47,10 +47,20 @@ function calendarDay(date: Date): number {
   return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / DAY_MS;
 }
 
-/** "today at 3:00 PM", "tomorrow at 12:00 AM" or "Monday at 12:00 AM", in the device's zone. */
+const dayOfYear = new Intl.DateTimeFormat('en-US', { month: 'short', day: 'numeric', timeZone: 'UTC' });
+
+/** "Feb 4", or "Feb 4, 2026" in another year, in the device's zone. */
+export function formatDay(time: string, now: number): string {
+  const date = new Date(time);
+  const day = dayOfYear.format(calendarDay(date) * DAY_MS);
+  return date.getFullYear() === new Date(now).getFullYear() ? day : `${day}, ${date.getFullYear()}`;
+}
+
+/** "today at 3:00 PM", "tomorrow at 12:00 AM", "Monday at 12:00 AM" or, on a Monday, "next Monday at 12:00 AM". */
 export function formatResetTime(resetsAt: string, now: number): string {
   const reset = new Date(resetsAt);
   const daysAway = calendarDay(reset) - calendarDay(new Date(now));
-  const day = ['today', 'tomorrow'][daysAway] ?? reset.toLocaleDateString('en-US', { weekday: 'long' });
+  const weekday = reset.toLocaleDateString('en-US', { weekday: 'long' });
+  const day = ['today', 'tomorrow'][daysAway] ?? (daysAway < 7 ? weekday : `next ${weekday}`);
   return `${day} at ${reset.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' })}`;
 }

@@ -1,0 +1,68 @@
+import type { ShownOption } from './optionView';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface PhotoLayout {
+  isSideBySide: boolean;
+  /** The frame that the photo is shown whole in. Null for a text option. */
+  A: Size | null;
+  B: Size | null;
+}
+
+/** A phone camera's portrait, for a photo that the server has not measured. */
+const USUAL_SHAPE = 3 / 4;
+/** The narrower of two frames in a row must still hold its letter and its result. */
+const LEAST_SHARE = 0.38;
+/** Photos are easier to compare side by side, so they stack only where that makes the smaller one this much larger. */
+const WORTH_STACKING = 1.5;
+
+/** Width over height, or null for text. */
+export function shapeOf(option: ShownOption): number | null {
+  if (option.kind === 'text') return null;
+  return option.width && option.height ? option.width / option.height : USUAL_SHAPE;
+}
+
+function areaIn({ width, height }: Size, shape: number): number {
+  return Math.min(height, width / shape) ** 2 * shape;
+}
+
+function inRow(a: number, b: number, room: Size): [Size, Size] {
+  const share = Math.min(1 - LEAST_SHARE, Math.max(LEAST_SHARE, a / (a + b)));
+  const [widthA, widthB] = [room.width * share, room.width * (1 - share)];
+  const height = Math.min(room.height, Math.max(widthA / a, widthB / b));
+  return [
+    { width: widthA, height },
+    { width: widthB, height },
+  ];
+}
+
+/** Both get the same area, unless one reaches the full width first and leaves its spare height to the other. */
+function inColumn(a: number, b: number, { width, height }: Size): [Size, Size] {
+  const evenA = height / (1 + Math.sqrt(a / b));
+  const heightA = Math.min(width / a, Math.max(evenA, height - width / b));
+  return [
+    { width, height: heightA },
+    { width, height: Math.min(width / b, height - heightA) },
+  ];
+}
+
+/**
+ * Frames for two options, from their shapes alone, so that nothing moves when the photos arrive.
+ * `room` is for a row of photos. A column takes `lostByStacking` of its height for the second option's words.
+ */
+export function layOutPhotos(a: number | null, b: number | null, room: Size, lostByStacking: number): PhotoLayout {
+  const column = { width: room.width, height: Math.max(0, room.height - lostByStacking) };
+  if (a === null || b === null) {
+    const alone = (shape: number | null): Size | null =>
+      shape === null ? null : { width: column.width, height: Math.min(column.height, column.width / shape) };
+    return { isSideBySide: false, A: alone(a), B: alone(b) };
+  }
+  const smallerOf = ([frameA, frameB]: [Size, Size]): number => Math.min(areaIn(frameA, a), areaIn(frameB, b));
+  const [row, stack] = [inRow(a, b, room), inColumn(a, b, column)];
+  const isSideBySide = smallerOf(stack) <= smallerOf(row) * WORTH_STACKING;
+  const [A, B] = isSideBySide ? row : stack;
+  return { isSideBySide, A, B };
+}

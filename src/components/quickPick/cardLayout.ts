@@ -1,0 +1,76 @@
+import type { Option } from '../../../domain/wire/polls';
+import { layOutPhotos, shapeOf, type PhotoLayout, type Size } from '../poll/photoLayout';
+
+/** A wide letter of the display face, and a line of it, as shares of its size. */
+const LETTER = 0.62;
+export const LINE = 1.22;
+/** A script such as Chinese, or an emoji, takes about two Latin letters' room. */
+const WIDE = /[\u2e80-\u{10ffff}]/gu;
+
+function lengthOf(text: string): number {
+  return text.replace(WIDE, 'mm').length;
+}
+
+/** The largest font size within the range at which every text fits a box with its words whole. */
+function fitText(texts: string[], { width, height }: Size, [smallest, largest]: [number, number]): number {
+  const longestWord = Math.max(
+    1,
+    ...texts.flatMap(text =>
+      text
+        .replace(WIDE, ' ')
+        .split(' ')
+        .map(word => word.length),
+    ),
+  );
+  const longestText = Math.max(1, ...texts.map(lengthOf));
+  const byWidth = Math.max(width / (longestWord * LETTER), 15);
+  const byArea = Math.sqrt((width * Math.max(0, height)) / (longestText * LETTER * LINE * 1.2));
+  return Math.floor(Math.max(smallest, Math.min(largest, byWidth, byArea, height / LINE)));
+}
+
+const QUESTION_SIZES: [number, number] = [13, 21];
+const QUESTION_SHARE = 0.2;
+
+/** A question's size on a card, and the height to leave for it. It is worked out, since measuring would make photos jump. */
+export function fitQuestion(question: string | null, card: Size): { fontSize: number; height: number } {
+  const fontSize = fitText(
+    [question ?? ''],
+    { width: card.width, height: card.height * QUESTION_SHARE },
+    QUESTION_SIZES,
+  );
+  const lines = Math.ceil((lengthOf(question ?? '') * LETTER * fontSize) / card.width);
+  return { fontSize, height: lines * fontSize * LINE };
+}
+
+/** The gap that the "or" coin sits in. */
+const GAP = 8;
+/** Under a photo: its letter, and up to two lines of caption. */
+export const CAPTION_BAR = 44;
+const CAPTION_LINE = 20;
+/** What a text option's letter and padding take from its box. */
+export const TEXT_INSET = { width: 84, height: 12 };
+/** The share of the height that a text option keeps beside a photo. */
+const TEXT_SHARE = 0.24;
+const OPTION_SIZES: [number, number] = [11, 38];
+
+export interface CardLayout extends PhotoLayout {
+  fontSize: number;
+  /** Captions take whatever height the photos leave. */
+  captionLines: number;
+}
+
+/** Fits both options into the room that the card has for them, so that the card never has to scroll. */
+export function layOutCard(a: Option, b: Option, room: Size): CardLayout {
+  const texts = [a, b].flatMap(option => (option.kind === 'text' ? option.text : []));
+  const textHeight = texts.length === 2 ? (room.height - GAP) / 2 : Math.max(56, room.height * TEXT_SHARE);
+  const textBox = { width: room.width - TEXT_INSET.width, height: textHeight - TEXT_INSET.height };
+  const photoRoom = { width: room.width - GAP, height: Math.max(0, room.height - CAPTION_BAR - 4) };
+  const lostByStacking = GAP + (texts.length > 0 ? textHeight : CAPTION_BAR + 4);
+  const photos = layOutPhotos(shapeOf(a), shapeOf(b), photoRoom, lostByStacking);
+  const spare = photos.isSideBySide ? photoRoom.height - (photos.A?.height ?? 0) : 0;
+  return {
+    ...photos,
+    captionLines: 2 + Math.floor(spare / CAPTION_LINE),
+    fontSize: fitText(texts, textBox, OPTION_SIZES),
+  };
+}
