@@ -25,6 +25,6 @@ export const votes = pgTable(
   vote => [
     primaryKey({ columns: [vote.voterId, vote.pollId] }),
     index('votes_by_poll').on(vote.pollId, vote.seq),
-    index('votes_by_voter').on(vote.voterId, vote.seq),
+    index('votes_by_voter').on(vote.voterId, vote.createdAt, vote.pollId),
   ],
 );

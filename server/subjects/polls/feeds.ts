@@ -1,12 +1,12 @@
 import { and, eq, gte, ne, sql, type SQL } from 'drizzle-orm';
 import type { Audience, Category } from '../../../domain/poll';
-import type { PollPage } from '../../../domain/wire/polls';
+import type { Poll } from '../../../domain/wire/polls';
 import type { Answer } from '../../../domain/wire/routes';
 import type { Db } from '../../db/database';
 import { friends } from '../../schema/friends';
 import { isWelcome } from '../visibility/feedConditions';
 import { NEWEST_FIRST, PAGE_LIMIT, PAGE_SIZE, pageThrough, type Position } from './paging';
-import { pollQuery, VIEWER, type PollQuery } from './readPolls';
+import { pollsQuery, VIEWER, visible, type PollQuery } from './readPolls';
 import { IN_FEED, OPEN_IN_FEED, polls } from '../../schema/polls';
 import { canSee } from '../visibility/canSee';
 
@@ -39,6 +39,13 @@ function amongNewestOfCircle(listed: SQL | undefined, wanted: SQL | undefined): 
     order by page.created_at desc, page.id desc ${PAGE_LIMIT}))`;
 }
 
+const STANDS = ne(polls.status, 'deleted');
+
+/** The latest Daily Poll and the one before, or neither if the latest is not for this viewer. */
+const DAILIES = visible(sql`${STANDS} and ${polls.dailyDate} >= (
+  select ${polls.dailyDate} - 1 from ${polls}
+  where ${polls.dailyDate} = (select max(${polls.dailyDate}) from ${polls}) and ${STANDS} and ${isWelcome(VIEWER)})`);
+
 type FeedStretch = PollQuery<Position & { category: Category | undefined }>;
 
 function feed(scope: Audience, status: 'any' | 'open'): Record<'whole' | 'chosen' | 'others', FeedStretch> {
@@ -47,7 +54,7 @@ function feed(scope: Audience, status: 'any' | 'open'): Record<'whole' | 'chosen
     const listed = and((status === 'open' ? OPEN_IN_FEED : IN_FEED)[scope], only.listed, isPast);
     const wanted = and(only.wanted, isWelcome(VIEWER));
     const which = scope === 'public' ? and(listed, wanted) : amongNewestOfCircle(listed, wanted);
-    return pollQuery(`${scope}_${status}_${name}`, which, PAGE);
+    return pollsQuery(`${scope}_${status}_${name}`, [DAILIES, visible(which, PAGE)], orderBy);
   };
   const category = sql.placeholder('category');
   return {
@@ -69,22 +76,18 @@ interface FeedQuery {
   cursor?: string;
 }
 
-export function readFeed(db: Db, viewerId: string, { scope, category, status, cursor }: FeedQuery): Promise<PollPage> {
+export async function readFeed(
+  db: Db,
+  viewerId: string,
+  { scope, category, status, cursor }: FeedQuery,
+): Promise<Answer<'GET /feed'>> {
   const { whole, chosen, others } = FEEDS[scope][status ?? 'any'];
-  const stretches = (category ? [chosen, others] : [whole]).map(
-    read => (from: Position) => read(db, { viewerId, category, ...from }),
-  );
-  return pageThrough(stretches, NEWEST_FIRST, cursor);
-}
-
-const latestDailies = pollQuery(
-  'daily_polls',
-  sql`${polls.dailyDate} >= (select max(${polls.dailyDate}) - 1 from ${polls})
-    and ${polls.status} <> 'deleted' and ${isWelcome(VIEWER)}`,
-  sql`order by ${polls.dailyDate} desc`,
-);
-
-export async function readDaily(db: Db, viewerId: string): Promise<Omit<Answer<'GET /feed'>, keyof PollPage>> {
-  const [daily, previous] = await latestDailies(db, { viewerId });
-  return { daily: daily ?? null, previousDailyId: previous?.id ?? null };
+  let dailies: Poll[] = [];
+  const stretches = (category ? [chosen, others] : [whole]).map(read => async (from: Position) => {
+    const found = await read(db, { viewerId, category, ...from });
+    dailies = found.filter(poll => poll.isDaily);
+    return found.filter(poll => !poll.isDaily);
+  });
+  const page = await pageThrough(stretches, NEWEST_FIRST, cursor);
+  return { daily: dailies[0] ?? null, previousDailyId: dailies[1]?.id ?? null, ...page };
 }

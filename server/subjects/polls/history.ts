@@ -1,26 +1,25 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Poll, PollPage } from '../../../domain/wire/polls';
 import type { Db } from '../../db/database';
 import { statement } from '../../db/statement';
 import { HAS_ENDED, polls } from '../../schema/polls';
 import { votes } from '../../schema/votes';
-import { canSee } from '../visibility/canSee';
 import { isWelcome } from '../visibility/feedConditions';
-import { NEWEST_FIRST, PAGE_LIMIT, PAGE_SIZE, pageThrough, type Position } from './paging';
-import { pollQuery, VIEWER } from './readPolls';
-import { readSeqCursor, writeCursor } from '../../core/cursor';
+import { NEWEST_FIRST, PAGE_LIMIT, PAGE_SIZE, pageThrough, placeOf, type Position } from './paging';
+import { pollQuery, pollsQuery, VIEWER, visible } from './readPolls';
+import { writeCursor } from '../../core/cursor';
 
 const IS_MINE = eq(polls.authorId, VIEWER);
-const PAGE = sql`${NEWEST_FIRST.orderBy} ${PAGE_LIMIT}`;
+const PAGE = [NEWEST_FIRST.orderBy, PAGE_LIMIT] as const;
 
 const OWN_POLLS = {
   // The sub-select keeps the planner from the indexes of everyone's open polls.
   open: pollQuery<Position>(
     'own_open_polls',
     and(IS_MINE, sql`${polls.status} = (select 'open'::poll_status)`, NEWEST_FIRST.isPast),
-    PAGE,
+    ...PAGE,
   ),
-  closed: pollQuery<Position>('own_closed_polls', and(IS_MINE, HAS_ENDED, NEWEST_FIRST.isPast), PAGE),
+  closed: pollQuery<Position>('own_closed_polls', and(IS_MINE, HAS_ENDED, NEWEST_FIRST.isPast), ...PAGE),
 };
 
 export function readOwnPolls(db: Db, viewerId: string, status: 'open' | 'closed', cursor?: string): Promise<PollPage> {
@@ -37,27 +36,30 @@ export async function findPost(db: Db, viewerId: string, key: string): Promise<P
   return poll ?? null;
 }
 
-const latestVotes = statement<{ viewerId: string; before: number }, { pollId: string; seq: string }>(
+const [TIME, ID] = [sql`${sql.placeholder('time')}::timestamptz`, sql`${sql.placeholder('id')}::uuid`];
+
+const latestVotes = statement<Position & { viewerId: string }, { id: string; time: number }>(
   'latest_votes',
-  sql`select poll_id as "pollId", seq::text from ${votes}
-    where voter_id = ${VIEWER} and seq < ${sql.placeholder('before')} and exists (
-      select from ${polls} where ${polls.id} = ${votes.pollId}
-        and ${polls.status} <> 'deleted' and ${canSee(VIEWER)} and ${isWelcome(VIEWER)} offset 0)
-    order by ${votes.seq} desc ${PAGE_LIMIT}`,
+  sql`select poll_id as id, date_part('epoch', created_at) * 1000 as time from ${votes}
+    where voter_id = ${VIEWER} and (created_at, poll_id) < (${TIME}, ${ID}) and exists ${visible(
+      and(eq(polls.id, votes.pollId), ne(polls.status, 'deleted'), isWelcome(VIEWER)),
+      sql`offset 0`,
+    )}
+    order by created_at desc, poll_id desc ${PAGE_LIMIT}`,
 );
 
 const IDS = sql`${sql.placeholder('ids')}::uuid[]`;
-const inGivenOrder = pollQuery<{ ids: string[] }>(
+const inGivenOrder = pollsQuery<{ ids: string[] }>(
   'polls_by_ids',
-  sql`${polls.id} = any(${IDS})`,
+  [visible(sql`${polls.id} = any(${IDS})`)],
   sql`order by array_position(${IDS}, ${polls.id})`,
 );
 
 export async function readVotedPolls(db: Db, viewerId: string, cursor?: string): Promise<PollPage> {
-  const found = await latestVotes(db, { viewerId, before: readSeqCursor(cursor) });
+  const found = await latestVotes(db, { viewerId, ...placeOf(cursor, NEWEST_FIRST).from });
   const last = found.length > PAGE_SIZE ? found[PAGE_SIZE - 1] : undefined;
   return {
-    polls: await inGivenOrder(db, { viewerId, ids: found.slice(0, PAGE_SIZE).map(vote => vote.pollId) }),
-    nextCursor: last ? writeCursor([last.seq]) : null,
+    polls: await inGivenOrder(db, { viewerId, ids: found.slice(0, PAGE_SIZE).map(vote => vote.id) }),
+    nextCursor: last ? writeCursor([0, Math.round(last.time), last.id]) : null,
   };
 }

@@ -46,24 +46,27 @@ const digits = z
   .transform(Number);
 const cursorParts = z.tuple([digits, digits.transform(ms => new Date(ms)), id]);
 
+/** Where a cursor points. With none, the start of the first stretch. */
+export function placeOf(cursor: string | undefined, { start }: Order): { stretch: number; from: Position } {
+  if (!cursor) return { stretch: 0, from: start };
+  const [stretch, time, id] = readCursor(cursor, cursorParts);
+  return { stretch, from: { time, id } };
+}
+
 /** Pages through stretches in turn. A cursor is a stretch, a time and an id, so new polls shift nothing. */
-export async function pageThrough(
-  stretches: Stretch[],
-  { by, start }: Order,
-  cursor: string | undefined,
-): Promise<PollPage> {
-  const [first, time, lastId] = cursor ? readCursor(cursor, cursorParts) : [0, start.time, start.id];
+export async function pageThrough(stretches: Stretch[], order: Order, cursor: string | undefined): Promise<PollPage> {
+  const { stretch: first, from } = placeOf(cursor, order);
   if (first >= stretches.length) throw badCursor();
   const found: { stretch: number; poll: Poll }[] = [];
 
   for (const [stretch, read] of stretches.entries()) {
     if (stretch < first || found.length > PAGE_SIZE) continue;
-    for (const poll of await read(stretch === first ? { time, id: lastId } : start)) found.push({ stretch, poll });
+    for (const poll of await read(stretch === first ? from : order.start)) found.push({ stretch, poll });
   }
 
   const last = found.length > PAGE_SIZE ? found[PAGE_SIZE - 1] : undefined;
   return {
     polls: found.slice(0, PAGE_SIZE).map(({ poll }) => poll),
-    nextCursor: last ? writeCursor([last.stretch, Date.parse(last.poll[by]), last.poll.id]) : null,
+    nextCursor: last ? writeCursor([last.stretch, Date.parse(last.poll[order.by]), last.poll.id]) : null,
   };
 }

@@ -1,4 +1,5 @@
 import { and, sql, type SQL } from 'drizzle-orm';
+import { DURATIONS } from '../../../domain/poll';
 import type { PollPage } from '../../../domain/wire/polls';
 import { after, SECOND } from '../../core/clock';
 import type { Db } from '../../db/database';
@@ -12,10 +13,14 @@ import { IS_OPEN, polls } from '../../schema/polls';
 /** A poll with less left than this could close before its card reaches the top of the stack. */
 const TIME_TO_VOTE = 45 * SECOND;
 
-const HAS_VOTED = sql`exists (
-  select from ${votes} where ${votes.voterId} = ${VIEWER} and ${votes.pollId} = ${polls.id} offset 0)`;
+const LONGEST = sql.raw(`interval '${Math.max(...DURATIONS)} minutes'`);
 
-// CASE makes the vote the first look-up, and so the only one for a poll that is passed over.
+// PostgreSQL reads these votes once into memory. A look-up per poll took six times as long for a heavy voter.
+const HAS_VOTED = sql`${polls.id} in (
+  select ${votes.pollId} from ${votes}
+  where ${votes.voterId} = ${VIEWER} and ${votes.createdAt} >= ${sql.placeholder('time')}::timestamptz - ${LONGEST})`;
+
+// CASE makes the vote the first check, and so the only one for a poll that is passed over.
 const VOTABLE = sql`case when ${polls.authorId} = ${VIEWER} or ${HAS_VOTED} then false else ${isWelcome(VIEWER)} end`;
 
 // The sub-select keeps the planner from the index of all open polls, which it prefers while they are few.
@@ -29,7 +34,7 @@ const FROM_FRIENDS = sql`${polls.id} = any(array(
 const FROM_ANYONE = sql`${polls.audience} = 'public' and ${IS_OPEN}`;
 
 function deck(name: string, source: SQL): PollQuery<Position> {
-  return pollQuery(name, and(source, CLOSING_FIRST.isPast, VOTABLE), sql`${CLOSING_FIRST.orderBy} ${PAGE_LIMIT}`);
+  return pollQuery(name, and(source, CLOSING_FIRST.isPast, VOTABLE), CLOSING_FIRST.orderBy, PAGE_LIMIT);
 }
 
 const DECKS = [deck('friends_deck', FROM_FRIENDS), deck('public_deck', FROM_ANYONE)];

@@ -79,13 +79,28 @@ function shape(seen: Seen): Poll {
 
 export type PollQuery<Values> = (db: Db, values: Values & { viewerId: string | null }) => Promise<Poll[]>;
 
-/** Those of the polls that `which` picks that the viewer may see. `page` orders and limits them. */
-export function pollQuery<Values extends object>(name: string, which: SQL | undefined, page?: SQL): PollQuery<Values> {
+/** Picks those of the polls that `which` names that the viewer may see. `page` orders and limits them. */
+export function visible(which: SQL | undefined, page?: SQL): SQL {
+  return sql`(select * from ${polls} where ${which} and ${canSee(VIEWER)} ${page})`;
+}
+
+/** Reads several picks of `visible` in one round trip, which costs more than a small query does. */
+export function pollsQuery<Values extends object>(name: string, picks: SQL[], order?: SQL): PollQuery<Values> {
   const read = statement<Values, Seen>(
     name,
-    sql`select ${SEEN} from ${polls} where ${which} and ${canSee(VIEWER)} ${page}`,
+    sql`select ${SEEN} from (${sql.join(picks, sql` union all `)}) polls ${order}`,
   );
   return async (db, values) => (await read(db, values)).map(shape);
+}
+
+/** Reads one pick of `visible`. */
+export function pollQuery<Values extends object>(
+  name: string,
+  which: SQL | undefined,
+  order?: SQL,
+  limit?: SQL,
+): PollQuery<Values> {
+  return pollsQuery(name, [visible(which, sql`${order} ${limit}`)], order);
 }
 
 const pollById = pollQuery<{ id: string }>('poll_by_id', eq(polls.id, sql.placeholder('id')));

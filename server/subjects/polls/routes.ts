@@ -4,7 +4,7 @@ import type { Db } from '../../db/database';
 import type { Route } from '../../http/api';
 import { Refusal } from '../../core/refusal';
 import { decide } from './decision';
-import { readDaily, readFeed } from './feeds';
+import { readFeed } from './feeds';
 import { follow, unfollow } from './following';
 import { findPost, readOwnPolls, readVotedPolls } from './history';
 import { postPoll } from './post';
@@ -14,10 +14,7 @@ import { removePolls } from './removePolls';
 import { polls } from '../../schema/polls';
 
 export function pollRoutes(route: Route, { db, lists, clock }: { db: Db; lists: Db; clock: Clock }): void {
-  route('GET /feed', async ({ viewer, query }) => {
-    const [daily, page] = await Promise.all([readDaily(lists, viewer.id), readFeed(lists, viewer.id, query)]);
-    return { ...daily, ...page };
-  });
+  route('GET /feed', ({ viewer, query }) => readFeed(lists, viewer.id, query));
 
   route('GET /quick-pick', ({ viewer, query }) => dealQuickPick(lists, viewer.id, query.cursor, clock.now()));
 
