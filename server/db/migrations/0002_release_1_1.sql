@@ -118,6 +118,6 @@ CREATE INDEX "photos_unmeasured" ON "photos" USING btree ("path") WHERE "photos"
 CREATE INDEX "polls_public_open" ON "polls" USING btree ("created_at","id") WHERE "polls"."audience" = 'public' and "polls"."status" = 'open' and "polls"."daily_date" is null;--> statement-breakpoint
 CREATE INDEX "polls_friends_open" ON "polls" USING btree ("author_id","created_at","id") WHERE "polls"."audience" = 'friends' and "polls"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "polls_ended_by_author" ON "polls" USING btree ("author_id","created_at","id") WHERE ("polls"."status" = 'closed' or "polls"."removal" is not null);--> statement-breakpoint
-CREATE INDEX "votes_by_voter" ON "votes" USING btree ("voter_id","seq");--> statement-breakpoint
+CREATE INDEX "votes_by_voter" ON "votes" USING btree ("voter_id","created_at","poll_id");--> statement-breakpoint
 ALTER TABLE "polls" ADD CONSTRAINT "polls_has_option_a" CHECK ((num_nonnulls("polls"."text_a", "polls"."photo_a") > 0) = ("polls"."status" <> 'deleted'));--> statement-breakpoint
 ALTER TABLE "polls" ADD CONSTRAINT "polls_has_option_b" CHECK ((num_nonnulls("polls"."text_b", "polls"."photo_b") > 0) = ("polls"."status" <> 'deleted'));
