@@ -17,6 +17,7 @@ import { erasingJob } from './subjects/deletion/erasing';
 import { deletionRoutes } from './subjects/deletion/routes';
 import { faultHandler } from './faults';
 import { friendRoutes } from './subjects/friends/routes';
+import { invitationRoutes } from './subjects/invitations/routes';
 import { createRateLimits } from './http/access';
 import { routesOn } from './http/api';
 import { browserBuild } from './http/browserBuild';
@@ -118,6 +119,7 @@ export async function assemble({ settings, database, clock, log, allowRequest }:
   pollRoutes(route, parts);
   voteRoutes(route, parts);
   friendRoutes(route, parts);
+  invitationRoutes(route, parts);
   safetyRoutes(route, parts);
   pushRoutes(route, parts);
   activityRoutes(route, parts);
