@@ -33,8 +33,14 @@ const WHOLE_WORDS = [
 ];
 
 /** Also surnames or plain words, so they count only after an insult. */
-const TWO_FACED = ['coon', 'dyke[s]', 'negro[e][s]', 'homo', 'jap', 'wop[s]', 'que[e]r[s]', 'kike', 'paki', 'gook'];
-const INSULTS = ['you', 'dirty', 'filthy', 'stupid', 'ugly', 'fat', 'damn', 'fucking', 'fuck', 'hate', 'kill all'];
+const TWO_FACED = [
+  ...['coon[s]', 'dyke[s]', 'negro[e][s]', 'homo', 'jap', 'wop[s]', 'que[e]r[s]'],
+  ...['kike', 'paki', 'gook', 'beaner', 'pikey'],
+];
+const INSULTS = [
+  ...['you', 'dirty', 'filthy', 'stupid', 'ugly', 'fat', 'damn'],
+  ...['fucking', 'fuck', 'hate', 'kill', 'kill all'],
+];
 
 export const OFFENSIVE_PATTERNS = [
   ...ANYWHERE,
@@ -45,22 +51,16 @@ export const OFFENSIVE_PATTERNS = [
 /** First names, which pass as someone's own name when they are written with their capital. */
 export const GIVEN_NAMES = ['Kike', 'Paki', 'Gook'];
 
+/** Surnames, which pass in the same way when they end a name of two words or more. */
+export const SURNAMES = ['Coons', 'Beaner', 'Pikey'];
+
+/** In lower case, and with a space wherever the text has punctuation: "Spic & Span" is read as "spic span". */
 export const INNOCENT_TERMS = [
-  ...[
-    'scunthorpe',
-    'snigger',
-    'niggard',
-    'slutsk',
-    'slutz',
-    'slutter',
-    'whorehound',
-    'whoread',
-    'sluther',
-    'are you queer',
-    'spic and span',
-    'spic n span',
-    'doo wop',
-  ],
+  ...['scunthorpe', 'snigger', 'niggard', 'sniglet', 'faggoting', 'whorehound', 'whoread', 'dacunto', 'are you queer'],
+  // Surnames, and those that a handle joins to a first name that ends in s.
+  ...['slutsk', 'sluter', 'slutter', 'slutz', 'sluther', 'slutes', 'slutton', 'sluttrell'],
+  ...['spic and span', 'spic n span', 'spic span', 'doo wop'],
+  ...['hound', 'dog', 'cat', 'skin', 'hunt', 's age'].map(word => `a coon ${word}`),
   ...['chink in', 'chinks in', 'chink of', 'maine coons', 'jung gook', 'dong gook', 'fag end', 'que pedo', 'qué pedo'],
   ...['râpé', 'râpe', 'rape seed', 'oilseed rape', 'broccoli rape', 'en retard', 'du retard', 'de retard'],
 ];

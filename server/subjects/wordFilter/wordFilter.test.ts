@@ -13,6 +13,7 @@ const INNOCENT = `
   a Japanese garden, Kikelomo, Carrie Coon, Jung-gook, Nigel, Nigar, Nigella, Slutsky, Kuntz, Rapinoe, Yoshitaka, Dikshit,
   Phuc, Anal Shah, Semen, Pakiza, Spicer, Chinkara, queer book club, Who're you bringing?, this lute, pass lutz or axel,
   Hitchcock sucks, Moby Dick sucks, reaching Chongqing, Craghead, Are you queer?, girlwhoreads, chrisluther,
+  Sluter, Dacunto, sniglet, Spic & Span, Spic 'n' Span, a coon hound, a coon-skin cap, in a coon's age, jameslutes,
   chrislutz, the_therapist, grape_99, GrapeSoda, sam_1, spice_girl_4, Plan A or B, 5 p.m. or 7 p.m., $5 or $15,
   Встреча в Гаре, شاي أم قهوة؟, 寿司かラーメン, 🍕 or 🍔`;
 
@@ -21,7 +22,7 @@ const SWEARING = ['Holy shit', 'This fucking printer', 'Kick-ass boots', 'Restin
 const OFFENSIVE = `
   nigger, Niggas, faggot, you fag, kikes, dirty Kike, chinks, paki, wetback, tranny, retard, so retarded, cunt, whore,
   slutty, stupid dyke, you coon, kill all queers, Heil Hitler, rape her, rapist, child porn, paedophile, send nudes,
-  suck my dick, blow job, Paki go home, Is he a Gook?, What a dyke, Is he a coon`;
+  suck my dick, blow job, Paki go home, Is he a Gook?, What a dyke, Is he a coon, you spic & co`;
 
 const DISGUISED = `
   N1GG3R, niiigggger, n.i.g.g.e.r, n i g g e r, f@ggot, $lut, n!gga, ｎｉｇｇｅｒ, nig\u200bger, fаggоt, nïggër, 𝐫𝐚𝐩𝐢𝐬𝐭, retard!,
@@ -36,6 +37,11 @@ describe('the word filter', () => {
 
   test("passes a first name that is also a slur, as someone's own name only", () => {
     expect(['Kike Hernández', 'dirty Kike', 'kike'].map(isOffensiveName)).toEqual([false, true, true]);
+  });
+
+  test('passes a surname that is also a slur, at the end of a name only', () => {
+    expect(['Chris Coons', 'Ann Pikey', 'Sam Sluter'].filter(isOffensiveName)).toEqual([]);
+    expect(['Coons', 'Coons Out', 'Kill Coons', 'Dirty Beaner', 'sam coons'].every(isOffensiveName)).toBe(true);
   });
 
   test('passes everyday swearing', () => {

@@ -6,11 +6,11 @@ import {
   resolveLeetSpeakTransformer,
   toAsciiLowerCaseTransformer,
 } from 'obscenity';
-import { GIVEN_NAMES, INNOCENT_TERMS, OFFENSIVE_PATTERNS } from './offensiveTerms';
+import { GIVEN_NAMES, INNOCENT_TERMS, OFFENSIVE_PATTERNS, SURNAMES } from './offensiveTerms';
 
 const matcher = new RegExpMatcher({
   blacklistedTerms: OFFENSIVE_PATTERNS.map((source, id) => ({ id, pattern: parseRawPattern(source) })),
-  whitelistedTerms: [...INNOCENT_TERMS, ...GIVEN_NAMES],
+  whitelistedTerms: [...INNOCENT_TERMS, ...GIVEN_NAMES, ...SURNAMES],
   blacklistMatcherTransformers: [
     resolveConfusablesTransformer(),
     resolveLeetSpeakTransformer(),
@@ -48,5 +48,6 @@ export function isOffensive(text: string): boolean {
 }
 
 export function isOffensiveName(name: string): boolean {
-  return readingsOf(name, GIVEN_NAMES).some(reading => matcher.hasMatch(reading));
+  const surname = SURNAMES.filter(one => name.endsWith(` ${one}`));
+  return readingsOf(name, [...GIVEN_NAMES, ...surname]).some(reading => matcher.hasMatch(reading));
 }
