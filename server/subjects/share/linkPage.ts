@@ -1,7 +1,7 @@
 import { html } from 'ghtml';
 import { PICKLE_SVG } from '../../pages/artwork';
 import type { Page } from '../../pages/page';
-import type { Doors } from './doors';
+import type { Settings } from '../../settings';
 import { PREVIEW } from './previewImage';
 import { SHARE_STYLES } from './shareStyles';
 
@@ -16,9 +16,34 @@ export interface LinkCard {
 
 export const BRAND = html`<p class="brand">!${PICKLE_SVG}Quick Poll</p>`;
 
-export function doorButtons(doors: Doors, action: string): string {
+export type Site = Pick<Settings, 'publicUrl' | 'listings'>;
+
+/** The two ways on from a page: the browser build, and the installed app by its own scheme. */
+export type Doors = Record<'browser' | 'app', string>;
+
+export function doorsTo(path: string, from?: string): Doors {
+  const place = from ? `${path}?from=${from}` : path;
+  return { browser: `/app/${place}`, app: `quickpoll://${place}` };
+}
+
+/** Links back to the address they are on, which redirects. A page with these is the same for every poll or token. */
+export function blindDoors(from?: string): Doors {
+  const invite = from ? `&from=${from}` : '';
+  return { browser: `?open=browser${invite}`, app: `?open=app${invite}` };
+}
+
+function storeLinks({ ios, android }: Site['listings']): string {
+  const links = [
+    ios && html`<a href="${ios}">App Store</a>`,
+    android && html`<a href="${android}">Google Play</a>`,
+  ].filter(Boolean);
+  return links.length > 0 ? html`<p class="quiet stores"><span>Get the app:</span>!${links}</p>` : '';
+}
+
+export function waysOn(doors: Doors, action: string, { listings }: Site): string {
   return html`<a class="button" href="${doors.browser}">${action}</a>
-    <a class="button second" href="${doors.app}">Open in the app</a>`;
+    <a class="button second" href="${doors.app}">Open in the app</a>
+    !${storeLinks(listings)}`;
 }
 
 export function linkPage({ title, description, imageUrl, imageAlt, url }: LinkCard, body: string): Page {

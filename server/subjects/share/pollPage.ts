@@ -1,15 +1,27 @@
 import { html } from 'ghtml';
 import { Duration } from 'luxon';
+import { LINK_PICK_KEY, type LinkPick } from '../../../domain/linkPick';
 import { percentages, type Choice } from '../../../domain/poll';
 import { textLength } from '../../../domain/text';
 import type { Option, Poll } from '../../../domain/wire/polls';
 import { MINUTE } from '../../core/clock';
 import { SLICE_SVG } from '../../pages/artwork';
 import type { Page } from '../../pages/page';
-import type { Doors } from './doors';
-import { BRAND, doorButtons, linkPage } from './linkPage';
+import { BRAND, doorsTo, linkPage, waysOn, type Site } from './linkPage';
 
 const LONG_OPTION = 28;
+/** The most letters of a word that fit, at 320 px, an option's usual lettering and a caption under half a row. */
+const LONG_WORD = { option: 14, caption: 9 };
+/** Width over height. Wider photos come out larger one above the other. */
+const WIDE_PHOTO = 1.2;
+
+/** Any other way on from the page takes back a pick that was made before. */
+const KEEP_PICK = `addEventListener('click', ({ target }) => {
+  const link = target.closest('main a');
+  if (!link) return;
+  if (!link.dataset.pick) return sessionStorage.removeItem('${LINK_PICK_KEY}');
+  sessionStorage.setItem('${LINK_PICK_KEY}', JSON.stringify({ ...JSON.parse(link.dataset.pick), madeAt: Date.now() }));
+});`;
 
 export type SharedPoll = Poll & Record<`option${Choice}`, Option>;
 
@@ -17,9 +29,21 @@ export function headingOf(poll: SharedPoll): string {
   return poll.question ?? 'Which one?';
 }
 
+function wordsOn(option: Option): string | undefined {
+  return option.kind === 'text' ? option.text : option.caption;
+}
+
 function nameOf(poll: SharedPoll, choice: Choice): string {
-  const option = poll[`option${choice}`];
-  return option.kind === 'text' ? option.text : `Photo ${choice}`;
+  return wordsOn(poll[`option${choice}`]) ?? `Photo ${choice}`;
+}
+
+function longestWord(words = ''): number {
+  return Math.max(...words.split(' ').map(textLength));
+}
+
+function fitsHalfARow(option: Option): boolean {
+  if (option.kind !== 'photo' || longestWord(option.caption) > LONG_WORD.caption) return false;
+  return (option.width ?? 1) / (option.height ?? 1) < WIDE_PHOTO;
 }
 
 function timeLeft({ closesAt }: SharedPoll, now: Date): string {
@@ -30,37 +54,55 @@ function timeLeft({ closesAt }: SharedPoll, now: Date): string {
   return `${largest.toHuman({ unitDisplay: 'narrow', showZeros: false }).replace(',', '')} left`;
 }
 
-function optionKey(poll: SharedPoll, choice: Choice, href: string): string {
+function photoOf(option: Option, choice: Choice): string {
+  if (option.kind !== 'photo') return '';
+  const size = option.width ? html`width="${option.width}" height="${option.height}"` : '';
+  // A caption follows in the same link, and names the photo.
+  return html`<img
+    src="/media/${option.photoPath}?size=card"
+    alt="${option.caption ? '' : `Photo ${choice}`}"
+    !${size}
+  />`;
+}
+
+function optionKey(poll: SharedPoll, choice: Choice, href: string, isOpen: boolean): string {
+  const { id: pollId, question, optionA, optionB } = poll;
   const option = poll[`option${choice}`];
+  const words = wordsOn(option);
+  const isLong = textLength(words ?? '') > LONG_OPTION || longestWord(words) > LONG_WORD.option;
   // As on a card, the split stays hidden until it can no longer sway the visitor's vote.
   const share = poll.winner ? percentages(poll)?.[choice] : undefined;
-  const photo =
-    option.kind === 'photo' ? html`<img src="/media/${option.photoPath}?size=card" alt="Photo ${choice}" />` : '';
-  const words =
-    option.kind === 'text'
-      ? html`<span class="words ${textLength(option.text) > LONG_OPTION ? 'long' : ''}" dir="auto"
-          >${option.text}</span
-        >`
-      : '';
-  const figure = share === undefined ? '' : html`<span class="share">${share}%</span>`;
-  return html`<a class="option ${choice}" style="--share: ${share ?? 0}%" href="${href}">
-    !${photo}<span class="label"><span class="mark">${choice}</span>!${words}!${figure}</span>
-  </a>`;
+  const content = html`!${photoOf(option, choice)}<span class="label">
+      <span class="mark">${choice}</span>
+      !${words ? html`<span class="words ${isLong ? 'long' : ''}" dir="auto">${words}</span>` : ''}
+      !${share === undefined ? '' : html`<span class="share">${share}%</span>`}
+    </span>`;
+  if (!isOpen) return html`<div class="option ${choice}" style="--share: ${share ?? 0}%">!${content}</div>`;
+  const pick: Omit<LinkPick, 'madeAt'> = { pollId, choice, question, optionA, optionB };
+  return html`<a class="option ${choice}" href="${href}" data-pick="${JSON.stringify(pick)}">!${content}</a>`;
+}
+
+function beforeVoting({ isDaily }: SharedPoll): string {
+  return html`<p class="quiet">
+    Tap an option to vote, then sign in. ${isDaily ? '' : 'The asker may see your name and pick.'}
+  </p>`;
 }
 
 function resultBanner(poll: SharedPoll): string {
   if (!poll.winner) return '';
-  const result = poll.winner === 'tie' ? 'Tie' : html`Winner: <bdi>${nameOf(poll, poll.winner)}</bdi>`;
+  const tie = poll.votesA + poll.votesB === 0 ? 'Tie: nobody voted' : 'Tie';
+  const result = poll.winner === 'tie' ? tie : html`Winner: <bdi>${nameOf(poll, poll.winner)}</bdi>`;
   return html`<p class="note result">!${result}</p>`;
 }
 
-export function pollPage(poll: SharedPoll, doors: Doors, publicUrl: string, now: Date): Page {
-  const url = `${publicUrl}/p/${poll.id}`;
+export function pollPage(poll: SharedPoll, site: Site, now: Date): Page {
+  const doors = doorsTo(`p/${poll.id}`);
+  const url = `${site.publicUrl}/p/${poll.id}`;
   const matchup = `${nameOf(poll, 'A')} or ${nameOf(poll, 'B')}`;
   const isOpen = now < new Date(poll.closesAt);
   const votes = poll.votesA + poll.votesB;
-  const sideBySide = poll.optionA.kind === 'photo' && poll.optionB.kind === 'photo';
-  return linkPage(
+  const sideBySide = fitsHalfARow(poll.optionA) && fitsHalfARow(poll.optionB);
+  const page = linkPage(
     {
       title: poll.question ?? `${matchup}?`,
       description: `${poll.question ? `${matchup}? ` : ''}${isOpen ? 'Cast your vote' : 'See the result'} on Quick Poll.`,
@@ -72,17 +114,18 @@ export function pollPage(poll: SharedPoll, doors: Doors, publicUrl: string, now:
       <article class="card">
         <p class="quiet"><span>${poll.isDaily ? 'Daily Poll' : 'Anonymous'}</span><span>${poll.category}</span></p>
         <h1 dir="auto">${headingOf(poll)}</h1>
-        !${resultBanner(poll)}
+        !${isOpen ? beforeVoting(poll) : resultBanner(poll)}
         <div class="options ${sideBySide ? 'photos' : ''}">
-          !${optionKey(poll, 'A', doors.browser)}
+          !${optionKey(poll, 'A', doors.browser, isOpen)}
           <span class="or">!${SLICE_SVG}<span>or</span></span>
-          !${optionKey(poll, 'B', doors.browser)}
+          !${optionKey(poll, 'B', doors.browser, isOpen)}
         </div>
         <p class="quiet">
           <span>${votes.toLocaleString('en')} ${votes === 1 ? 'vote' : 'votes'}</span
           ><span>${timeLeft(poll, now)}</span>
         </p>
       </article>
-      !${doorButtons(doors, isOpen ? 'Sign in to vote' : 'Sign in for more pickles')}`,
+      !${waysOn(doors, isOpen ? 'Sign in to vote' : 'Sign in for more pickles', site)}`,
   );
+  return isOpen ? { ...page, script: KEEP_PICK } : page;
 }

@@ -1,6 +1,9 @@
 import type { FastifyInstance } from 'fastify';
-import { byId } from '../../../domain/wire/common';
-import type { Option } from '../../../domain/wire/polls';
+import { z } from 'zod';
+import { checkHandle } from '../../../domain/handle';
+import { readLink } from '../../../domain/links';
+import { id } from '../../../domain/wire/common';
+import type { Option, Poll } from '../../../domain/wire/polls';
 import type { Clock } from '../../core/clock';
 import type { Db } from '../../db/database';
 import { notFound } from '../../core/refusal';
@@ -10,44 +13,59 @@ import { sendPage } from '../../pages/page';
 import { KEEP_FOR_A_DAY, pageAssets } from '../../pages/pageAssets';
 import { findPoll } from '../polls/readPolls';
 import { appLinks, type AppLinkSettings } from './appLinks';
-import { blindDoors, doorsTo, handleOrNull, linkQuery } from './doors';
+import { blindDoors, doorsTo, type Site } from './linkPage';
 import { headingOf, pollPage, type SharedPoll } from './pollPage';
 import { createPreviews } from './previews';
-import { invitePage, signInPage, WELCOME_IMAGE_PATH, WELCOME_MATCHUP } from './welcomePages';
+import {
+  invitationPage,
+  invitePage,
+  removedPage,
+  signInPage,
+  WELCOME_IMAGE_PATH,
+  WELCOME_MATCHUP,
+} from './welcomePages';
 
 interface Needs {
   db: Db;
   clock: Clock;
   photoStore: PhotoStore;
-  settings: AppLinkSettings & { publicUrl: string };
+  settings: AppLinkSettings & Site;
 }
 
-/** The poll as a signed-out visitor may see it, if there is anything to see. */
-async function findSharedPoll(db: Db, params: unknown): Promise<SharedPoll | null> {
-  const id = byId.safeParse(params).data?.id;
-  const poll = id && (await findPoll(db, null, id));
-  return poll && poll.optionA && poll.optionB ? { ...poll, optionA: poll.optionA, optionB: poll.optionB } : null;
+/** The poll as a signed-out visitor may see it, if they may. */
+async function findPublicPoll(db: Db, pollId: unknown): Promise<Poll | undefined> {
+  const { data } = id.safeParse(pollId);
+  return data ? findPoll(db, null, data) : undefined;
 }
+
+const hasContent = (poll: Poll | undefined): poll is SharedPoll => Boolean(poll?.optionA && poll.optionB);
+
+function isHandle(typed: string | undefined): typed is string {
+  return typed !== undefined && checkHandle(typed).problem === null;
+}
+
+/** Chat apps add to links and people mistype them, so a query that makes no sense is ignored. */
+const chosenDoor = z.object({ open: z.enum(['browser', 'app']).nullable().catch(null) });
 
 export function sharePages(scope: FastifyInstance, { db, clock, photoStore, settings }: Needs): void {
-  const { publicUrl } = settings;
   const preview = createPreviews();
   const contentOf = async (option: Option): Promise<string | Buffer> =>
     option.kind === 'text' ? option.text : photoStore.read(option.photoPath, 'card');
 
-  scope.get<{ Params: { id: string } }>('/p/:id', async ({ params, query }, reply) => {
-    const { from, open } = linkQuery.parse(query);
-    if (open) return reply.redirect(doorsTo(`p/${encodeURIComponent(params.id)}`, from)[open]);
-    const poll = await findSharedPoll(db, params);
-    const page = poll
-      ? pollPage(poll, doorsTo(`p/${poll.id}`), publicUrl, clock.now())
-      : signInPage(blindDoors(from), publicUrl);
-    return sendPage(reply, page);
+  scope.get('/p/*', async ({ url, query }, reply) => {
+    const link = readLink(url);
+    const { pollId, from: named } = link?.kind === 'poll' ? link : { pollId: 'none' };
+    const from = isHandle(named) ? named : undefined;
+    const { open } = chosenDoor.parse(query);
+    if (open) return reply.redirect(doorsTo(`p/${pollId}`, from)[open]);
+    const poll = await findPublicPoll(db, pollId);
+    if (hasContent(poll)) return sendPage(reply, pollPage(poll, settings, clock.now()));
+    return sendPage(reply, poll ? removedPage(settings) : signInPage(blindDoors(from), settings));
   });
 
-  scope.get('/p/:id/preview.jpg', async ({ params }, reply) => {
-    const poll = await findSharedPoll(db, params);
-    if (!poll) throw notFound();
+  scope.get<{ Params: { id: string } }>('/p/:id/preview.jpg', async ({ params }, reply) => {
+    const poll = await findPublicPoll(db, params.id);
+    if (!hasContent(poll)) throw notFound();
     const image = await preview(poll.id, async () => ({
       heading: headingOf(poll),
       A: await contentOf(poll.optionA),
@@ -56,10 +74,19 @@ export function sharePages(scope: FastifyInstance, { db, clock, photoStore, sett
     return reply.type('image/jpeg').send(image);
   });
 
-  scope.get<{ Params: { handle: string } }>('/u/:handle', async ({ params }, reply) => {
-    const handle = handleOrNull.parse(params.handle);
-    if (handle && !isOffensive(handle)) return sendPage(reply, invitePage(handle, doorsTo(`u/${handle}`), publicUrl));
-    return sendPage(reply.code(404), invitePage(null, doorsTo(''), publicUrl));
+  scope.get('/u/*', async ({ url }, reply) => {
+    const link = readLink(url);
+    const isInvite = link?.kind === 'invite' && isHandle(link.handle) && !isOffensive(link.handle);
+    return sendPage(reply.code(isInvite ? 200 : 404), invitePage(isInvite ? link.handle : null, settings));
+  });
+
+  scope.get('/i/*', async ({ url, query }, reply) => {
+    const link = readLink(url);
+    if (link?.kind !== 'invitation') return sendPage(reply.code(404), invitePage(null, settings));
+    const { open } = chosenDoor.parse(query);
+    return open
+      ? reply.redirect(doorsTo(`i/${link.token}`)[open])
+      : sendPage(reply, invitationPage(blindDoors(), settings));
   });
 
   scope.get(WELCOME_IMAGE_PATH, async (_request, reply) => {

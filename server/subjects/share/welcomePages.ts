@@ -1,8 +1,7 @@
 import { html } from 'ghtml';
 import { PICKLE_SVG } from '../../pages/artwork';
 import type { Page } from '../../pages/page';
-import type { Doors } from './doors';
-import { doorButtons, linkPage } from './linkPage';
+import { doorsTo, linkPage, waysOn, type Doors, type Site } from './linkPage';
 import type { Matchup } from './previewImage';
 
 export const WELCOME_IMAGE_PATH = '/pages/preview.jpg';
@@ -14,28 +13,43 @@ interface Welcome {
   action: string;
 }
 
-function welcomePage({ title, description, action }: Welcome, doors: Doors, publicUrl: string): Page {
+function welcomePage({ title, description, action }: Welcome, doors: Doors, site: Site): Page {
   return linkPage(
-    { title, description, imageUrl: publicUrl + WELCOME_IMAGE_PATH, imageAlt: 'This one or that one?' },
+    { title, description, imageUrl: site.publicUrl + WELCOME_IMAGE_PATH, imageAlt: 'This one or that one?' },
     html`<div class="welcome">
         !${PICKLE_SVG}
         <h1>${title}</h1>
         <p>${description}</p>
       </div>
-      !${doorButtons(doors, action)}
+      !${waysOn(doors, action, site)}
       <p class="quiet smallprint">Quick Poll is free to join. You sign in with an Apple Account.</p>`,
   );
 }
 
 /** For every poll that a visitor may not see. It is told nothing of the poll, not even whether there is one. */
-export function signInPage(doors: Doors, publicUrl: string): Page {
+export function signInPage(doors: Doors, site: Site): Page {
   const title = "Someone's in a pickle";
   const description = 'Two options, one quick vote. Sign in to Quick Poll to see whether this one is shared with you.';
-  return welcomePage({ title, description, action: 'Sign in to see it' }, doors, publicUrl);
+  return welcomePage({ title, description, action: 'Sign in to check' }, doors, site);
+}
+
+/** Anyone could see a public poll, so anyone may know that it is gone. */
+export function removedPage(site: Site): Page {
+  const title = 'This pickle was removed';
+  const description = 'It is gone for good, but there are plenty more to settle on Quick Poll.';
+  return welcomePage({ title, description, action: 'See other polls' }, doorsTo(''), site);
+}
+
+/** Chat apps fetch it for their previews, so it shows nothing of the poll or its author, and looks no token up. */
+export function invitationPage(doors: Doors, site: Site): Page {
+  const title = "You're invited to vote";
+  const description =
+    'Someone is in a pickle. Sign in to see who is asking. If you accept, you become friends and can vote.';
+  return welcomePage({ title, description, action: 'Open the invitation' }, doors, site);
 }
 
 /** Names and photos need sign-in, so the page repeats the link's handle and looks nobody up. */
-export function invitePage(handle: string | null, doors: Doors, publicUrl: string): Page {
+export function invitePage(handle: string | null, site: Site): Page {
   const welcome = handle
     ? {
         title: `Join @${handle} on Quick Poll`,
@@ -47,5 +61,5 @@ export function invitePage(handle: string | null, doors: Doors, publicUrl: strin
         description: 'Ask your friend to send it again, or sign in to Quick Poll and search for their handle.',
         action: 'Sign in',
       };
-  return welcomePage(welcome, doors, publicUrl);
+  return welcomePage(welcome, doorsTo(handle ? `u/${handle}` : ''), site);
 }
