@@ -33,7 +33,8 @@ export function readLink(address: string): Link | null {
   const [pollId, token, handle] = [found(POLL), found(INVITATION), found(INVITE)];
 
   if (pollId) {
-    const from = unstuck(/[?&]from=([^&]*)/.exec(query)?.[1] ?? '');
+    const [, named = '', ...repeats] = query.split(/[?&]from=/);
+    const from = repeats.length > 0 ? '' : unstuck(named.split('&')[0] ?? '');
     return /^\w+$/.test(from) ? { kind: 'poll', pollId, from } : { kind: 'poll', pollId };
   }
   if (token) return { kind: 'invitation', token };

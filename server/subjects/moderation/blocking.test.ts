@@ -1,8 +1,13 @@
+import { readFileSync } from 'node:fs';
+import { sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
+import { packageFile } from '../../core/packageFiles';
 import type { Client } from '../../testing/client';
+import { operatorOf } from '../../testing/operator';
 import { useServer } from '../../testing/testServer';
 
 const server = useServer();
+const operator = operatorOf(server);
 
 const blockAuthor = (blocker: Client, poll: { id: string }) => blocker.send('POST', `/polls/${poll.id}/block-author`);
 const blocksOf = async (blocker: Client) => (await blocker.get('/blocks')).blocks;
@@ -36,6 +41,22 @@ describe('blocking a named user', () => {
     expect(await blocksOf(blocker)).toMatchObject([{ user: { id: friend.id, handle: friend.handle } }]);
   });
 
+  test('looks to a waiting sender exactly like a decline', async () => {
+    const [blocker, decliner, sender] = await server.signUpMany(3);
+    await sender.ok('POST', '/friend-requests', { userId: blocker.id });
+    const { id } = await sender.ok('POST', '/friend-requests', { userId: decliner.id });
+    const before = await sender.get('/friends');
+    const [socket, ownSocket] = [await sender.connect(), await blocker.connect()];
+
+    await decliner.ok('POST', `/friend-requests/${id}/decline`);
+    await blocker.ok('POST', `/users/${sender.id}/block`);
+
+    await expect.poll(() => ownSocket.events.flatMap(event => event.topics)).toContain('blocks');
+    expect(await sender.get('/friends')).toEqual(before);
+    expect(socket.events).toEqual([]);
+    for (const open of [socket, ownSocket]) open.close();
+  });
+
   test('stops their requests until it is undone, and only the blocker can undo it', async () => {
     const [blocker, pest] = await server.signUpMany(2);
     const ask = () => pest.ok('POST', '/friend-requests', { userId: blocker.id });
@@ -56,7 +77,7 @@ describe('blocking a named user', () => {
 });
 
 describe('blocking an anonymous author', () => {
-  test('hides that poll and later public ones, and changes nothing that bears their name', async () => {
+  test('hides and reports that poll alone, and changes nothing that bears their name', async () => {
     const [blocker, friend] = await server.signUpMany(2);
     await friend.subscribe();
     await blocker.befriend(friend);
@@ -67,13 +88,85 @@ describe('blocking an anonymous author', () => {
     expect((await blockAuthor(blocker, blocked)).body).toEqual({});
     const [later, amongFriends] = [await postLater(friend), await postLater(friend, { audience: 'friends' })];
 
-    expect(await offered(blocker, before, blocked, between, later, amongFriends)).toEqual([
-      before,
-      between,
-      amongFriends,
-    ]);
+    const others = [before, between, later, amongFriends];
+    expect(await offered(blocker, blocked, ...others)).toEqual(others);
+    expect(await operator.waitingOn(blocked)).toEqual(['Blocked the author']);
     expect(await named()).toEqual(namedBefore);
     expect(await blocksOf(blocker)).toEqual([ANONYMOUS]);
+  });
+
+  test("withholds the author's public polls only once an operator removes it, and only from then on", async () => {
+    const [blocker, reporter, author] = await server.signUpMany(3);
+    await author.subscribe();
+    await blocker.befriend(author);
+    const [dismissed, removed] = [await author.post(), await author.post()];
+    for (const poll of [dismissed, removed]) await blockAuthor(blocker, poll);
+    await reporter.ok('POST', `/polls/${removed.id}/reports`, { reason: 'Spam' });
+    await operator.restore(dismissed);
+    const beforeVerdict = await postLater(author);
+
+    await operator.remove(removed);
+    const [after, amongFriends] = [await postLater(author), await postLater(author, { audience: 'friends' })];
+
+    expect(await offered(blocker, dismissed, beforeVerdict, after, amongFriends)).toEqual([
+      beforeVerdict,
+      amongFriends,
+    ]);
+    expect(await offered(reporter, after)).toEqual([after]);
+  });
+
+  test("is upheld by an operator's removal though the author deleted the poll first, but not by the deletion", async () => {
+    const [blocker, author] = await server.signUpMany(2);
+    const poll = await author.post();
+    await blockAuthor(blocker, poll);
+    await author.ok('DELETE', `/polls/${poll.id}`);
+    const afterDeletion = await postLater(author);
+
+    await operator.remove(poll);
+    const afterVerdict = await postLater(author);
+
+    expect(await offered(blocker, afterDeletion, afterVerdict)).toEqual([afterDeletion]);
+  });
+
+  test('gives its poll back when undone, unless that was also reported, and is then not upheld', async () => {
+    const [blocker, author] = await server.signUpMany(2);
+    const [blocked, reportedToo] = [await author.post(), await author.post()];
+    for (const poll of [blocked, reportedToo]) await blockAuthor(blocker, poll);
+    await blocker.ok('POST', `/polls/${reportedToo.id}/reports`, { reason: 'Hate' });
+
+    for (const { id } of await blocksOf(blocker)) await blocker.ok('DELETE', `/blocks/${id}`);
+
+    expect(await offered(blocker, blocked, reportedToo)).toEqual([blocked]);
+    expect(await operator.waitingOn(reportedToo)).toEqual(['Blocked the author | Hate']);
+    await operator.remove(blocked);
+    const later = await postLater(author);
+    expect(await offered(blocker, later)).toEqual([later]);
+  });
+
+  test('made in 1.0.0 keeps hiding what it hid, and follows the new rule after the upgrade', async () => {
+    const [blocker, undoer, author] = await server.signUpMany(3);
+    await author.subscribe();
+    const [earlier, blocked] = [await author.post(), await postLater(author)];
+    for (const { id } of [blocker, undoer]) {
+      await server.db.execute(sql`insert into blocks (blocker_id, author_id, poll_id, created_at)
+        values (${id}, ${author.id}, ${blocked.id}, ${server.clock.now()})`);
+    }
+    const whileBoth = await postLater(author);
+    await undoer.ok('DELETE', `/blocks/${(await blocksOf(undoer))[0].id}`);
+    const whileOne = await postLater(author);
+
+    const [migration] = readFileSync(
+      packageFile('server/db/migrations/0004_earlier_blocks_and_reports.sql'),
+      'utf8',
+    ).split('-->');
+    await server.db.execute(sql.raw(migration));
+    const upgraded = await postLater(author);
+
+    const all = [earlier, blocked, whileBoth, whileOne, upgraded];
+    expect(await offered(blocker, ...all)).toEqual([earlier, upgraded]);
+    expect(await offered(undoer, ...all)).toEqual([earlier, blocked, whileOne, upgraded]);
+    await operator.remove(blocked);
+    expect(await offered(blocker, ...all, await postLater(author))).toEqual([earlier, upgraded]);
   });
 
   test('looks the same for one author twice, two authors, and an author already blocked by name', async () => {
@@ -98,12 +191,13 @@ describe('blocking an anonymous author', () => {
     const [first, second] = [await author.post(), await author.post()];
     await blockAuthor(blocker, first);
     const [block] = await blocksOf(blocker);
+    await operator.remove(first);
     const meanwhile = await postLater(author);
 
     await blocker.ok('DELETE', `/blocks/${block.id}`);
     const afterwards = await postLater(author);
 
-    expect(await offered(blocker, first, second, meanwhile, afterwards)).toEqual([first, second, afterwards]);
+    expect(await offered(blocker, second, meanwhile, afterwards)).toEqual([second, afterwards]);
     expect(await blocksOf(blocker)).toEqual([]);
   });
 

@@ -1,13 +1,16 @@
 import { and, desc, eq, isNotNull, isNull, or } from 'drizzle-orm';
+import type { Answer } from '../../../domain/wire/routes';
 import type { Block } from '../../../domain/wire/safety';
 import { lockViewer, person } from '../accounts/people';
 import { users } from '../../schema/accounts';
+import { blocks, reports } from '../../schema/moderation';
+import { noteChange } from '../../db/changes';
 import type { Db } from '../../db/database';
-import { partWays } from '../friends/friendships';
+import { cutOff } from '../friends/requests';
 import { notFound, Refusal } from '../../core/refusal';
 import { spendDailyCap } from '../quotas/allowances';
 import { lockOthersPoll, lockViewerAndUser } from './locks';
-import { blocks } from '../../schema/moderation';
+import { reportBlockedPoll, turnAwayFrom } from './reporting';
 
 const standingBlocksOf = (blockerId: string) => and(eq(blocks.blockerId, blockerId), isNull(blocks.liftedAt));
 
@@ -20,19 +23,43 @@ export async function blockUser(tx: Db, blockerId: string, userId: string, now: 
     .returning();
   if (stored.length === 0) return;
   await spendDailyCap(tx, blocker, 'blocks', now);
-  await partWays(tx, blockerId, userId);
+  await cutOff(tx, blockerId, userId);
+  await noteChange(tx, [blockerId], ['blocks', 'activity']);
 }
 
-export async function blockAuthor(tx: Db, blockerId: string, pollId: string, now: Date): Promise<void> {
-  const { authorId, audience } = await lockOthersPoll(tx, blockerId, pollId, 'block');
+/** Blocking a public poll's author hides that poll and reports it. Their other polls wait for `upholdBlocks`. */
+export async function blockAuthor(
+  tx: Db,
+  blockerId: string,
+  pollId: string,
+  now: Date,
+): Promise<Answer<'POST /polls/:id/block-author'>> {
+  const poll = await lockOthersPoll(tx, blockerId, pollId, 'block');
+  const { authorId } = poll;
   if (authorId === null) throw new Refusal('invalid', 'The Daily Poll has no author to block.');
-  if (audience === 'friends') return blockUser(tx, blockerId, authorId, now);
+  if (poll.audience === 'friends') {
+    await blockUser(tx, blockerId, authorId, now);
+    return {};
+  }
 
   // From here on nothing may depend on who the author is: a friend, or someone already blocked, costs the same.
   const blocker = await lockViewer(tx, blockerId);
-  if (await tx.$count(blocks, and(standingBlocksOf(blockerId), eq(blocks.pollId, pollId)))) return;
+  if (await tx.$count(blocks, and(standingBlocksOf(blockerId), eq(blocks.pollId, pollId)))) {
+    const isReported = await tx.$count(reports, and(eq(reports.pollId, pollId), eq(reports.reporterId, blockerId)));
+    return isReported ? {} : { unreported: true };
+  }
   await spendDailyCap(tx, blocker, 'blocks', now);
   await tx.insert(blocks).values({ blockerId, authorId, pollId, createdAt: now });
+  await turnAwayFrom(tx, blockerId, pollId);
+  return (await reportBlockedPoll(tx, poll, blocker, now)) ? {} : { unreported: true };
+}
+
+/** An operator has removed the poll, so what its author posts from now on is withheld from those who blocked it. */
+export async function upholdBlocks(tx: Db, pollId: string, now: Date): Promise<void> {
+  await tx
+    .update(blocks)
+    .set({ upheldAt: now })
+    .where(and(eq(blocks.pollId, pollId), isNull(blocks.liftedAt), isNull(blocks.upheldAt)));
 }
 
 export async function listBlocks(db: Db, blockerId: string): Promise<Block[]> {
@@ -54,4 +81,5 @@ export async function unblock(db: Db, blockerId: string, id: string, now: Date):
   const [block] = await db.select().from(blocks).where(own);
   if (!block) throw notFound();
   await (block.userId === null ? db.update(blocks).set({ liftedAt: now }).where(own) : db.delete(blocks).where(own));
+  await noteChange(db, [blockerId], ['blocks', 'activity']);
 }

@@ -1,9 +1,12 @@
-import { CHOICES } from '../../../domain/poll';
+import { CHOICES, REMOVAL_REASONS, type Choice } from '../../../domain/poll';
 import { cleanText } from '../../../domain/text';
 import type { User } from '../../schema/accounts';
-import { photoFile } from '../media/photoStore';
 import type { PollRow } from '../../schema/polls';
+import { wordsOf } from '../polls/content';
 import type { Case, FiledReport, Waiting } from './cases';
+
+/** Says where an operator finds a photo. */
+type Locate = (photoPath: string) => string;
 
 /** One quoted line with no control characters, so that users' words cannot pass for the command's own. */
 function quoted(words: string | null): string {
@@ -23,9 +26,15 @@ function stateOf({ status, hidden }: PollRow): string {
   return hidden && status !== 'deleted' ? `${status}, HIDDEN` : status;
 }
 
+/** An option's photo, as `showPhoto` puts it, and its text or caption. */
+function optionOf(poll: PollRow, choice: Choice, showPhoto: Locate): string {
+  const [photo, words] = [poll[`photo${choice}`], wordsOf(poll)[`option${choice}`]];
+  return [photo && showPhoto(photo), words && quoted(words)].filter(Boolean).join(' ');
+}
+
 function gistOf(poll: PollRow): string {
   if (poll.status === 'deleted') return 'Its words and photos are erased.';
-  const options = CHOICES.map(choice => (poll[`photo${choice}`] ? '(photo)' : quoted(poll[`text${choice}`])));
+  const options = CHOICES.map(choice => optionOf(poll, choice, () => '(photo)'));
   return `${poll.question ? `${quoted(poll.question)} ` : ''}${options.join(' or ')}`;
 }
 
@@ -38,31 +47,37 @@ export function describeWaiting({ poll, user, reports, since }: Waiting): string
 
 type Fact = [label: string, value: string];
 
-function pollFacts(poll: PollRow, photoDir: string): Fact[] {
-  const options = CHOICES.map((choice): Fact => {
-    const photo = poll[`photo${choice}`];
-    return [`Option ${choice}`, photo ? photoFile(photoDir, photo, 'full') : quoted(poll[`text${choice}`])];
-  });
-  const question: Fact[] = poll.question ? [['Question', quoted(poll.question)]] : [];
+/** A field that a poll gains does not compile until it has a label here, so an operator sees all of its words. */
+function contentFacts(poll: PollRow, locate: Locate): Fact[] {
+  const facts: Record<keyof ReturnType<typeof wordsOf>, Fact> = {
+    question: ['Question', poll.question ? quoted(poll.question) : 'none'],
+    optionA: ['Option A', optionOf(poll, 'A', locate)],
+    optionB: ['Option B', optionOf(poll, 'B', locate)],
+  };
+  return Object.values(facts);
+}
+
+function pollFacts(poll: PollRow, locate: Locate): Fact[] {
   return [
     ['Poll', `${poll.id} (${poll.audience}, ${stateOf(poll)})`],
     ['Posted', `${minute(poll.createdAt)}, votes ${poll.votesA} to ${poll.votesB}`],
-    ...(poll.status === 'deleted' ? [['Content', gistOf(poll)] as Fact] : [...question, ...options]),
+    ...(poll.status === 'deleted' ? [['Content', gistOf(poll)] as Fact] : contentFacts(poll, locate)),
+    ...(poll.removal ? [['Removed', REMOVAL_REASONS[poll.removal]] as Fact] : []),
   ];
 }
 
-function userFacts(label: string, user: User, photoDir: string): Fact[] {
+function userFacts(label: string, user: User, locate: Locate): Fact[] {
   const standing = user.bannedAt ? `BANNED ${minute(user.bannedAt)}` : `joined ${minute(user.createdAt)}`;
   return [
     [label, `${nameOf(user)} ${quoted(user.displayName)}, ${standing}`],
-    ['Portrait', user.photoPath ? photoFile(photoDir, user.photoPath, 'full') : 'none'],
+    ['Portrait', user.photoPath ? locate(user.photoPath) : 'none'],
   ];
 }
 
-export function describeCase({ poll, user }: Case, reports: FiledReport[], photoDir: string): string {
+export function describeCase({ poll, user }: Case, reports: FiledReport[], locate: Locate): string {
   const facts: Fact[] = [
-    ...(poll ? pollFacts(poll, photoDir) : []),
-    ...(user ? userFacts(poll ? 'Author' : 'User', user, photoDir) : []),
+    ...(poll ? pollFacts(poll, locate) : []),
+    ...(user ? userFacts(poll ? 'Author' : 'User', user, locate) : []),
     ...reports.map(({ reporter, reason, reviewed, createdAt }): Fact => [
       reviewed ? 'Reviewed' : 'Report',
       `${minute(createdAt)} ${reporter ? `@${reporter}` : 'a leaving user'} ${quoted(reason)}`,

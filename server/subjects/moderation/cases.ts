@@ -1,5 +1,6 @@
 import { and, count, eq, isNotNull, min, ne, or, sql, type SQL } from 'drizzle-orm';
 import { cleanHandle } from '../../../domain/handle';
+import { readLink } from '../../../domain/links';
 import { id } from '../../../domain/wire/common';
 import { users, type User } from '../../schema/accounts';
 import type { Db } from '../../db/database';
@@ -26,7 +27,8 @@ export function reportsOf({ poll, user }: Case): SQL {
 
 /** Takes a poll's id or share link, or a user's id or handle. */
 export async function findCase(db: Db, typed: string): Promise<Case> {
-  const uuid = id.safeParse(/\/p\/([^/?#]+)/.exec(typed)?.[1] ?? typed).data;
+  const link = readLink(typed);
+  const uuid = id.safeParse(link?.kind === 'poll' ? link.pollId : typed).data;
   if (uuid) {
     const [found] = await db
       .select({ poll: polls, user: users })
@@ -71,7 +73,7 @@ export function readReports(db: Db, subject: Case): Promise<FiledReport[]> {
     .select({
       reporter: users.handle,
       reason: reports.reason,
-      reviewed: reports.reviewed,
+      reviewed: sql<boolean>`not ${AWAITS_REVIEW}`,
       createdAt: reports.createdAt,
     })
     .from(reports)

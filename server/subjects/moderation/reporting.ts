@@ -1,48 +1,125 @@
-import { and, eq, not } from 'drizzle-orm';
-import { lockViewer } from '../accounts/people';
+import { and, eq, not, sql, type SQL } from 'drizzle-orm';
+import { noteChange } from '../../db/changes';
 import type { Db } from '../../db/database';
-import { polls } from '../../schema/polls';
-import { spendDailyCap } from '../quotas/allowances';
-import { lockOthersPoll, lockViewerAndUser } from './locks';
+import type { User } from '../../schema/accounts';
 import { reports } from '../../schema/moderation';
+import { follows, polls, type PollRow } from '../../schema/polls';
+import { lockViewer } from '../accounts/people';
+import { raiseAlert } from '../alerts/raiseAlert';
+import { announce } from '../notifications/announce';
+import { noteListed } from '../polls/noting';
+import { spendDailyCap, trySpendDailyCap } from '../quotas/allowances';
+import { lockOthersPoll, lockViewerAndUser } from './locks';
 
 export const REPORTS_THAT_HIDE = 5;
+const BLOCK_REASON = 'Blocked the author';
 
-export const AWAITS_REVIEW = not(reports.reviewed);
+export const AWAITS_REVIEW = sql`(not ${reports.reviewed} or ${reports.relisted})`;
 
-interface Report {
+type Stored = typeof reports.$inferSelect;
+
+export interface Report {
   reporterId: string;
   reason: string;
   createdAt: Date;
 }
 
-/** The poll's lock puts simultaneous reports in single file, so the fifth always sees the four before it. */
-export async function reportPoll(tx: Db, pollId: string, report: Report): Promise<void> {
-  const poll = await lockOthersPoll(tx, report.reporterId, pollId, 'report');
-  const reporter = await lockViewer(tx, report.reporterId);
-  const stored = await tx
-    .insert(reports)
-    .values({ ...report, pollId, reviewed: poll.dailyDate !== null })
-    .onConflictDoNothing()
-    .returning({ id: reports.id });
-  if (stored.length === 0) return;
-  await spendDailyCap(tx, reporter, 'reports', report.createdAt);
-  if ((await tx.$count(reports, and(eq(reports.pollId, pollId), AWAITS_REVIEW))) >= REPORTS_THAT_HIDE) {
-    await tx.update(polls).set({ hidden: true }).where(eq(polls.id, pollId));
-  }
+async function earlierReport(tx: Db, subject: SQL, reporterId: string): Promise<Stored | undefined> {
+  const [earlier] = await tx
+    .select()
+    .from(reports)
+    .where(and(subject, eq(reports.reporterId, reporterId)));
+  return earlier;
 }
 
-/** Unlike a poll, a person can do something new. So once a report is reviewed, its reporter may file another. */
+function isWaiting(report: Stored | undefined): report is Stored {
+  return report !== undefined && (!report.reviewed || report.relisted);
+}
+
+/** A retry, or a second tap: the operator will see these words already. */
+function repeats(earlier: Stored | undefined, reason: string): boolean {
+  return isWaiting(earlier) && !earlier.byBlock && earlier.reason.includes(reason);
+}
+
+/** One row holds all that a reporter has to say of a subject. Words that still wait for the operator are kept. */
+function addedTo(earlier: Stored | undefined, report: Report): Report {
+  if (!isWaiting(earlier)) return report;
+  return { ...report, reason: `${earlier.reason} | ${report.reason}`, createdAt: earlier.createdAt };
+}
+
+async function alertIfFirst(tx: Db, subject: SQL, pollId: string | null, now: Date): Promise<void> {
+  if ((await tx.$count(reports, and(subject, AWAITS_REVIEW))) === 0) await raiseAlert(tx, 'report', pollId, now);
+}
+
+/** The poll's lock puts simultaneous reports in single file, so the fifth always sees the four before it. */
+async function hideIfOftenReported(tx: Db, poll: PollRow, now: Date): Promise<void> {
+  if ((await tx.$count(reports, and(eq(reports.pollId, poll.id), not(reports.reviewed)))) < REPORTS_THAT_HIDE) return;
+  await tx.update(polls).set({ hidden: true }).where(eq(polls.id, poll.id));
+  await announce(tx, [{ type: 'moderation', pollId: poll.id, notice: 'hidden' }], now);
+  await noteListed(tx, [poll]);
+  await raiseAlert(tx, 'hidden', poll.id, now);
+}
+
+/** The poll must be locked. */
+async function filePollReport(
+  tx: Db,
+  poll: PollRow,
+  earlier: Stored | undefined,
+  report: Report,
+  byBlock: boolean,
+): Promise<void> {
+  await alertIfFirst(tx, eq(reports.pollId, poll.id), poll.id, report.createdAt);
+  // The same five people cannot hide a restored poll again, and nobody can hide the Daily Poll.
+  const counts = earlier ? !earlier.reviewed : poll.dailyDate === null;
+  const row = {
+    ...addedTo(earlier, report),
+    reviewed: !counts,
+    relisted: !counts,
+    byBlock: byBlock && (earlier?.byBlock ?? true),
+  };
+  await tx
+    .insert(reports)
+    .values({ ...row, pollId: poll.id })
+    .onConflictDoUpdate({ target: [reports.pollId, reports.reporterId], set: row });
+  await hideIfOftenReported(tx, poll, report.createdAt);
+}
+
+/** For a poll that its viewer has reported or blocked: it is no longer followed, and their other devices drop it. */
+export async function turnAwayFrom(tx: Db, viewerId: string, pollId: string): Promise<void> {
+  await tx.delete(follows).where(and(eq(follows.pollId, pollId), eq(follows.userId, viewerId)));
+  await noteChange(tx, [viewerId], ['blocks', 'activity']);
+}
+
+export async function reportPoll(tx: Db, pollId: string, report: Report, supportAddress: string): Promise<void> {
+  const poll = await lockOthersPoll(tx, report.reporterId, pollId, 'report');
+  const reporter = await lockViewer(tx, report.reporterId);
+  const earlier = await earlierReport(tx, eq(reports.pollId, pollId), reporter.id);
+  if (!repeats(earlier, report.reason)) {
+    const advice = `Try again tomorrow, or write to ${supportAddress}.`;
+    await spendDailyCap(tx, reporter, 'pollReports', report.createdAt, advice);
+    await filePollReport(tx, poll, earlier, report, false);
+  }
+  await turnAwayFrom(tx, report.reporterId, pollId);
+}
+
+/** Says whether the operator now has this blocker's report of the poll. Both must be locked. */
+export async function reportBlockedPoll(tx: Db, poll: PollRow, blocker: User, now: Date): Promise<boolean> {
+  const earlier = await earlierReport(tx, eq(reports.pollId, poll.id), blocker.id);
+  if (isWaiting(earlier)) return true;
+  if (!(await trySpendDailyCap(tx, blocker, 'pollReports', now))) return false;
+  await filePollReport(tx, poll, earlier, { reporterId: blocker.id, reason: BLOCK_REASON, createdAt: now }, true);
+  return true;
+}
+
 export async function reportUser(tx: Db, userId: string, report: Report): Promise<void> {
   const reporter = await lockViewerAndUser(tx, report.reporterId, userId, 'report');
-  const stored = await tx
+  const earlier = await earlierReport(tx, eq(reports.userId, userId), reporter.id);
+  if (repeats(earlier, report.reason)) return;
+  await spendDailyCap(tx, reporter, 'reports', report.createdAt);
+  await alertIfFirst(tx, eq(reports.userId, userId), null, report.createdAt);
+  const row = { ...addedTo(earlier, report), reviewed: false };
+  await tx
     .insert(reports)
-    .values({ ...report, userId })
-    .onConflictDoUpdate({
-      target: [reports.userId, reports.reporterId],
-      set: { ...report, reviewed: false },
-      setWhere: eq(reports.reviewed, true),
-    })
-    .returning({ id: reports.id });
-  if (stored.length > 0) await spendDailyCap(tx, reporter, 'reports', report.createdAt);
+    .values({ ...row, userId })
+    .onConflictDoUpdate({ target: [reports.userId, reports.reporterId], set: row });
 }

@@ -1,23 +1,32 @@
 import type { Clock } from '../../core/clock';
 import type { Db } from '../../db/database';
 import type { Route } from '../../http/api';
+import type { Settings } from '../../settings';
 import { blockAuthor, blockUser, listBlocks, unblock } from './blocking';
 import { reportPoll, reportUser } from './reporting';
 
-export function safetyRoutes(route: Route, { db, clock }: { db: Db; clock: Clock }): void {
+interface Needs {
+  db: Db;
+  clock: Clock;
+  settings: Pick<Settings, 'operator'>;
+}
+
+export function safetyRoutes(route: Route, { db, clock, settings }: Needs): void {
   async function commit(work: (tx: Db) => Promise<void>): Promise<Record<string, never>> {
     await db.transaction(work);
     return {};
   }
 
   route('POST /polls/:id/reports', ({ viewer, params, body: { reason } }) =>
-    commit(tx => reportPoll(tx, params.id, { reporterId: viewer.id, reason, createdAt: clock.now() })),
+    commit(tx =>
+      reportPoll(tx, params.id, { reporterId: viewer.id, reason, createdAt: clock.now() }, settings.operator.email),
+    ),
   );
   route('POST /users/:id/reports', ({ viewer, params, body: { reason } }) =>
     commit(tx => reportUser(tx, params.id, { reporterId: viewer.id, reason, createdAt: clock.now() })),
   );
   route('POST /polls/:id/block-author', ({ viewer, params }) =>
-    commit(tx => blockAuthor(tx, viewer.id, params.id, clock.now())),
+    db.transaction(tx => blockAuthor(tx, viewer.id, params.id, clock.now())),
   );
   route('POST /users/:id/block', ({ viewer, params }) =>
     commit(tx => blockUser(tx, viewer.id, params.id, clock.now())),

@@ -1,37 +1,68 @@
 import { and, eq, inArray, isNull, or } from 'drizzle-orm';
+import type { RemovalReason } from '../../../domain/poll';
+import { noteChange } from '../../db/changes';
 import { endSessions } from '../../sessions/sessions';
 import { users } from '../../schema/accounts';
 import type { Db } from '../../db/database';
 import { leaveEveryone } from '../friends/friendships';
 import { discardPhotos } from '../media/photos';
 import { photos } from '../../schema/media';
+import { noteListed } from '../polls/noting';
 import { removePolls } from '../polls/removePolls';
-import { polls } from '../../schema/polls';
+import { friends } from '../../schema/friends';
+import { polls, type PollRow } from '../../schema/polls';
 import { keyedHash } from '../../core/secrets';
+import { announce } from '../notifications/announce';
+import { upholdBlocks } from './blocking';
 import { reportsOf, type Case } from './cases';
 import { bans, reports } from '../../schema/moderation';
 
 const POLLS_PER_CHUNK = 50;
 
+const REVIEWED = { reviewed: true, relisted: false };
+
 async function markReviewed(tx: Db, subject: Case): Promise<void> {
-  await tx.update(reports).set({ reviewed: true }).where(reportsOf(subject));
+  await tx.update(reports).set(REVIEWED).where(reportsOf(subject));
 }
 
 async function clearProfile(tx: Db, userId: string, now: Date): Promise<void> {
   await tx.update(users).set({ displayName: users.handle, photoPath: null }).where(eq(users.id, userId));
   await discardPhotos(tx, and(eq(photos.uploaderId, userId), eq(photos.profileOf, userId)), now);
+  await noteChange(tx, [userId], ['profile']);
+  const theirFriends = tx.select({ id: friends.friendId }).from(friends).where(eq(friends.userId, userId));
+  await noteChange(tx, theirFriends, ['friends', 'friendPolls']);
 }
 
-export function restore(db: Db, subject: Case): Promise<void> {
+async function showAgain(tx: Db, pollId: string, now: Date): Promise<void> {
+  const [poll] = await tx
+    .update(polls)
+    .set({ hidden: false })
+    .where(and(eq(polls.id, pollId), eq(polls.hidden, true)))
+    .returning();
+  if (!poll?.authorId || poll.status === 'deleted') return;
+  await announce(tx, [{ type: 'moderation', pollId, notice: 'restored' }], now);
+  await noteListed(tx, [poll]);
+}
+
+export function restore(db: Db, subject: Case, now: Date): Promise<void> {
   return db.transaction(async tx => {
-    if (subject.poll) await tx.update(polls).set({ hidden: false }).where(eq(polls.id, subject.poll.id));
+    if (subject.poll) await showAgain(tx, subject.poll.id, now);
     await markReviewed(tx, subject);
   });
 }
 
-export function remove(db: Db, subject: Case, now: Date): Promise<void> {
+/** Blocks are upheld even if the author deleted the poll first, or deleting would be a way round them. */
+async function takeDown(tx: Db, { id, authorId }: PollRow, reason: RemovalReason, now: Date): Promise<void> {
+  if ((await removePolls(tx, eq(polls.id, id), now, undefined, reason)) > 0 && authorId) {
+    await announce(tx, [{ type: 'moderation', pollId: id, notice: 'removed' }], now);
+  }
+  await upholdBlocks(tx, id, now);
+}
+
+/** `reason` is what a poll's author is told. */
+export function remove(db: Db, subject: Case, reason: RemovalReason, now: Date): Promise<void> {
   return db.transaction(async tx => {
-    if (subject.poll) await removePolls(tx, eq(polls.id, subject.poll.id), now);
+    if (subject.poll) await takeDown(tx, subject.poll, reason, now);
     else await clearProfile(tx, subject.user.id, now);
     await markReviewed(tx, subject);
   });
@@ -62,6 +93,6 @@ export async function ban(db: Db, userId: string, banKey: Buffer, now: Date): Pr
   const theirPolls = db.select({ id: polls.id }).from(polls).where(theirs);
   await db
     .update(reports)
-    .set({ reviewed: true })
+    .set(REVIEWED)
     .where(or(eq(reports.userId, userId), inArray(reports.pollId, theirPolls)));
 }

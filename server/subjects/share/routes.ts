@@ -6,7 +6,9 @@ import { id } from '../../../domain/wire/common';
 import type { Option, Poll } from '../../../domain/wire/polls';
 import type { Clock } from '../../core/clock';
 import type { Db } from '../../db/database';
+import { VERSION } from '../../core/packageFiles';
 import { notFound } from '../../core/refusal';
+import { sendPicture } from '../../http/sendPicture';
 import type { PhotoStore } from '../media/photoStore';
 import { isOffensive } from '../wordFilter/wordFilter';
 import { sendPage } from '../../pages/page';
@@ -15,6 +17,7 @@ import { findPoll } from '../polls/readPolls';
 import { appLinks, type AppLinkSettings } from './appLinks';
 import { blindDoors, doorsTo, type Site } from './linkPage';
 import { headingOf, pollPage, type SharedPoll } from './pollPage';
+import type { Matchup } from './previewImage';
 import { createPreviews } from './previews';
 import {
   invitationPage,
@@ -66,12 +69,16 @@ export function sharePages(scope: FastifyInstance, { db, clock, photoStore, sett
   scope.get<{ Params: { id: string } }>('/p/:id/preview.jpg', async ({ params }, reply) => {
     const poll = await findPublicPoll(db, params.id);
     if (!hasContent(poll)) throw notFound();
-    const image = await preview(poll.id, async () => ({
+    const matchup = async (): Promise<Matchup> => ({
       heading: headingOf(poll),
       A: await contentOf(poll.optionA),
       B: await contentOf(poll.optionB),
-    }));
-    return reply.type('image/jpeg').send(image);
+    });
+    return sendPicture(reply, {
+      tag: `${VERSION}-${poll.id}`,
+      cacheControl: 'no-cache',
+      load: () => preview(poll.id, matchup),
+    });
   });
 
   scope.get('/u/*', async ({ url }, reply) => {
