@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import pg from 'pg';
 import { pino } from 'pino';
 import { afterAll, beforeAll, expect, inject } from 'vitest';
-import { startLocal, type LocalServer } from '../local/startLocal';
+import { startLocal, type LocalOptions, type LocalServer } from '../local/startLocal';
 import { Client, finishSetup, signIn } from './client';
 
 /** A PostgreSQL server on which tests may make databases. Without it they run on the embedded one. */
@@ -41,6 +41,8 @@ export function useServer() {
     routes: [] as string[],
     dataDir: '',
     databaseUrl: undefined as string | undefined,
+    /** Settings for the next start, in place of local mode's own. */
+    changes: {} as LocalOptions['changes'],
     visitor: undefined as unknown as Client,
     /** An account that has not finished setup. */
     signIn: (identity?: { sub?: string; email?: string }) =>
@@ -53,8 +55,11 @@ export function useServer() {
     advanceTo: (time: string | Date) => tools.advance(Math.max(0, (+new Date(time) - +server.clock.now()) / 1000)),
     async start() {
       const log = pino({ level: 'debug' }, { write: line => void logs.push(JSON.parse(line)) });
-      const { dataDir, databaseUrl } = tools;
-      Object.assign(server, await startLocal({ port, dataDir, databaseUrl, webDir: join(dataDir, 'web'), log }));
+      const { dataDir, databaseUrl, changes } = tools;
+      Object.assign(
+        server,
+        await startLocal({ port, dataDir, databaseUrl, webDir: join(dataDir, 'web'), log, changes }),
+      );
       port = Number(new URL(server.url).port);
       tools.visitor = new Client(server.url);
     },

@@ -31,7 +31,7 @@ test('a caption is cleaned, shown with its photo, and erased with the poll', asy
 
 test.each([
   ['x'.repeat(81), 'invalid', 'Caption B can be at most 80'],
-  ['fuck this', 'filtered', "isn't allowed"],
+  ['The retard', 'filtered', "isn't allowed"],
 ])('the caption %s is refused beside its option, and its photo can still be used', async (caption, error, cause) => {
   const author = await server.signUp();
   const option = photo(await author.upload(await aJpeg()));

@@ -1,12 +1,14 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Decision } from '../../../domain/poll';
 import { notFound, Refusal } from '../../core/refusal';
+import { noteChange } from '../../db/changes';
 import type { Db } from '../../db/database';
 import { polls } from '../../schema/polls';
+import { announce } from '../notifications/announce';
 import { readPoll } from './readPolls';
 
 /** Records what the author went with. It closes nothing, and may be corrected. */
-export async function decide(tx: Db, viewerId: string, pollId: string, decision: Decision): Promise<void> {
+export async function decide(tx: Db, viewerId: string, pollId: string, decision: Decision, now: Date): Promise<void> {
   await tx.select({ id: polls.id }).from(polls).where(eq(polls.id, pollId)).for('no key update');
   const poll = await readPoll(tx, viewerId, pollId);
   if (poll.status === 'deleted') throw notFound();
@@ -16,4 +18,6 @@ export async function decide(tx: Db, viewerId: string, pollId: string, decision:
     .update(polls)
     .set({ decision, version: sql`${polls.version} + 1` })
     .where(eq(polls.id, pollId));
+  await noteChange(tx, [viewerId], ['ownPolls']);
+  await announce(tx, [{ type: poll.decision ? 'changed' : 'decision', pollId }], now);
 }

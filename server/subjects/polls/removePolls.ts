@@ -4,6 +4,7 @@ import type { Db } from '../../db/database';
 import { discardPhotos } from '../media/photos';
 import { photos } from '../../schema/media';
 import { polls } from '../../schema/polls';
+import { announce } from '../notifications/announce';
 import { NO_CONTENT, photosOf } from './content';
 import { noteListed } from './noting';
 
@@ -42,5 +43,10 @@ export async function removePolls(
     .where(sql`${polls.id} = any(${sql.param(found.map(poll => poll.id))})`);
   await discardPhotos(tx, inArray(photos.path, found.flatMap(photosOf)), now);
   await noteListed(tx, found);
+  await announce(
+    tx,
+    found.map(poll => ({ type: 'changed', pollId: poll.id })),
+    now,
+  );
   return found.length;
 }

@@ -53,7 +53,7 @@ export function pollRoutes(route: Route, { db, lists, clock }: { db: Db; lists: 
   });
 
   route('PUT /polls/:id/decision', async ({ viewer, params, body }) => {
-    await db.transaction(tx => decide(tx, viewer.id, params.id, body.decision));
+    await db.transaction(tx => decide(tx, viewer.id, params.id, body.decision, clock.now()));
     return readPoll(db, viewer.id, params.id);
   });
 }
