@@ -3,8 +3,7 @@ import { test } from './adapterPage';
 
 const keyFor = (origin: string) => ({
   apiKey: '0123456789abcdef0123456789abcdef',
-  notifyUrl: `${origin}/notify`,
-  sessionsUrl: `${origin}/sessions`,
+  endpoints: { notify: `${origin}/notify`, sessions: `${origin}/sessions` },
 });
 
 test("Bugsnag gets the browser's errors, early ones too, with the user id and nothing private", async ({
@@ -50,3 +49,35 @@ test('without a key, the browser sends nothing', async ({ page, site }) => {
   });
   expect(requests).toEqual([`${site.origin}/last`]);
 });
+
+test("an invitation's token in the page's address reaches no report", async ({ page, site }) => {
+  const token = '0123456789abcdef0123456789abcdee';
+  await page.goto(`${site.origin}/app/i/${token}`);
+  await page.evaluate(key => {
+    adapters.errorReports.start();
+    adapters.errorReports.configure(key);
+    // An inline handler's stack frame is the page's own address.
+    document.body.innerHTML = '<button onclick="throw new Error(location.pathname)"></button>';
+    document.querySelector('button')!.click();
+  }, keyFor(site.origin));
+  await expect.poll(() => site.posted.length).toBe(1);
+  expect(site.posted[0]).toContain('/app/i/[token]');
+  expect(site.posted[0]).not.toContain(token);
+});
+
+for (const [apiKey, host] of [
+  ['0123456789abcdef0123456789abcdef', 'notify.bugsnag.com'],
+  ['0000056789abcdef0123456789abcdef', 'notify.bugsnag.smartbear.com'],
+]) {
+  test(`with no endpoints set, Bugsnag's own choice of ${host} stands`, async ({ page }) => {
+    await page.context().setOffline(true);
+    await page.evaluate(apiKey => {
+      // Notes the address, and sends nothing.
+      XMLHttpRequest.prototype.open = (_method: string, url: string | URL) => void (document.title = String(url));
+      XMLHttpRequest.prototype.setRequestHeader = XMLHttpRequest.prototype.send = () => {};
+      adapters.errorReports.configure({ apiKey });
+      adapters.reportError(new Error('Heard'));
+    }, apiKey);
+    await expect(page).toHaveTitle(`https://${host}`);
+  });
+}

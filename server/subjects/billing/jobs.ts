@@ -3,7 +3,7 @@ import { PRODUCT_ID } from '../../../domain/plans';
 import { after, MINUTE, SECOND, type Clock } from '../../core/clock';
 import type { Db } from '../../db/database';
 import type { Job } from '../../jobs/jobs';
-import { takeDue } from '../../jobs/takeDue';
+import { earliest, takeDue } from '../../jobs/takeDue';
 import type { Play } from '../../services/play/play';
 import { playStatement } from './playStatement';
 import { isSubscription, recordStatement } from './recordStatement';
@@ -29,6 +29,7 @@ function acknowledging(db: Db, clock: Clock, play: Play): Job {
   return {
     name: 'acknowledge Play purchases',
     idleMs: SECOND,
+    oldestDue: () => earliest(db, TO_ACKNOWLEDGE.dueAt),
     async run() {
       const now = clock.now();
       const claimed = await db
@@ -59,6 +60,7 @@ function rechecking(db: Db, clock: Clock, play: Play): Job {
   return {
     name: 'recheck Play subscriptions',
     idleMs: SECOND,
+    oldestDue: () => earliest(db, TO_RECHECK.dueAt, TO_RECHECK.only),
     async run() {
       const now = clock.now();
       const claimed = await db

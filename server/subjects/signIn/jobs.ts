@@ -1,7 +1,7 @@
 import { after, SECOND, type Clock } from '../../core/clock';
 import type { Db } from '../../db/database';
 import type { Job } from '../../jobs/jobs';
-import { takeDue } from '../../jobs/takeDue';
+import { earliest, takeDue } from '../../jobs/takeDue';
 import type { Keys } from '../../core/secrets';
 import type { AppleId } from '../../services/appleId/appleId';
 import { settleGrant } from './grants';
@@ -21,6 +21,7 @@ export function appleJobs({ db, clock, keys, appleId }: Needs): Job[] {
   const settle: Job = {
     name: 'exchange and revoke Apple grants',
     idleMs: SECOND,
+    oldestDue: () => earliest(db, QUEUE.dueAt, QUEUE.only),
     async run() {
       const now = clock.now();
       const claimed = await db

@@ -26,8 +26,7 @@ const PAGES = Object.keys(TITLES) as Page[];
 const urlOf = (page: Page): string => `${SERVER_ADDRESS}/${page}`;
 
 export function LegalScreen({ route, navigation }: ScreenProps<'Legal'>): ReactElement {
-  // In a browser the first page comes from the address, which can say anything.
-  const first = PAGES.includes(route.params.page) ? route.params.page : 'terms';
+  const first: Page = route.params.page;
   const [trail, setTrail] = useState<Page[]>([]);
   const [page = first, previous] = [...trail, first];
   const back = previous && ((): void => setTrail(trail.slice(1)));

@@ -10,13 +10,14 @@ import { Notice } from '../ui/Notice';
 import { Bone, Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { Benefits } from './Benefits';
-import { pitchFor } from './pitch';
+import { limitWithoutPro, pitchFor } from './pitch';
 import { ProBanner } from './ProBanner';
 
 /** What Pro gives and costs, with all that the stores want a paywall to say. */
 export const Offer = observer(function Offer({ reason }: { reason?: PaywallReason }) {
   const { product, busy, outcome, isSettling } = subscription;
   useEffect(() => void subscription.loadProduct(), []);
+  if (!subscription.isOnSale) return <ProBanner {...limitWithoutPro(reason)} mood="sleepy" />;
   const hasStore = product?.kind !== 'unsupported';
   return (
     <>

@@ -1,14 +1,15 @@
-import type { ReactElement } from 'react';
+import { observer } from 'mobx-react';
+import { subscription } from '../../utils/stores/subscription';
 import type { ScreenProps } from '../navigation/routes';
 import { SheetScreen } from '../ui/Sheet';
 import { Offer } from './Offer';
 import { useLeaveOnceSubscribed } from './useLeaveOnceSubscribed';
 
-export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
+export const PaywallScreen = observer(function PaywallScreen({ route }: ScreenProps<'Paywall'>) {
   useLeaveOnceSubscribed(true);
   return (
-    <SheetScreen title="Quick Poll Pro">
+    <SheetScreen title={subscription.isOnSale ? 'Quick Poll Pro' : 'Free plan'}>
       <Offer reason={route.params?.reason} />
     </SheetScreen>
   );
-}
+});

@@ -1,10 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles, radius, space, useLargeText } from '../../utils/theme';
-import { Pickle } from '../ui/Pickle';
+import { Pickle, type Mood } from '../ui/Pickle';
 import { Text } from '../ui/Text';
 
-export function ProBanner({ title, detail }: { title: string; detail: string }): ReactElement {
+interface Props {
+  title: string;
+  detail: string;
+  mood?: Mood;
+}
+
+export function ProBanner({ title, detail, mood = 'cheering' }: Props): ReactElement {
   const styles = useStyles();
   const isLargeText = useLargeText();
   return (
@@ -17,7 +23,7 @@ export function ProBanner({ title, detail }: { title: string; detail: string }):
           {detail}
         </Text>
       </View>
-      {!isLargeText && <Pickle mood="cheering" size={84} />}
+      {!isLargeText && <Pickle mood={mood} size={84} />}
     </View>
   );
 }

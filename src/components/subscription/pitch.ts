@@ -16,12 +16,24 @@ const USED_UP = {
   quickPickVotes: "You've used today's Quick Pick votes",
 };
 
+/** Which allowance ran out, and when it comes back. */
+function usedUp(reason: PaywallReason | undefined): Pitch | null {
+  if (!reason || reason === 'voters' || reason === 'duration') return null;
+  const quota = quotaOf(reason);
+  if (quota?.remaining !== 0) return null;
+  return { title: USED_UP[reason], detail: `More ${formatResetTime(quota.resetsAt, clock.read())}.` };
+}
+
 /** Says why the paywall opened, and when waiting would do instead. */
 export function pitchFor(reason: PaywallReason | undefined): Pitch {
-  if (!reason) return GENERAL;
   if (reason === 'voters') return { title: 'Who picked what?', detail: 'Pro names every voter on your polls.' };
   if (reason === 'duration') return { title: 'Set your own pace', detail: 'Pro polls run from 5 minutes to 3 days.' };
-  const quota = quotaOf(reason);
-  if (!quota || quota.remaining !== 0) return GENERAL;
-  return { title: USED_UP[reason], detail: `More ${formatResetTime(quota.resetsAt, clock.read())}.` };
+  return usedUp(reason) ?? GENERAL;
+}
+
+/** The same moment where Pro is not on sale. */
+export function limitWithoutPro(reason: PaywallReason | undefined): Pitch {
+  return (
+    usedUp(reason) ?? { title: "Pro isn't on sale here yet", detail: 'Everything in the free plan is yours to use.' }
+  );
 }

@@ -1,5 +1,5 @@
 import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { api } from '../api/client';
 import { clock } from '../api/clock';
 import { hasCode, isTransient, messageOf } from '../api/errors';
@@ -65,6 +65,13 @@ class Subscription {
       { product: observableRef, lastOutcome: observableRef, retries: false },
       { autoBind: true },
     );
+  }
+
+  /** False when the server cannot take this device's purchases. In a browser, either store will do. */
+  get isOnSale(): boolean {
+    const stores = appConfig.value?.stores;
+    if (!stores) return true;
+    return Platform.OS === 'ios' || Platform.OS === 'android' ? stores[Platform.OS] : stores.ios || stores.android;
   }
 
   /** While true, Subscribe is not offered: the user has already paid. */
@@ -164,7 +171,7 @@ class Subscription {
 
   /** With the store out of reach, this waits for the app's next return to the front. */
   private sendRenewal(): void {
-    if (!renewalStage() || this.busy) return;
+    if (!renewalStage() || this.busy || !this.isOnSale) return;
     billing.owned().then(
       purchases => purchases.forEach(purchase => void this.verify(purchase)),
       () => {},

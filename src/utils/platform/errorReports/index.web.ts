@@ -40,8 +40,8 @@ export const errorReports: ErrorReports = {
     import('@bugsnag/js').then(
       ({ default: Bugsnag }) => {
         client ??= Bugsnag.createClient({
-          apiKey: bugsnag.apiKey,
-          endpoints: { notify: bugsnag.notifyUrl, sessions: bugsnag.sessionsUrl },
+          // Without endpoints, Bugsnag picks its own host by the key.
+          ...bugsnag,
           appType: 'browser',
           autoDetectErrors: false,
           autoTrackSessions: false,
