@@ -54,3 +54,24 @@ export async function swipe(page: Page, direction: keyof typeof SWIPES): Promise
   await finger.moveBy(SWIPES[direction].x, SWIPES[direction].y);
   await finger.lift();
 }
+
+/** Taps the middle of something twice, whatever is there the second time. */
+export async function doubleTap(target: Locator, gapMs: number): Promise<void> {
+  await target.tap({ trial: true });
+  const { x, y, width, height } = (await target.boundingBox())!;
+  const browser = await target.page().context().newCDPSession(target.page());
+  // Nothing waits for the page between the taps, so a busy machine cannot stretch the gap.
+  const tap = (right: number): Promise<unknown>[] => [
+    browser.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: [{ x: x + width / 2 + right, y: y + height / 2 }],
+    }),
+    browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] }),
+  ];
+  const first = tap(0);
+  await pause(gapMs);
+  await Promise.all([...first, ...tap(6)]);
+  await browser.detach();
+  // An act that the second tap started has reached the server by then.
+  await pause(1000);
+}

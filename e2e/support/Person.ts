@@ -44,6 +44,12 @@ export class Person {
     return { kind: 'photo', ...(await this.api('POST /media', { body: await drawPhoto(sky) })) };
   }
 
+  /** A photo of this many pixels. */
+  async uploadShaped(width: number, height: number, caption?: string): Promise<Option & { kind: 'photo' }> {
+    const { photoPath } = await this.api('POST /media', { body: await drawPhoto(undefined, 'jpeg', width, height) });
+    return { kind: 'photo', photoPath, caption };
+  }
+
   async vote({ id }: Pick<Poll, 'id'>, choice: Choice, via: Via = 'feed'): Promise<void> {
     await this.api('POST /polls/:id/votes', { params: { id }, body: { choice, via } });
   }

@@ -36,18 +36,18 @@ export function Byline({
     <View style={styles.byline}>
       <View style={[styles.asker, useLargeText() && styles.ownLine]}>
         <AskerMark asker={asker} size={compact ? 28 : 38} />
-        <View style={[styles.words, compact && styles.inLine]}>
-          <View style={styles.nameLine}>
-            <Text variant="chip" color={onBrine ? 'onBrine' : 'ink'} numberOfLines={1} style={styles.name}>
-              {name}
-            </Text>
+        <View style={[styles.words, compact && styles.line]}>
+          <Text variant="chip" color={onBrine ? 'onBrine' : 'ink'} numberOfLines={1} style={styles.name}>
+            {name}
+          </Text>
+          <View style={styles.line}>
             {author && !isMine && <TitleTag title={author.title} />}
+            {!!details && (
+              <Text variant="caption" color={onBrine ? 'onBrineMuted' : 'muted'}>
+                {details}
+              </Text>
+            )}
           </View>
-          {!!details && (
-            <Text variant="caption" color={onBrine ? 'onBrineMuted' : 'muted'}>
-              {details}
-            </Text>
-          )}
         </View>
       </View>
       {children}
@@ -97,7 +97,6 @@ const styles = StyleSheet.create({
   asker: { flexGrow: 1, flexBasis: 120, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   ownLine: { flexBasis: '100%' },
   words: { flex: 1, alignItems: 'flex-start' },
-  inLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  nameLine: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  line: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   name: { maxWidth: '100%' },
 });

@@ -30,8 +30,8 @@ export const CardFace = observer(function CardFace({ pollId, size }: { pollId: s
 
   return (
     <Card style={[styles.card, { padding: gap, gap }, !isLargeText && { height: size.height }]}>
-      <View style={{ gap }}>
-        <PollByline poll={poll} compact={isLow} />
+      <PollByline poll={poll} compact={isLow} />
+      <View style={[styles.room, { gap }, !isLargeText && styles.fixed]}>
         {!!poll.question && (
           <Text
             variant="heading"
@@ -42,8 +42,6 @@ export const CardFace = observer(function CardFace({ pollId, size }: { pollId: s
             {poll.question}
           </Text>
         )}
-      </View>
-      <View style={[styles.room, !isLargeText && styles.fixed]}>
         <View style={[styles.pair, layout.isSideBySide && styles.row, !(layout.A && layout.B) && styles.fill]}>
           <CardOption choice="A" option={poll.optionA} layout={layout} />
           <OrCoin />

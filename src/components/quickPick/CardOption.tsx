@@ -22,19 +22,28 @@ export function CardOption({ choice, option, layout }: Props): ReactElement {
   const { fontSize, isSideBySide, [choice]: frame } = layout;
   const panel = [styles.panel, { backgroundColor: soft, borderColor: edge }];
   const spoken = { accessible: true, role: 'img', 'aria-label': labelOf(choice, option) } as const;
+  const cornerMark = (
+    <View style={[styles.mark, styles[choice]]}>
+      <ChoiceMark choice={choice} />
+    </View>
+  );
 
   if (option.kind === 'photo') {
     return (
       <View {...spoken} style={[panel, isSideBySide ? { flex: frame?.width } : styles.yielding]}>
-        <View style={[styles.yielding, { height: frame?.height }]}>
+        <View style={[!isSideBySide && styles.yielding, { height: frame?.height }]}>
           <OptionPhoto option={option} />
         </View>
-        <View style={[styles.bar, choice === 'B' && styles.reversed]}>
-          <ChoiceMark choice={choice} />
-          <Text variant="chip" numberOfLines={isLargeText ? undefined : layout.captionLines} style={styles.caption}>
-            {option.caption}
-          </Text>
-        </View>
+        {layout.captionLines === 0 ? (
+          cornerMark
+        ) : (
+          <View style={[styles.bar, choice === 'B' && styles.reversed]}>
+            <ChoiceMark choice={choice} />
+            <Text variant="chip" numberOfLines={isLargeText ? undefined : layout.captionLines} style={styles.caption}>
+              {option.caption}
+            </Text>
+          </View>
+        )}
       </View>
     );
   }
@@ -48,9 +57,7 @@ export function CardOption({ choice, option, layout }: Props): ReactElement {
       >
         {option.text}
       </Text>
-      <View style={[styles.mark, styles[choice]]}>
-        <ChoiceMark choice={choice} />
-      </View>
+      {cornerMark}
     </View>
   );
 }

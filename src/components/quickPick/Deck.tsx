@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { observer } from 'mobx-react';
 import { useEffect, useRef, useState, type ComponentRef, type PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -20,13 +21,14 @@ export const Deck = observer(function Deck({ flying, play, children }: PropsWith
   const [size, setSize] = useState<Size>();
   // Otherwise a card fits its words to the room, and a swipe up is always a skip.
   const scrolls = useLargeText();
-  const cards = quickPick.cards.filter(id => !flying.has(id));
+  const cards = quickPick.onShow.filter(id => !flying.has(id));
   // The next card mounts once the last one has flown, which keeps that work out of the swipe.
   const shown = cards.slice(0, flying.size > 0 ? 1 : 2);
 
-  // A watched card leaves the deck by itself when its poll closes or is removed.
   const [topId] = cards;
+  // The watch tells when the poll closes or is removed.
   useWatch(topId);
+  useFocusEffect(quickPick.noticeEndings);
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   useEffect(() => {
     if (scrolls) scroller.current?.scrollTo({ y: 0, animated: false });
@@ -55,6 +57,7 @@ export const Deck = observer(function Deck({ flying, play, children }: PropsWith
               pollId={id}
               size={size}
               depth={Math.max(0, shown.indexOf(id))}
+              ending={id === quickPick.ending?.id ? quickPick.ending.message : undefined}
               exit={flying.get(id)}
               canVote={quickPick.canVote}
               sidewaysOnly={scrolls}

@@ -17,14 +17,16 @@ import type { Play } from './usePlay';
 
 /** The buttons that do what the swipes do. Their arrows teach the swipes. */
 export const MoveButtons = observer(function MoveButtons({ play }: Pick<Play, 'play'>) {
-  const poll = polls.confirmed(quickPick.cards[0] ?? '');
+  const [id] = quickPick.onShow;
   const icon = useLargeText() ? undefined : ArrowUp;
-  if (!poll) return null;
+  // The row keeps its room, so that the first card does not jump.
+  if (!id) return <View style={styles.row} />;
+  const poll = polls.confirmed(id);
   return (
     <View style={styles.row}>
-      <VoteKey choice="A" option={poll.optionA} onPress={() => play(poll.id, 'A')} />
-      <Button label="Skip" icon={icon} variant="secondary" onPress={() => play(poll.id, 'skip')} />
-      <VoteKey choice="B" option={poll.optionB} onPress={() => play(poll.id, 'B')} />
+      <VoteKey choice="A" option={poll?.optionA} onPress={() => play(id, 'A')} />
+      <Button label="Skip" icon={icon} variant="secondary" onPress={() => play(id, 'skip')} />
+      <VoteKey choice="B" option={poll?.optionB} onPress={() => play(id, 'B')} />
     </View>
   );
 });
@@ -35,7 +37,7 @@ function VoteKey({
   onPress,
 }: {
   choice: Choice;
-  option: Option | null;
+  option?: Option | null;
   onPress: () => void;
 }): ReactElement {
   const { solid, onSolid } = useColors()[choice];
@@ -43,7 +45,7 @@ function VoteKey({
   return (
     <Tappable
       role="button"
-      aria-label={`Vote ${labelOf(choice, option)}`}
+      aria-label={`Vote ${option ? labelOf(choice, option) : choice}`}
       onPress={onPress}
       style={({ pressed }) => [styles.key, styles[choice], { backgroundColor: solid }, pressed && styles.sunk]}
     >
@@ -56,7 +58,7 @@ function VoteKey({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg },
+  row: { minHeight: 54, flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg },
   key: {
     flex: 1,
     minHeight: 54,

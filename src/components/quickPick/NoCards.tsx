@@ -37,5 +37,4 @@ export const NoCards = observer(function NoCards() {
   );
 });
 
-// It leaves the buttons' room, so that the first card does not jump.
-const styles = StyleSheet.create({ card: { flexGrow: 1, marginBottom: 54 } });
+const styles = StyleSheet.create({ card: { flexGrow: 1 } });

@@ -6,6 +6,7 @@ import { createGestureController } from 'react-native-gesture-handler/jest-utils
 import { network, type Handler } from '../../../jest/app/network';
 import { aMember, aPoll, inMinutes } from '../../../jest/app/samples';
 import { phone, setOnline } from '../../../jest/phone';
+import { agreementOn } from './wording';
 
 const VOTES = 'POST /polls/:id/votes';
 
@@ -127,6 +128,8 @@ test('a refused vote is explained and costs nothing, and its card comes back', a
 test('a card leaves when its poll closes', async () => {
   await openDeck(['one', 'two']);
   await act(() => network.socket.receive('poll:closed', { pollId: 'one', winner: 'tie' }));
+  expect(screen.getByText('This pickle just closed')).toBeOnTheScreen();
+  await wait(2000);
   expectOnTop('two');
 });
 
@@ -146,4 +149,29 @@ test('offline, a swipe says to reconnect and the card stays', async () => {
   expectOnTop('one');
   await act(() => setOnline(true));
   expect(network.bodiesSentTo(VOTES)).toEqual([]);
+});
+
+test.each([
+  ['poll:closed', 'This pickle just closed'],
+  ['poll:removed', 'Removed'],
+])('a swipe 0.4 s after %s says so, and votes on nothing', async (event, message) => {
+  const gone = aPoll('one', { status: 'deleted', optionA: null, optionB: null });
+  await openDeck(['one', 'two']);
+  if (event === 'poll:removed')
+    network.routes['GET /polls/:id'] = ({ params }) => (params[0] === 'one' ? gone : aPoll('two'));
+  await act(() => network.socket.receive(event, { pollId: 'one', winner: 'tie' }));
+  await wait(400);
+  await swipe('one', 120);
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  expect(network.bodiesSentTo(VOTES)).toEqual([]);
+  expectOnTop('two');
+});
+
+test('agreement is a count while votes are few, and a percentage from ten', () => {
+  const said = [
+    [2, 0],
+    [1, 8],
+    [9, 1],
+  ].map(([votesA, votesB]) => agreementOn(aPoll('one', { myVote: 'A', votesA, votesB })));
+  expect(said).toEqual(['2 of 2 agree', '1 of 9 agree', '90% agree']);
 });

@@ -12,10 +12,10 @@ import { IconButton } from '../ui/IconButton';
 export const ReportButton = observer(function ReportButton() {
   const [poll, setPoll] = useState<Poll>();
   const [isOpen, setIsOpen] = useState(false);
-  const hasCard = computed(() => quickPick.cards.length > 0).get();
+  const hasCard = computed(() => quickPick.onShow.length > 0).get();
 
   function open(): void {
-    setPoll(polls.get(quickPick.cards[0] ?? ''));
+    setPoll(polls.get(quickPick.onShow[0] ?? ''));
     setIsOpen(true);
   }
 

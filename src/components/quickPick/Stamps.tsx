@@ -2,9 +2,12 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { polls } from '../../utils/stores/polls';
-import { radius, space, useColors } from '../../utils/theme';
+import { LIP, radius, space, useColors } from '../../utils/theme';
 import { wordsOf } from '../poll/optionView';
+import { Card } from '../ui/Card';
+import { Pickle } from '../ui/Pickle';
 import { Text } from '../ui/Text';
+import { useAnnouncement } from '../ui/useAnnouncement';
 import { leaning, REACH, travel, type Move } from './moves';
 
 interface Props {
@@ -41,6 +44,19 @@ function Stamp({ pollId, move, x, y }: Props & { move: Move }): ReactElement {
   );
 }
 
+/** Covers a card whose poll has closed or gone. */
+export function Ending({ message }: { message: string }): ReactElement {
+  useAnnouncement(message);
+  return (
+    <Card style={styles.ending}>
+      <Pickle mood="sleepy" size={96} />
+      <Text variant="heading" role="alert" center>
+        {message}
+      </Text>
+    </Card>
+  );
+}
+
 // Each stamp sits on the side of the card that stays on screen.
 const styles = StyleSheet.create({
   frame: {
@@ -51,6 +67,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
     pointerEvents: 'none',
   },
+  ending: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', borderBottomWidth: LIP },
   stamp: { maxWidth: '70%', paddingHorizontal: 20, paddingVertical: space.sm, borderRadius: radius.md },
   A: { alignSelf: 'flex-end', marginTop: space.lg, transform: [{ rotate: '8deg' }] },
   B: { alignSelf: 'flex-start', marginTop: space.lg, transform: [{ rotate: '-8deg' }] },

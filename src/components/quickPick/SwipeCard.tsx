@@ -7,7 +7,7 @@ import type { Size } from '../poll/photoLayout';
 import { STACK } from './BlankCard';
 import { CardFace } from './CardFace';
 import { moveOnRelease, type Move } from './moves';
-import { Stamps } from './Stamps';
+import { Ending, Stamps } from './Stamps';
 
 export const FLIGHT_MS = 240;
 const SETTLE = { duration: 300, dampingRatio: 0.75 };
@@ -20,6 +20,8 @@ interface Props {
   depth: number;
   /** Set once the card has been played, while it flies away. */
   exit?: Move;
+  /** Why the poll can no longer be voted on. */
+  ending?: string;
   canVote: boolean;
   /** When the page has to scroll, a vertical drag is left to it. */
   sidewaysOnly: boolean;
@@ -29,7 +31,7 @@ interface Props {
 
 /** Follows the finger on the UI thread. Reanimated skips each flight and spring under reduced motion. */
 export const SwipeCard = memo(function SwipeCard(props: Props) {
-  const { pollId, size, depth, exit, canVote, sidewaysOnly, onMove } = props;
+  const { pollId, size, depth, exit, ending, canVote, sidewaysOnly, onMove } = props;
   const { width, height } = useWindowDimensions();
   const x = useSharedValue(0);
   const y = useSharedValue(0);
@@ -88,7 +90,7 @@ export const SwipeCard = memo(function SwipeCard(props: Props) {
         style={[styles.card, isTop ? styles.top : styles.other, { zIndex: exit ? 3 : 2 - depth }, position]}
       >
         <CardFace pollId={pollId} size={size} />
-        <Stamps pollId={pollId} x={x} y={y} />
+        {ending ? <Ending message={ending} /> : <Stamps pollId={pollId} x={x} y={y} />}
       </Animated.View>
     </GestureDetector>
   );

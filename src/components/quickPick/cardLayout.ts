@@ -44,18 +44,19 @@ export function fitQuestion(question: string | null, card: Size): { fontSize: nu
 
 /** The gap that the "or" coin sits in. */
 const GAP = 8;
+const EDGES = 4;
 /** Under a photo: its letter, and up to two lines of caption. */
 export const CAPTION_BAR = 44;
 const CAPTION_LINE = 20;
 /** What a text option's letter and padding take from its box. */
-export const TEXT_INSET = { width: 84, height: 12 };
+export const TEXT_INSET = { width: 84, height: 22 };
 /** The share of the height that a text option keeps beside a photo. */
 const TEXT_SHARE = 0.24;
 const OPTION_SIZES: [number, number] = [11, 38];
 
 export interface CardLayout extends PhotoLayout {
   fontSize: number;
-  /** Captions take whatever height the photos leave. */
+  /** Captions take whatever height the photos leave. With none, the letters sit on the photos. */
   captionLines: number;
 }
 
@@ -64,13 +65,15 @@ export function layOutCard(a: Option, b: Option, room: Size): CardLayout {
   const texts = [a, b].flatMap(option => (option.kind === 'text' ? option.text : []));
   const textHeight = texts.length === 2 ? (room.height - GAP) / 2 : Math.max(56, room.height * TEXT_SHARE);
   const textBox = { width: room.width - TEXT_INSET.width, height: textHeight - TEXT_INSET.height };
-  const photoRoom = { width: room.width - GAP, height: Math.max(0, room.height - CAPTION_BAR - 4) };
-  const lostByStacking = GAP + (texts.length > 0 ? textHeight : CAPTION_BAR + 4);
+  const hasCaptions = [a, b].some(option => option.kind === 'photo' && option.caption);
+  const underPhoto = (hasCaptions ? CAPTION_BAR : 0) + EDGES;
+  const photoRoom = { width: room.width - GAP, height: Math.max(0, room.height - underPhoto) };
+  const lostByStacking = GAP + (texts.length > 0 ? textHeight : underPhoto);
   const photos = layOutPhotos(shapeOf(a), shapeOf(b), photoRoom, lostByStacking);
   const spare = photos.isSideBySide ? photoRoom.height - (photos.A?.height ?? 0) : 0;
   return {
     ...photos,
-    captionLines: 2 + Math.floor(spare / CAPTION_LINE),
+    captionLines: hasCaptions ? 2 + Math.floor(spare / CAPTION_LINE) : 0,
     fontSize: fitText(texts, textBox, OPTION_SIZES),
   };
 }

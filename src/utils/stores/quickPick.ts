@@ -1,10 +1,12 @@
-import { computedStruct, makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { computedStruct, makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
+import { POLL_CLOSED_MESSAGE } from '../../../domain/errors';
 import type { Choice } from '../../../domain/poll';
 import { api } from '../api/client';
 import { messageOf } from '../api/errors';
 import { serverPhotos } from '../platform/serverPhotos';
 import { connection } from './connection';
 import { destinations } from './destinations';
+import { notices } from './notices';
 import { polls } from './polls';
 import { quotaOf } from './quota';
 import { session } from './session';
@@ -13,12 +15,16 @@ import { castVote } from './vote';
 /** The next hand is fetched while this many cards remain, so that swiping never waits for it. */
 const LOW_WATER = 10;
 const PHOTOS_AHEAD = 6;
+/** Long enough to read why a card is leaving, and to catch a swipe that was meant for it. */
+const ENDING_MS = 2000;
 
 /** The Quick Pick deck. */
 class QuickPick {
   error: string | null = null;
   /** The poll of the latest vote, whose result shows under the deck. */
   lastVotedId: string | null = null;
+  /** A top card that closed or was removed. It stays for a moment, so that a late swipe cannot reach the next poll. */
+  ending: { id: string; message: string } | null = null;
   private deck: string[] = [];
   private skipped = new Set<string>();
   /** Undefined before the first hand, and null after the last. */
@@ -29,7 +35,7 @@ class QuickPick {
   constructor() {
     makeAutoObservable<this, 'deck' | 'skipped'>(
       this,
-      { deck: observableRef, skipped: false, cards: computedStruct },
+      { ending: observableRef, deck: observableRef, skipped: false, cards: computedStruct },
       { autoBind: true },
     );
     polls.keep(() => [...this.deck, this.lastVotedId ?? '']);
@@ -41,6 +47,12 @@ class QuickPick {
       const poll = polls.confirmed(id);
       return poll?.status === 'open' && !poll.myVote && polls.isListed(id) && !polls.get(id)?.myVote;
     });
+  }
+
+  /** What the screen shows, top card first. */
+  get onShow(): string[] {
+    const id = this.ending?.id;
+    return id ? [id, ...this.cards.filter(card => card !== id)] : this.cards;
   }
 
   get isExhausted(): boolean {
@@ -64,6 +76,11 @@ class QuickPick {
 
   /** Tells at once whether the card was taken. The server's answer follows, and a refused card comes back. */
   vote(id: string, choice: Choice): boolean {
+    if (id === this.ending?.id) {
+      notices.show(this.ending.message, 'error');
+      this.take(id);
+      return true;
+    }
     if (!this.cards.includes(id) || connection.refuseIfOffline()) return false;
     if (this.votesLeft === 0) {
       this.showPaywall();
@@ -79,6 +96,14 @@ class QuickPick {
   skip(id: string): void {
     this.skipped.add(id);
     this.take(id);
+  }
+
+  /** Holds a top card that ends, for as long as someone is looking at the deck. Returns what stops that. */
+  noticeEndings(): () => void {
+    return reaction(
+      () => this.cards[0],
+      (_, last) => last && this.hold(last),
+    );
   }
 
   /** Brings skipped polls back, and looks for new ones. */
@@ -125,11 +150,24 @@ class QuickPick {
   }
 
   reset(): void {
-    this.lastVotedId = null;
+    this.lastVotedId = this.ending = null;
     this.refresh();
   }
 
+  private hold(id: string): void {
+    if (this.ending || !this.deck.includes(id)) return;
+    const status = polls.isMissing(id) ? 'deleted' : polls.confirmed(id)?.status;
+    if (status !== 'closed' && status !== 'deleted') return;
+    this.ending = { id, message: status === 'closed' ? POLL_CLOSED_MESSAGE : 'Removed' };
+    setTimeout(this.release, ENDING_MS, id);
+  }
+
+  private release(id: string): void {
+    if (id === this.ending?.id) this.ending = null;
+  }
+
   private take(id: string): void {
+    this.release(id);
     this.deck = this.deck.filter(card => card !== id);
     this.error = null;
     this.preloadPhotos();
