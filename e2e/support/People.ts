@@ -36,8 +36,8 @@ export class People {
   async deleteAll(): Promise<void> {
     for (const name of this.names) {
       const person = await this.signIn(name);
-      // A deleted account's last three handles stay held, so three more push out those that the next test will want.
-      for (let renames = 0; renames < 3; renames++) {
+      // An account's last three handles stay held, so these push out the ones that the next test will want.
+      for (let renames = 0; renames < 4; renames++) {
         const { handle } = await person.api('GET /me/free-handle', { query: { name: 'Gone' } });
         await person.api('PATCH /me', { body: { displayName: 'Gone', handle } });
       }

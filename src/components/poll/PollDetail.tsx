@@ -2,6 +2,7 @@ import { observer } from 'mobx-react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Poll } from '../../../domain/wire/polls';
 import { session } from '../../utils/stores/session';
+import { subscription } from '../../utils/stores/subscription';
 import { space } from '../../utils/theme';
 import type { Routes } from '../navigation/routes';
 import { Section } from '../ui/Section';
@@ -32,7 +33,9 @@ export const PollDetail = observer(function PollDetail({ poll, prompt }: Props) 
       {!poll.isMine && <VoterNotice />}
       {isOpen && poll.myVote !== null && <FollowButton poll={poll} />}
       {isOpen && poll.isMine && !poll.underReview && prompt && <SharePrompt poll={poll} reason={prompt} />}
-      {poll.isMine && <Section title="Voters">{!showsVoters && <LockedVoters />}</Section>}
+      {poll.isMine && (showsVoters || subscription.isOnSale) && (
+        <Section title="Voters">{!showsVoters && <LockedVoters />}</Section>
+      )}
     </View>
   );
   if (showsVoters) return <VotersList pollId={poll.id} header={body} />;
