@@ -27,13 +27,20 @@ export async function blockUser(tx: Db, blockerId: string, userId: string, now: 
   await noteChange(tx, [blockerId], ['blocks', 'activity']);
 }
 
+type Blocked = Answer<'POST /polls/:id/block-author'>;
+
+/** The answer that this poll's block got, if it is blocked already. */
+async function earlierAnswer(tx: Db, blockerId: string, pollId: string): Promise<Blocked | null> {
+  if (!(await tx.$count(blocks, and(standingBlocksOf(blockerId), eq(blocks.pollId, pollId))))) return null;
+  const isReported = await tx.$count(reports, and(eq(reports.pollId, pollId), eq(reports.reporterId, blockerId)));
+  return isReported ? {} : { unreported: true };
+}
+
 /** Blocking a public poll's author hides that poll and reports it. Their other polls wait for `upholdBlocks`. */
-export async function blockAuthor(
-  tx: Db,
-  blockerId: string,
-  pollId: string,
-  now: Date,
-): Promise<Answer<'POST /polls/:id/block-author'>> {
+export async function blockAuthor(tx: Db, blockerId: string, pollId: string, now: Date): Promise<Blocked> {
+  // Asked before the poll is looked for too, since the block that is being sent again may have hidden it.
+  const retried = await earlierAnswer(tx, blockerId, pollId);
+  if (retried) return retried;
   const poll = await lockOthersPoll(tx, blockerId, pollId, 'block');
   const { authorId } = poll;
   if (authorId === null) throw new Refusal('invalid', 'The Daily Poll has no author to block.');
@@ -44,10 +51,8 @@ export async function blockAuthor(
 
   // From here on nothing may depend on who the author is: a friend, or someone already blocked, costs the same.
   const blocker = await lockViewer(tx, blockerId);
-  if (await tx.$count(blocks, and(standingBlocksOf(blockerId), eq(blocks.pollId, pollId)))) {
-    const isReported = await tx.$count(reports, and(eq(reports.pollId, pollId), eq(reports.reporterId, blockerId)));
-    return isReported ? {} : { unreported: true };
-  }
+  const raced = await earlierAnswer(tx, blockerId, pollId);
+  if (raced) return raced;
   await spendDailyCap(tx, blocker, 'blocks', now);
   await tx.insert(blocks).values({ blockerId, authorId, pollId, createdAt: now });
   await turnAwayFrom(tx, blockerId, pollId);

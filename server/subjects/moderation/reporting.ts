@@ -91,15 +91,18 @@ export async function turnAwayFrom(tx: Db, viewerId: string, pollId: string): Pr
 }
 
 export async function reportPoll(tx: Db, pollId: string, report: Report, supportAddress: string): Promise<void> {
-  const poll = await lockOthersPoll(tx, report.reporterId, pollId, 'report');
-  const reporter = await lockViewer(tx, report.reporterId);
-  const earlier = await earlierReport(tx, eq(reports.pollId, pollId), reporter.id);
-  if (!repeats(earlier, report.reason)) {
-    const advice = `Try again tomorrow, or write to ${supportAddress}.`;
-    await spendDailyCap(tx, reporter, 'pollReports', report.createdAt, advice);
-    await filePollReport(tx, poll, earlier, report, false);
-  }
-  await turnAwayFrom(tx, report.reporterId, pollId);
+  const { reporterId, reason, createdAt } = report;
+  const readEarlier = (): Promise<Stored | undefined> => earlierReport(tx, eq(reports.pollId, pollId), reporterId);
+  // Asked before the poll is looked for too, since the report that is being sent again may have hidden it.
+  if (repeats(await readEarlier(), reason)) return;
+  const poll = await lockOthersPoll(tx, reporterId, pollId, 'report');
+  const earlier = await readEarlier();
+  if (repeats(earlier, reason)) return;
+
+  const advice = `Try again tomorrow, or write to ${supportAddress}.`;
+  await spendDailyCap(tx, await lockViewer(tx, reporterId), 'pollReports', createdAt, advice);
+  await filePollReport(tx, poll, earlier, report, false);
+  await turnAwayFrom(tx, reporterId, pollId);
 }
 
 /** Says whether the operator now has this blocker's report of the poll. Both must be locked. */
