@@ -41,7 +41,20 @@ import { notificationJobs } from './subjects/notifications/jobs';
 import { pushRoutes } from './subjects/notifications/routes';
 import { closingJobs } from './subjects/polls/closing';
 import { pollRoutes } from './subjects/polls/routes';
-import { deriveKeys } from './core/secrets';
+import { readKeys } from './subjects/secret/secretStamp';
+import { subscriberCountJob } from './subjects/stats/stats';
+import { createAlerting } from './subjects/alerts/alerting';
+import { AWAITS_REVIEW } from './subjects/moderation/reporting';
+import { reports as filedReports } from './schema/moderation';
+import type { Metrics } from './monitoring/metrics';
+import { createServiceWatch } from './monitoring/serviceWatch';
+import {
+  databaseWatchJob,
+  watchedAppleId,
+  watchedAppStore,
+  watchedFcm,
+  watchedPlay,
+} from './monitoring/watchedServices';
 import { createAppleId } from './services/appleId/appleId';
 import { createAppStore } from './services/appStore/appStore';
 import { createErrorReports } from './services/bugsnag/bugsnag';
@@ -58,6 +71,7 @@ interface Parts {
   database: Database;
   clock: Clock;
   log: Logger;
+  metrics?: Metrics;
   /** Local mode's check of where a request or a socket comes from. */
   allowRequest?(request: IncomingMessage): boolean;
 }
@@ -72,22 +86,36 @@ export interface QuickPollServer {
 }
 
 /** The whole server, the same in both modes. Each subject is handed only what it uses. */
-export async function assemble({ settings, database, clock, log, allowRequest }: Parts): Promise<QuickPollServer> {
-  const { db, lists } = database;
+export async function assemble({
+  settings,
+  database,
+  clock,
+  log,
+  metrics,
+  allowRequest,
+}: Parts): Promise<QuickPollServer> {
+  const { db } = database;
   const { mode, publicUrl, bugsnag, trustedProxies } = settings;
   const config = configOf(settings);
 
   const reports = createErrorReports(bugsnag);
   const onFault = faultHandler(log, reports);
-  const keys = deriveKeys(settings.secret);
+  const keys = await readKeys(db, settings.secret);
   const sessions = createSessions(database, clock, keys.sessions);
-  const photoStore = await openPhotoStore(settings.photos, { inUse: await holdsPhotos(db), log });
-  const appleId = createAppleId(settings.appleId);
-  const appStore = settings.appStore && createAppStore(settings.appStore);
-  const play = settings.play && createPlay(settings.play);
-  const fcm = settings.fcm ? createFcm(settings.fcm) : undefined;
+  const alerting = createAlerting({ db, clock, log, publicUrl, webhookUrl: settings.alertWebhookUrl });
+  const watch = createServiceWatch(clock, alerting.tell);
+  const photoStore = watch.over(await openPhotoStore(settings.photos, { inUse: await holdsPhotos(db), log }), {
+    read: 'Reading from photo storage',
+    save: 'Writing to photo storage',
+    erase: 'Writing to photo storage',
+  });
+  const appleId = watchedAppleId(watch, createAppleId(settings.appleId));
+  const appStore = settings.appStore && watchedAppStore(watch, createAppStore(settings.appStore));
+  const play = settings.play && watchedPlay(watch, createPlay(settings.play));
+  const fcm = settings.fcm ? watchedFcm(watch, createFcm(settings.fcm), metrics) : undefined;
 
   const app = await createApp({ clock, database, log, onFault, trustedProxies });
+  metrics?.timeRequests(app);
   const drain = drainable(app.server, log);
   if (allowRequest) {
     app.addHook('onRequest', async request => {
@@ -110,6 +138,7 @@ export async function assemble({ settings, database, clock, log, allowRequest }:
     keys,
     sessions,
     config,
+    countVote: () => metrics?.countVote(),
   };
   const route = routesOn(app, sessions, limits);
   serviceRoutes(route, parts);
@@ -153,6 +182,9 @@ export async function assemble({ settings, database, clock, log, allowRequest }:
       ...appleJobs(parts),
       ...billingJobs(parts),
       ...notificationJobs(parts),
+      subscriberCountJob(db, clock),
+      databaseWatchJob(watch, db),
+      ...alerting.jobs,
     ],
     onFault,
   );
@@ -162,6 +194,13 @@ export async function assemble({ settings, database, clock, log, allowRequest }:
     sessions,
     onFault,
     allowRequest: allowRequest ?? (() => true),
+  });
+  metrics?.readFrom({
+    clock,
+    jobs,
+    socketCount: live.socketCount,
+    backlog: database.backlog,
+    reportsWaiting: async () => db.$count(filedReports, AWAITS_REVIEW),
   });
 
   return {

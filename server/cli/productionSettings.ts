@@ -117,7 +117,9 @@ const environment = z.object({
   BUGSNAG_API_KEY: text.regex(/^[0-9a-f]{32}$/i, 'must be 32 hexadecimal digits').optional(),
   BUGSNAG_NOTIFY_URL: url.optional(),
   BUGSNAG_SESSIONS_URL: url.optional(),
-  ALERT_WEBHOOK_URL: url.optional(),
+  ALERT_WEBHOOK_URL: url
+    .refine(value => !/^\w+:\/\/[^/]*@/.test(value), 'cannot hold a user name or password')
+    .optional(),
   METRICS_PORT: portNumber.optional(),
   METRICS_HOST: text.optional(),
 });

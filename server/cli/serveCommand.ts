@@ -1,30 +1,44 @@
 import { Command } from 'commander';
 import { pino } from 'pino';
 import { systemClock } from '../core/clock';
+import { openPostgres } from '../db/postgres';
+import { createMetrics } from '../monitoring/metrics';
+import { expectOwnSecret, stampSecret } from '../subjects/secret/secretStamp';
+import { readProduction, whatIsOff } from './productionSettings';
 import { runUntilStopped } from './runUntilStopped';
+
+async function serve(): Promise<void> {
+  const production = readProduction();
+  const { host, port, metricsAt, logLevel, databaseUrl, settings } = production;
+  // Loaded late, so that the other commands start quickly.
+  const { assemble } = await import('../assemble');
+
+  const log = pino({ level: logLevel });
+  const metrics = metricsAt ? createMetrics() : undefined;
+  const database = await openPostgres(databaseUrl, 'production', {
+    beforeMigrating: db => expectOwnSecret(db, settings.secret),
+    onWait: metrics?.notePoolWait,
+  });
+  await stampSecret(database.db, settings.secret);
+  const server = await assemble({ settings, database, clock: systemClock, log, metrics });
+  const scraped = metricsAt && (await metrics?.listen(metricsAt.host, metricsAt.port));
+  await server.listen(host, port);
+  runUntilStopped({
+    onFault: server.onFault,
+    async close() {
+      log.info('Stopping');
+      scraped?.close();
+      await server.close();
+      await database.close();
+    },
+  });
+  if (scraped) log.info({ metricsPort: scraped.port }, `Metrics are at /metrics on port ${scraped.port}.`);
+  for (const sentence of whatIsOff(production)) log.info(sentence);
+}
 
 export function serveCommand(): Command {
   return new Command('serve')
     .summary('run in production')
     .description('Runs Quick Poll on PostgreSQL with the real services. Lists every setting that is missing or wrong.')
-    .action(async () => {
-      const { readProduction, whatIsOff } = await import('./productionSettings');
-      const production = readProduction();
-      const { host, port, logLevel, databaseUrl, settings } = production;
-      const [{ assemble }, { openPostgres }] = await Promise.all([import('../assemble'), import('../db/postgres')]);
-
-      const log = pino({ level: logLevel });
-      const database = await openPostgres(databaseUrl, 'production');
-      const server = await assemble({ settings, database, clock: systemClock, log });
-      await server.listen(host, port);
-      for (const sentence of whatIsOff(production)) log.info(sentence);
-      runUntilStopped({
-        onFault: server.onFault,
-        async close() {
-          log.info('Stopping');
-          await server.close();
-          await database.close();
-        },
-      });
-    });
+    .action(serve);
 }

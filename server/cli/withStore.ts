@@ -1,7 +1,12 @@
 import { systemClock, type Clock } from '../core/clock';
-import { deriveKeys, type Keys } from '../core/secrets';
+import type { Keys } from '../core/secrets';
+import { StartupError } from '../core/startupError';
+import { withConnection } from '../db/connecting';
 import type { Database, Db } from '../db/database';
+import { openPostgres } from '../db/postgres';
+import { isStamped } from '../db/stamp';
 import { addressOf, photoKey, type PhotoPlace } from '../subjects/media/storage';
+import { expectOwnSecret, readKeys } from '../subjects/secret/secretStamp';
 import { databaseUrl, PHOTO_RULES, photoPlace, photoSettings, readEnvironment, secret } from './environment';
 import { openLocalData } from './localCommand';
 
@@ -22,9 +27,18 @@ interface Opened {
   close(): Promise<void>;
 }
 
+/** An empty database is most likely the wrong one, and an answer from it would mislead. */
+export async function expectServed(db: Db): Promise<void> {
+  if (await isStamped(db, 'production')) return;
+  throw new StartupError('The database at DATABASE_URL is empty: `quick-poll serve` has never run on it.');
+}
+
 async function openProduction(): Promise<Opened> {
   const env = readEnvironment(photoSettings.extend({ DATABASE_URL: databaseUrl, SECRET: secret }), PHOTO_RULES);
-  const { openPostgres } = await import('../db/postgres');
+  await withConnection(env.DATABASE_URL, async db => {
+    await expectServed(db);
+    await expectOwnSecret(db, env.SECRET);
+  });
   const database = await openPostgres(env.DATABASE_URL, 'production');
   return { database, clock: systemClock, secret: env.SECRET, photos: photoPlace(env), close: database.close };
 }
@@ -37,11 +51,15 @@ async function openLocal(): Promise<Opened> {
 /** Runs a command on production's data, or on that of a local mode that is not running. */
 export async function withStore<T>({ local }: { local?: boolean }, work: (store: Store) => Promise<T>): Promise<T> {
   const { database, clock, secret, photos, close } = await (local ? openLocal() : openProduction());
-  return work({
-    db: database.db,
-    clock,
-    keys: deriveKeys(secret),
-    photoDir: addressOf(photos),
-    photoLocation: path => addressOf(photos, photoKey(path, 'full')),
-  }).finally(close);
+  try {
+    return await work({
+      db: database.db,
+      clock,
+      keys: await readKeys(database.db, secret),
+      photoDir: addressOf(photos),
+      photoLocation: path => addressOf(photos, photoKey(path, 'full')),
+    });
+  } finally {
+    await close();
+  }
 }

@@ -8,8 +8,17 @@ export interface Keys {
   appleTokens: Buffer;
 }
 
+const keyFor = (secret: string, purpose: string): Buffer => Buffer.from(hkdfSync('sha256', secret, '', purpose, 32));
+
+/** Tells one secret from another, and gives away none of its keys. */
+export const fingerprintOf = (secret: string): string => keyFor(secret, 'fingerprint').toString('hex');
+
+/** Encrypts the keys that are carried over from a replaced secret. */
+export const inheritanceKey = (secret: string): Buffer => keyFor(secret, 'inheritance');
+
+/** For a database's keys, use `readKeys`, which adds those that it has carried over. */
 export function deriveKeys(secret: string): Keys {
-  const derive = (purpose: keyof Keys): Buffer => Buffer.from(hkdfSync('sha256', secret, '', purpose, 32));
+  const derive = (purpose: keyof Keys): Buffer => keyFor(secret, purpose);
   return {
     sessions: derive('sessions'),
     contacts: derive('contacts'),

@@ -1,27 +1,43 @@
 import { sql } from 'drizzle-orm';
+import { pgTable, text } from 'drizzle-orm/pg-core';
 import type { AppConfig } from '../../domain/wire/service';
 import { StartupError } from '../core/startupError';
 import type { Db } from './database';
 
 export type Mode = AppConfig['mode'];
 
-/** Local mode lets anyone be anyone, so its data and production's must never meet. */
+// Outside the schema folder, since it is made before any migration may run.
+const stampTable = pgTable('quick_poll_stamp', { mode: text('mode').$type<Mode>().primaryKey() });
+
+export async function tablesIn(db: Db): Promise<string[]> {
+  const tables = await db
+    .select({ name: sql<string>`tablename` })
+    .from(sql`pg_tables`)
+    .where(sql`schemaname not in ('pg_catalog', 'information_schema')`);
+  return tables.map(table => table.name);
+}
+
+/**
+ * False for an empty database, and true for one of this mode. It refuses any other: local mode lets anyone be anyone,
+ * so its data and production's must never meet.
+ */
+export async function isStamped(db: Db, mode: Mode): Promise<boolean> {
+  const tables = await tablesIn(db);
+  if (tables.length === 0) return false;
+  if (!tables.includes('quick_poll_stamp')) {
+    throw new StartupError('The database holds tables that Quick Poll did not make; give it an empty database.');
+  }
+  const [found] = await db.select().from(stampTable);
+  if (found?.mode !== mode) {
+    throw new StartupError(`The database was made in ${found?.mode} mode, so ${mode} mode will not open it.`);
+  }
+  return true;
+}
+
 export async function stamp(db: Db, mode: Mode): Promise<void> {
   await db.transaction(async tx => {
-    const { rows: tables } = await tx.execute<{ name: string }>(
-      sql`select tablename as name from pg_tables where schemaname not in ('pg_catalog', 'information_schema')`,
-    );
-    if (tables.length === 0) {
-      await tx.execute(sql`create table quick_poll_stamp (mode text primary key)`);
-      await tx.execute(sql`insert into quick_poll_stamp values (${mode})`);
-      return;
-    }
-    if (!tables.some(table => table.name === 'quick_poll_stamp')) {
-      throw new StartupError('The database holds tables that Quick Poll did not make; give it an empty database.');
-    }
-    const { rows } = await tx.execute<{ mode: Mode }>(sql`select mode from quick_poll_stamp`);
-    if (rows[0]?.mode !== mode) {
-      throw new StartupError(`The database was made in ${rows[0]?.mode} mode, so ${mode} mode will not open it.`);
-    }
+    if (await isStamped(tx, mode)) return;
+    await tx.execute(sql`create table ${stampTable} (mode text primary key)`);
+    await tx.insert(stampTable).values({ mode });
   });
 }

@@ -1,5 +1,7 @@
 import { html } from 'ghtml';
+import { LRUCache } from 'lru-cache';
 import sharp, { type OverlayOptions, type Sharp } from 'sharp';
+import { graphemeSegments } from 'unicode-segmenter/grapheme';
 import { DISPLAY_FONT_FILE } from '../../pages/artwork';
 
 export interface Box {
@@ -20,6 +22,9 @@ const SMALLEST = 0.44;
 /** Kept whole, a run this long could be wider than Cairo can draw. */
 const ENDLESS_WORD = /[^ ]{24}/u;
 
+/** A few characters leave no ink in some fonts, and libvips refuses to make an empty picture. */
+const leftNoInk = (error: unknown): boolean => (error as Error).message.includes('no text to render');
+
 function typeset(text: string, { colour, size }: Style, width: number, wrap: 'word' | 'word-char'): Sharp {
   return sharp({
     text: {
@@ -33,6 +38,71 @@ function typeset(text: string, { colour, size }: Style, width: number, wrap: 'wo
       wrap,
     },
   });
+}
+
+/** The size and top edge of a character's ink, or null if it leaves none. */
+async function outline(character: string): Promise<string | null> {
+  try {
+    const { data, info } = await typeset(character, { colour: '#000', size: 32 }, 1000, 'word')
+      .extractChannel('alpha')
+      .raw()
+      .toBuffer({ resolveWithObject: true });
+    return `${info.height} ${data.toString('hex', 0, info.width)}`;
+  } catch (error) {
+    if (leftNoInk(error)) return null;
+    throw error;
+  }
+}
+
+const outlines = new LRUCache<string, { outline: string | null }>({
+  max: 10_000,
+  ignoreFetchAbort: true,
+  fetchMethod: async character => ({ outline: await outline(character) }),
+});
+
+/**
+ * Pango draws a character that no font has as a box around its number, and sharp cannot ask whether it did.
+ * So the character is held against one that no font can have, whose number is as long.
+ */
+async function lacksFont(character: string): Promise<boolean> {
+  if (/^[ -~]$/.test(character)) return false;
+  const box = await outlines.forceFetch(character.length === 1 ? '\ufdd0' : '\u{10ffff}');
+  const drawn = await outlines.forceFetch(character);
+  return drawn.outline !== null && drawn.outline === box.outline;
+}
+
+/**
+ * The part of a text that this machine has fonts for. A symbol can be left out, but words with letters missing would
+ * mislead, so such a text gives null, as does one with nothing left.
+ */
+export async function drawable(text: string): Promise<string | null> {
+  const lacking = new Set<string>();
+  for (const character of new Set(text)) {
+    if (!(await lacksFont(character))) continue;
+    if (/[\p{L}\p{N}\p{Mn}\p{Mc}]/u.test(character)) return null;
+    lacking.add(character);
+  }
+  if (lacking.size === 0) return text;
+  const whole = ({ segment }: { segment: string }): boolean => ![...segment].some(character => lacking.has(character));
+  const left = [...graphemeSegments(text)].filter(whole).map(({ segment }) => segment);
+  return left.join('').trim() || null;
+}
+
+const SAMPLES = {
+  Arabic: 'ش',
+  Chinese: '茶',
+  Cyrillic: 'ж',
+  Devanagari: 'क',
+  emoji: '🍕',
+  Japanese: 'お',
+  Korean: '차',
+  Thai: 'ช',
+};
+
+/** Widely used scripts that previews cannot draw on this machine. */
+export async function scriptsWithoutFont(): Promise<string[]> {
+  const lacking = await Promise.all(Object.values(SAMPLES).map(lacksFont));
+  return Object.keys(SAMPLES).filter((_script, place) => lacking[place]);
 }
 
 async function fitted(text: string, style: Style, box: Box): Promise<Sharp> {
@@ -52,11 +122,10 @@ async function fitted(text: string, style: Style, box: Box): Promise<Sharp> {
   );
 }
 
-/** Text in the middle of a box, as large as fits. Letters that Fredoka lacks come from the machine's own fonts. */
+/** Drawable text in the middle of a box, as large as fits. Letters that Fredoka lacks come from the machine's own fonts. */
 export async function lettering(text: string, style: Style, box: Box): Promise<OverlayOptions> {
   const image = await fitted(text, style, box).catch((error: Error) => {
-    // A few characters leave no ink in some fonts, and libvips refuses to make an empty picture.
-    if (error.message.includes('no text to render')) return fitted('…', style, box);
+    if (leftNoInk(error)) return fitted('…', style, box);
     throw error;
   });
   const { data, info } = await image.raw().toBuffer({ resolveWithObject: true });

@@ -1,7 +1,7 @@
 import sharp, { type OverlayOptions } from 'sharp';
 import { PICKLE_SVG, SLICE_INK, SLICE_SVG } from '../../pages/artwork';
 import { LIGHT } from '../../pages/palette';
-import { lettering, type Box } from './lettering';
+import { drawable, lettering, type Box } from './lettering';
 
 export const PREVIEW = { width: 1200, height: 630 };
 
@@ -40,8 +40,12 @@ function drawing(box: Box, content: string): OverlayOptions {
   return { input: Buffer.from(svg(box, content)), left: box.left, top: box.top };
 }
 
-async function option(content: string | Buffer, side: (typeof SIDES)['A']): Promise<OverlayOptions> {
-  if (typeof content === 'string') return lettering(content, { colour: side.colour, size: 84 }, inset(side, 62, 28));
+async function option(content: string | Buffer, choice: keyof typeof SIDES): Promise<OverlayOptions> {
+  const side = SIDES[choice];
+  if (typeof content === 'string') {
+    const words = (await drawable(content)) ?? `Option ${choice}`;
+    return lettering(words, { colour: side.colour, size: 84 }, inset(side, 62, 28));
+  }
   const { left, top, width, height } = inset(side, RIM, RIM);
   const whole = { left: 0, top: 0, width, height };
   // Outfits are shot upright, and a crop would keep only the waist. So the whole photo stands on a blur of itself.
@@ -63,9 +67,9 @@ const KEYS = Object.values(SIDES)
 export async function drawPreview({ heading, A, B }: Matchup): Promise<Buffer> {
   const layers = [
     drawing({ left: 0, top: 0, ...PREVIEW }, KEYS + svg(MASCOT, PICKLE_SVG)),
-    await lettering(heading, { colour: LIGHT.ink, size: 68 }, HEADING),
-    await option(A, SIDES.A),
-    await option(B, SIDES.B),
+    await lettering((await drawable(heading)) ?? 'Which would you pick?', { colour: LIGHT.ink, size: 68 }, HEADING),
+    await option(A, 'A'),
+    await option(B, 'B'),
     drawing(SLICE, svg({ ...SLICE, left: 0, top: 0 }, SLICE_SVG)),
     await lettering('or', { colour: SLICE_INK, size: 52 }, SLICE),
     await lettering('Quick Poll', { colour: LIGHT.accent, size: 34 }, WORDMARK),

@@ -1,0 +1,104 @@
+import { existsSync } from 'node:fs';
+import { access, constants } from 'node:fs/promises';
+import { dirname } from 'node:path';
+import { Command } from 'commander';
+import { sql } from 'drizzle-orm';
+import { withConnection, notOwned } from '../db/connecting';
+import { withoutParameters } from '../db/errors';
+import { isStamped, tablesIn } from '../db/stamp';
+import { probeAppleId, probeAppStore, probeFcm, probePlay } from '../services/probes';
+import { holdsPhotos } from '../subjects/media/photos';
+import { cannotBe, expectOwnStorage, storageAt } from '../subjects/media/photoStore';
+import { addressOf, type PhotoPlace } from '../subjects/media/storage';
+import { expectOwnSecret } from '../subjects/secret/secretStamp';
+import { scriptsWithoutFont } from '../subjects/share/lettering';
+import { readProduction, whatIsOff, type Production } from './productionSettings';
+
+/** Resolves with what was found, and rejects with what is wrong. */
+type Check = () => Promise<string>;
+
+/** Whether it names any photo. */
+function checkDatabase({ databaseUrl, settings }: Production): Promise<{ isNew: boolean; hasPhotos: boolean }> {
+  return withConnection(databaseUrl, async db => {
+    const isNew = !(await isStamped(db, 'production'));
+    const { rows: mayCreate } = await db.execute(sql`
+      select where has_database_privilege(current_database(), 'create') and has_schema_privilege('public', 'create')`);
+    if (mayCreate.length === 0) throw notOwned();
+    await expectOwnSecret(db, settings.secret);
+    return { isNew, hasPhotos: (await tablesIn(db)).includes('photos') && (await holdsPhotos(db)) };
+  });
+}
+
+/** The folder itself, or the one in which `serve` would have to make it. */
+const nearestExisting = (path: string): string => (existsSync(path) ? path : nearestExisting(dirname(path)));
+
+async function checkPhotos(place: PhotoPlace, inUse: boolean): Promise<string> {
+  await expectOwnStorage(await storageAt(place), place, inUse);
+  if ('dir' in place) {
+    await access(`${nearestExisting(place.dir)}/.`, constants.W_OK).catch(cannotBe('written', place));
+    return `${place.dir} can be written.`;
+  }
+  const { isBucketPublic } = await import('../subjects/media/photoBucket');
+  if (await isBucketPublic(place)) throw new Error(`Anyone can read ${addressOf(place)}. Make the bucket private.`);
+  return `${addressOf(place)} can be read, and is private. Writing is tried when serve starts.`;
+}
+
+function checksFor(production: Production): Record<string, Check | null> {
+  const { photos, appleId, appStore, play, fcm } = production.settings;
+  const database = checkDatabase(production);
+  const passes =
+    (probe: () => Promise<void>, found: string): Check =>
+    () =>
+      probe().then(() => found);
+  return {
+    Database: async () =>
+      (await database).isNew
+        ? 'It is empty, and serve will make the tables.'
+        : "It is Quick Poll's, and SECRET fits it.",
+    Photos: async () =>
+      checkPhotos(
+        photos,
+        await database.then(
+          found => found.hasPhotos,
+          () => false,
+        ),
+      ),
+    'Sign in with Apple': passes(() => probeAppleId(appleId), 'Apple accepts the key.'),
+    'App Store': appStore && passes(() => probeAppStore(appStore), 'The root certificate is sound.'),
+    'Google Play': play && passes(() => probePlay(play), "Google lets the account see this app's purchases."),
+    Pushes: fcm && passes(() => probeFcm(fcm), 'FCM accepts the account.'),
+  };
+}
+
+async function notesOn(production: Production): Promise<string[]> {
+  const { alertWebhookUrl, bugsnag } = production.settings;
+  const scripts = await scriptsWithoutFont();
+  return [
+    alertWebhookUrl && 'The alert webhook is set. It is not tried, since that would post a message.',
+    bugsnag && 'Bugsnag is set. It is not tried, since that would file an error.',
+    scripts.length > 0 && `Link previews leave out ${scripts.join(', ')}. To draw them, install the Noto fonts.`,
+  ].filter(note => typeof note === 'string');
+}
+
+const line = (verdict: string, words: string): void => console.log(verdict.padEnd(7) + words);
+
+async function check(): Promise<void> {
+  const production = readProduction();
+  const checks = Object.entries(checksFor(production)).flatMap(([name, run]) => (run ? { name, run } : []));
+  const outcomes = await Promise.allSettled(checks.map(({ run }) => run()));
+  outcomes.forEach((outcome, place) => {
+    const { name } = checks[place]!;
+    if (outcome.status === 'fulfilled') line('ok', `${name}: ${outcome.value}`);
+    else line('WRONG', `${name}: ${withoutParameters(outcome.reason).message}`);
+  });
+  for (const sentence of whatIsOff(production)) line('off', sentence);
+  for (const note of await notesOn(production)) line('note', note);
+  if (outcomes.some(({ status }) => status === 'rejected')) process.exitCode = 1;
+}
+
+export function checkCommand(): Command {
+  return new Command('check')
+    .summary("try serve's settings, changing nothing")
+    .description('Tries the database, the photos and each service that is on. Exits with 1 if anything is wrong.')
+    .action(check);
+}

@@ -1,0 +1,119 @@
+import { inArray, sql } from 'drizzle-orm';
+import type { Logger } from 'pino';
+import { after, HOUR, SECOND, type Clock } from '../../core/clock';
+import type { Db } from '../../db/database';
+import type { Job } from '../../jobs/jobs';
+import { earliest, takeDue } from '../../jobs/takeDue';
+import { alerts, type Alert } from '../../schema/operations';
+import { causeOf } from '../../services/trouble';
+
+/** What happens within this time goes out in one message. */
+const BATCH_MS = 5 * SECOND;
+const TIMEOUT_MS = 10 * SECOND;
+const MOST_LINES = 15;
+const MOST_NOTICES = 100;
+const QUEUE = { key: alerts.id, dueAt: alerts.dueAt, limit: 1000 };
+
+interface Needs {
+  db: Db;
+  clock: Clock;
+  log: Pick<Logger, 'warn'>;
+  publicUrl: string;
+  webhookUrl: string | null;
+}
+
+/** Every alert is a warning in the log, and goes to the webhook if there is one. */
+export interface Alerting {
+  /** For trouble with a service. It waits in memory, since the database may be what is failing. */
+  tell(sentence: string): void;
+  jobs: Job[];
+}
+
+function sentenceFor({ kind, pollId }: Alert): string {
+  if (kind === 'hidden') return `Poll ${pollId} is hidden after reports, and waits for review.`;
+  return pollId ? `Poll ${pollId} has its first report.` : 'A person has their first report.';
+}
+
+/** Doubles from 15 seconds, which outlasts a post, to an hour. */
+const retryDelay = (attempts: number): number => Math.min(15 * SECOND * 2 ** attempts, HOUR);
+
+export function createAlerting({ db, clock, log, publicUrl, webhookUrl }: Needs): Alerting {
+  /** Whether the sentences need no further try. The address is never logged, since it holds the webhook's key. */
+  async function post(sentences: string[], ...closing: string[]): Promise<boolean> {
+    if (!webhookUrl) return true;
+    const more = sentences.length > MOST_LINES ? [`And ${sentences.length - MOST_LINES} more.`] : [];
+    const text = [`Quick Poll at ${publicUrl}`, ...sentences.slice(0, MOST_LINES), ...more, ...closing].join('\n');
+    const failure = await fetch(webhookUrl, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify({ text }),
+      redirect: 'manual',
+      signal: AbortSignal.timeout(TIMEOUT_MS),
+    }).then(
+      async response => {
+        await response.body?.cancel();
+        return response.ok ? null : `it answered ${response.status}`;
+      },
+      (error: Error) => (error.cause ? causeOf(error) : error.name),
+    );
+    if (failure) log.warn(`The alert webhook failed, and will be tried again: ${failure}.`);
+    return !failure;
+  }
+
+  const ofReports: Job = {
+    name: 'alert the operator to reports',
+    idleMs: BATCH_MS,
+    oldestDue: () => earliest(db, alerts.dueAt),
+    async run() {
+      const now = clock.now();
+      const claimed = await db
+        .update(alerts)
+        .set({ dueAt: after(now, retryDelay(0)), attempts: sql`${alerts.attempts} + 1` })
+        .where(takeDue(db, now, QUEUE))
+        .returning();
+      if (claimed.length === 0) return false;
+      // Hidden polls come first, so that a long batch never cuts them off.
+      claimed.sort((a, b) => a.kind.localeCompare(b.kind) || a.id - b.id);
+      for (const alert of claimed) if (alert.attempts === 1) log.warn({ alert: alert.kind }, sentenceFor(alert));
+
+      const theirs = inArray(
+        alerts.id,
+        claimed.map(({ id }) => id),
+      );
+      if (await post(claimed.map(sentenceFor), 'Review with: quick-poll moderate list')) {
+        await db.delete(alerts).where(theirs);
+      } else {
+        const dueAt = after(now, retryDelay(Math.max(...claimed.map(({ attempts }) => attempts)) - 1));
+        await db.update(alerts).set({ dueAt }).where(theirs);
+      }
+      // Resting even after work is what gathers the next batch.
+      return false;
+    },
+  };
+
+  const notices: string[] = [];
+  let retry = { attempts: 0, at: new Date(0) };
+  const ofServices: Job = {
+    name: 'alert the operator to failing services',
+    idleMs: BATCH_MS,
+    async run() {
+      const [batch, now] = [[...notices], clock.now()];
+      if (batch.length === 0 || now < retry.at) return false;
+      if (await post(batch)) {
+        notices.splice(0, batch.length);
+        retry = { attempts: 0, at: now };
+      } else {
+        retry = { attempts: retry.attempts + 1, at: after(now, retryDelay(retry.attempts)) };
+      }
+      return false;
+    },
+  };
+
+  return {
+    tell(sentence) {
+      log.warn({ alert: 'service' }, sentence);
+      if (notices.length < MOST_NOTICES) notices.push(sentence);
+    },
+    jobs: [ofReports, ofServices],
+  };
+}
