@@ -153,6 +153,7 @@ const TABLE: Record<string, Case | Case[]> = {
       '/terms',
       '/privacy',
       '/support',
+      '/child-safety',
       '/delete-account',
       '/pages/fredoka.ttf',
       '/pages/pickle.svg',
