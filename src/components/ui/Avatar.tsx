@@ -5,6 +5,9 @@ import { useColors } from '../../utils/theme';
 import { Photo } from './Photo';
 import { Text } from './Text';
 
+/** Up to this many points the server's small square is sharp on every phone. */
+const SMALL = 48;
+
 interface Props {
   name: string;
   photoPath?: string | null;
@@ -25,7 +28,7 @@ export function Avatar({ name, photoPath, localUri, size = 40 }: Props): ReactEl
       {localUri ? (
         <Image source={{ uri: localUri }} style={StyleSheet.absoluteFill} />
       ) : (
-        !!photoPath && <Photo photoPath={photoPath} fallback={null} />
+        !!photoPath && <Photo photoPath={photoPath} size={size <= SMALL ? 'avatar' : 'card'} cropped fallback={null} />
       )}
     </View>
   );

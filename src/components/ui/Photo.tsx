@@ -3,61 +3,85 @@ import { reaction } from 'mobx';
 import { observer } from 'mobx-react';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { useServerPhoto } from '../../utils/platform/serverPhotos';
+import { useServerPhoto, type PhotoSize } from '../../utils/platform/serverPhotos';
 import { connection } from '../../utils/stores/connection';
 import { session } from '../../utils/stores/session';
 import { Icon } from './Icon';
 
+const FIRST_WAIT_MS = 1000;
+const LONGEST_WAIT_MS = 30_000;
+
 interface Props {
   photoPath: string;
-  /** `card` is cropped to fill, and `full` is shown whole. */
-  size?: 'card' | 'full';
+  size?: PhotoSize;
+  /** Fills its parent and loses its edges. Otherwise it is shown whole. */
+  cropped?: boolean;
   /** Leave it out where the control around the photo has the label. */
   label?: string;
-  /** Drawn when the photo cannot be had. */
+  /** Drawn while the photo cannot be had. */
   fallback?: ReactElement | null;
 }
 
-/** A photo from the server. It fills its parent. */
+/** A photo from the server. One that fails is tried again, ever more slowly, and at once after a reconnect. */
 export function Photo(props: Props): ReactElement {
-  const [tries, setTries] = useState(0);
-  const retryOnReconnect = useCallback(
-    () =>
-      reaction(
-        () => connection.offline,
-        offline => offline || setTries(count => count + 1),
-      ),
-    [],
-  );
-  // The key also stops a recycled card from showing its last photo until this one has loaded.
-  return <Attempt key={`${props.photoPath} ${tries}`} {...props} whileBroken={retryOnReconnect} />;
+  // The key stops a recycled card from showing its last photo, or its last failure, until this one has loaded.
+  return <Attempts key={props.photoPath} {...props} />;
 }
 
-const Attempt = observer(function Attempt(props: Props & { whileBroken: () => () => void }) {
-  const { photoPath, size = 'card', label, fallback, whileBroken } = props;
+function Attempts({ fallback = <Broken />, ...photo }: Props): ReactElement {
+  const [tries, setTries] = useState(0);
+  const [state, setState] = useState<'fine' | 'waiting' | 'retrying'>('fine');
+  // In the browser, a new handler makes the Image load again.
+  const onLoad = useCallback(() => setState('fine'), []);
+  const onError = useCallback(() => setState('waiting'), []);
+
+  useEffect(() => {
+    if (state !== 'waiting') return;
+    function retry(): void {
+      if (connection.offline) return;
+      setTries(tries + 1);
+      setState('retrying');
+    }
+    const timer = setTimeout(retry, Math.min(FIRST_WAIT_MS * 2 ** tries, LONGEST_WAIT_MS));
+    const stopWatching = reaction(() => connection.offline, retry);
+    return () => {
+      clearTimeout(timer);
+      stopWatching();
+    };
+  }, [state, tries]);
+
+  return (
+    <>
+      {state !== 'fine' && fallback}
+      {state !== 'waiting' && <Attempt {...photo} onLoad={onLoad} onError={onError} />}
+    </>
+  );
+}
+
+const Attempt = observer(function Attempt(props: Props & { onLoad(): void; onError(): void }) {
+  const { photoPath, size = 'card', cropped, label, onLoad, onError } = props;
   const source = useServerPhoto({ photoPath, size, sessionToken: session.token ?? '' });
-  const [isBroken, setIsBroken] = useState(false);
-  useEffect(() => (isBroken ? whileBroken() : undefined), [isBroken, whileBroken]);
-  if (isBroken) {
-    if (fallback !== undefined) return fallback;
-    return (
-      <View testID="broken-photo" style={styles.broken}>
-        <Icon icon={ImageOff} color="muted" size={28} />
-      </View>
-    );
-  }
   if (!source) return null;
   return (
     <Image
       source={source}
       aria-label={label}
       accessible={!!label}
-      resizeMode={size === 'card' ? 'cover' : 'contain'}
-      onError={() => setIsBroken(true)}
+      resizeMode={cropped ? 'cover' : 'contain'}
+      onLoad={onLoad}
+      onError={onError}
       style={StyleSheet.absoluteFill}
     />
   );
 });
+
+function Broken(): ReactElement {
+  return (
+    <View testID="broken-photo" style={styles.broken}>
+      <Icon icon={ImageOff} color="muted" size={28} />
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
   broken: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },

@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import { Image, NativeModules } from 'react-native';
-import { photoRequest } from './photoRequest';
-import type { ServerPhotos, UseServerPhoto } from './types';
+import { photoRequest, type ServerPhotos, type UseServerPhoto } from './photoRequest';
+
+export type { PhotoSize } from './photoRequest';
 
 export const useServerPhoto: UseServerPhoto = ({ photoPath, size, sessionToken }) =>
   useMemo(() => photoRequest({ photoPath, size, sessionToken }), [photoPath, size, sessionToken]);

@@ -1,7 +1,8 @@
 import { LRUCache } from 'lru-cache';
 import { useEffect, useState } from 'react';
-import { photoRequest } from './photoRequest';
-import type { ServerPhoto, ServerPhotos, UseServerPhoto } from './types';
+import { photoRequest, type ServerPhoto, type ServerPhotos, type UseServerPhoto } from './photoRequest';
+
+export type { PhotoSize } from './photoRequest';
 
 /** No image decodes from this, so the Image fires `onError` as it does on a phone. */
 const BROKEN = 'data:,';

@@ -1,5 +1,22 @@
+import type { ImageURISource } from 'react-native';
 import { SERVER_ADDRESS } from '../serverAddress';
-import type { ServerPhoto } from './types';
+
+export type PhotoSize = 'avatar' | 'card' | 'full';
+
+export interface ServerPhoto {
+  photoPath: string;
+  size: PhotoSize;
+  sessionToken: string;
+}
+
+/** Undefined while a browser fetches the photo. One that cannot be had fires the Image's `onError`. */
+export type UseServerPhoto = (photo: ServerPhoto) => ImageURISource | undefined;
+
+export interface ServerPhotos {
+  prefetch(photo: ServerPhoto): void;
+  /** For sign-out. */
+  forget(): void;
+}
 
 export interface PhotoRequest {
   uri: string;
