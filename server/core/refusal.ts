@@ -27,3 +27,5 @@ export function notFound(): Refusal {
 export function unavailable(cause: string): Refusal {
   return new Refusal('unavailable', `${cause} Try again in a moment.`);
 }
+
+export const overloaded = (): Refusal => unavailable('Quick Poll is overloaded.');

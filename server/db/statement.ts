@@ -5,6 +5,9 @@ import type { Db } from './database';
 
 export type Statement<Values, Row> = (db: Db, values: Values) => Promise<Row[]>;
 
+/** The SQL of every statement, by name. */
+export const STATEMENTS = new Map<string, string>();
+
 const connections = new WeakMap<Db, pg.Pool | pg.PoolClient>();
 
 /** Lets the statements that are run on `db` go straight to its PostgreSQL connections, which keep their plans. */
@@ -25,6 +28,8 @@ for (const time of [DATE, INTERVAL, TIMESTAMP, TIMESTAMPTZ]) types.setTypeParser
  */
 export function statement<Values extends object, Row>(name: string, query: SQL): Statement<Values, Row> {
   const { sql: text, params } = new PgDialect().sqlToQuery(query);
+  if ((STATEMENTS.get(name) ?? text) !== text) throw new Error(`Two statements are named ${name}`);
+  STATEMENTS.set(name, text);
   const pieces = text.split(/\$\d+/).map(piece => sql.raw(piece));
 
   return async (db, given) => {
@@ -35,7 +40,7 @@ export function statement<Values extends object, Row>(name: string, query: SQL):
       return (await db.execute(sql.join(filled))).rows as Row[];
     }
     try {
-      return (await connection.query({ name, text, values, types })).rows as Row[];
+      return (await connection.query({ name, text, types }, values)).rows as Row[];
     } catch (cause) {
       throw new DrizzleQueryError(text, values, cause as Error);
     }

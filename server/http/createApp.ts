@@ -10,7 +10,7 @@ import { VERSION } from '../core/packageFiles';
 import { answerErrors } from './errorAnswers';
 import { parseJsonBodies } from './jsonBody';
 import { LIMITS } from '../core/limits';
-import { notFound, unavailable } from '../core/refusal';
+import { notFound, overloaded } from '../core/refusal';
 import { compileSchemas } from './schemas';
 
 const SERVER_TIME: ServerTimeHeader = 'x-server-time';
@@ -70,8 +70,8 @@ export async function createApp({
 
   app.addHook('onRequest', (request, reply, done) => {
     reply.header(SERVER_TIME, clock.now().getTime()).header('cache-control', 'no-store');
-    const overloaded = database.backlog() > LIMITS.waitingQueries && joinsBacklog(request);
-    done(overloaded ? unavailable('Quick Poll is overloaded.') : undefined);
+    const isSwamped = database.backlog() > LIMITS.waitingQueries && joinsBacklog(request);
+    done(isSwamped ? overloaded() : undefined);
   });
   if (log.level === 'debug') {
     app.addHook('onResponse', async ({ method, routeOptions }, { statusCode, elapsedTime }) => {

@@ -3,7 +3,9 @@ import { BANNED_MESSAGE } from '../../domain/wire/safety';
 import { after, DAY, type Clock } from '../core/clock';
 import type { Database, Db } from '../db/database';
 import { statement } from '../db/statement';
-import { Refusal } from '../core/refusal';
+import { sharedLookUp } from '../core/groups';
+import { LIMITS } from '../core/limits';
+import { overloaded, Refusal } from '../core/refusal';
 import { sessions, users } from '../schema/accounts';
 import { issueToken, readToken, type Bearer } from './tokens';
 
@@ -41,15 +43,38 @@ export function isDueForRenewal(now: SQLWrapper): SQL {
   return sql`${sessions.expiresAt} <= ${now}::timestamptz + ${sql.raw(`interval '${LIFETIME - DAY} ms'`)}`;
 }
 
-const findSession = statement<{ tokenHash: string; now: Date }, { isSetUp: boolean; renew: boolean }>(
-  'find_session',
-  sql`select ${users.handle} is not null as "isSetUp", ${isDueForRenewal(sql.placeholder('now'))} as renew
-      from ${sessions} join ${users} on ${users.id} = ${sessions.userId}
-      where ${isLiveSession(sql.placeholder('tokenHash'), sql.placeholder('now'))}`,
+interface SignIn {
+  tokenHash: string;
+  isSetUp: boolean;
+  renew: boolean;
+}
+
+const NOW = sql`${sql.placeholder('now')}::timestamptz`;
+const selectSignIns = statement<{ tokenHashes: string[]; now: Date }, SignIn>(
+  'sign_ins',
+  sql`select held as "tokenHash", found.* from unnest(${sql.placeholder('tokenHashes')}::text[]) as held, lateral (
+        select ${users.handle} is not null as "isSetUp", ${isDueForRenewal(NOW)} as renew
+        from ${sessions} join ${users} on ${users.id} = ${sessions.userId}
+        where ${isLiveSession(sql`held`, NOW)} offset 0) as found`,
 );
 
+/** For each token hash in turn, its sign-in if that still lasts. */
+export async function findSignIns(db: Db, tokenHashes: string[], now: Date): Promise<(SignIn | undefined)[]> {
+  const rows = tokenHashes.length === 0 ? [] : await selectSignIns(db, { tokenHashes, now });
+  const found = new Map(rows.map(row => [row.tokenHash, row]));
+  return tokenHashes.map(tokenHash => found.get(tokenHash));
+}
+
+/** Finds sign-ins that are being used, and prolongs them. */
+export async function resumeSignIns(db: Db, tokenHashes: string[], now: Date): Promise<(SignIn | undefined)[]> {
+  const signIns = await findSignIns(db, tokenHashes, now);
+  const due = tokenHashes.filter((_, place) => signIns[place]?.renew);
+  if (due.length > 0) await renew(db, due, now);
+  return signIns;
+}
+
 /** A sign-in that is locked is being renewed or ended already, so it is not waited for. */
-export async function renewSessions(db: Db, tokenHashes: string[], now: Date): Promise<void> {
+async function renew(db: Db, tokenHashes: string[], now: Date): Promise<void> {
   const free = db
     .select({ tokenHash: sessions.tokenHash })
     .from(sessions)
@@ -61,7 +86,8 @@ export async function renewSessions(db: Db, tokenHashes: string[], now: Date): P
     .where(inArray(sessions.tokenHash, free));
 }
 
-export function createSessions({ db }: Database, clock: Clock, key: Buffer): Sessions {
+export function createSessions({ db, express }: Database, clock: Clock, key: Buffer): Sessions {
+  const signIns = sharedLookUp((tokenHashes: string[]) => resumeSignIns(express, tokenHashes, clock.now()));
   return {
     async begin(tx, userId) {
       const { token, tokenHash } = issueToken(key, userId);
@@ -73,10 +99,9 @@ export function createSessions({ db }: Database, clock: Clock, key: Buffer): Ses
     readHeader: authorization => (authorization ? readToken(key, authorization.replace(/^Bearer +/i, '')) : null),
 
     async resume({ userId, tokenHash }) {
-      const now = clock.now();
-      const [session] = await findSession(db, { tokenHash, now });
+      if (signIns.waiting() > LIMITS.waitingQueries) throw overloaded();
+      const session = await signIns.ask(tokenHash);
       if (!session) throw await signInEnded(db, userId);
-      if (session.renew) await renewSessions(db, [tokenHash], now);
       return { id: userId, tokenHash, isSetUp: session.isSetUp };
     },
   };

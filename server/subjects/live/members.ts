@@ -1,29 +1,10 @@
-import { sql } from 'drizzle-orm';
 import type { ErrorCode } from '../../../domain/errors';
 import type { Clock } from '../../core/clock';
 import { LIMITS } from '../../core/limits';
 import { tagOf } from '../../db/changes';
 import type { Db } from '../../db/database';
-import { statement } from '../../db/statement';
-import { sessions, users } from '../../schema/accounts';
-import { isDueForRenewal, isLiveSession, renewSessions, type Sessions } from '../../sessions/sessions';
-import { Groups, type LiveServer, type LiveSocket } from './sockets';
-
-const now = sql`${sql.placeholder('now')}::timestamptz`;
-
-interface SignIn {
-  tokenHash: string;
-  isSetUp: boolean;
-  renew: boolean;
-}
-
-const readSignIns = statement<{ tokenHashes: string[]; now: Date }, SignIn>(
-  'live_sign_ins',
-  sql`select held as "tokenHash", signed_in.* from unnest(${sql.placeholder('tokenHashes')}::text[]) as held, lateral (
-        select ${users.handle} is not null as "isSetUp", ${isDueForRenewal(now)} as renew
-        from ${sessions} join ${users} on ${users.id} = ${sessions.userId}
-        where ${isLiveSession(sql`held`, now)} offset 0) as signed_in`,
-);
+import { findSignIns, resumeSignIns, type Sessions } from '../../sessions/sessions';
+import { SetsByKey, type LiveServer, type LiveSocket } from './sockets';
 
 /** A socket whose handshake is waiting for an answer. */
 export interface Arrival {
@@ -51,7 +32,7 @@ interface MembersOptions {
 }
 
 export function createMembers(io: LiveServer, { db, clock, sessions, onArrival }: MembersOptions): Members {
-  const held = new Groups<string, LiveSocket>();
+  const held = new SetsByKey<string, LiveSocket>();
   const arrivals: Arrival[] = [];
 
   io.use((socket, next) => {
@@ -74,22 +55,14 @@ export function createMembers(io: LiveServer, { db, clock, sessions, onArrival }
     onArrival();
   });
 
-  async function signInsOf(sockets: LiveSocket[]): Promise<Map<string, SignIn>> {
-    if (sockets.length === 0) return new Map();
-    const tokenHashes = sockets.map(socket => socket.data.tokenHash);
-    const rows = await readSignIns(db, { tokenHashes, now: clock.now() });
-    return new Map(rows.map(row => [row.tokenHash, row]));
-  }
-
   return {
     arrivals,
 
     async admit(waiting) {
-      const signIns = await signInsOf(waiting.map(arrival => arrival.socket));
-      const due = [...signIns.values()].filter(signIn => signIn.renew).map(signIn => signIn.tokenHash);
-      if (due.length > 0) await renewSessions(db, due, clock.now());
-      for (const { socket, answer } of waiting) {
-        const signIn = signIns.get(socket.data.tokenHash);
+      const tokenHashes = waiting.map(({ socket }) => socket.data.tokenHash);
+      const signIns = await resumeSignIns(db, tokenHashes, clock.now());
+      for (const [place, { answer }] of waiting.entries()) {
+        const signIn = signIns[place];
         if (!signIn) answer('unauthorized');
         else answer(signIn.isSetUp ? undefined : 'setup_required');
       }
@@ -98,8 +71,12 @@ export function createMembers(io: LiveServer, { db, clock, sessions, onArrival }
     socketsOf: userTag => [...(held.get(userTag) ?? [])].filter(socket => socket.connected),
 
     async dismissEnded(sockets) {
-      const signIns = await signInsOf(sockets);
-      for (const socket of sockets) if (!signIns.has(socket.data.tokenHash)) socket.disconnect(true);
+      const signIns = await findSignIns(
+        db,
+        sockets.map(socket => socket.data.tokenHash),
+        clock.now(),
+      );
+      for (const [place, socket] of sockets.entries()) if (!signIns[place]) socket.disconnect(true);
     },
   };
 }

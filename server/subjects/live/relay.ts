@@ -3,7 +3,7 @@ import { MINUTE, type Clock } from '../../core/clock';
 import { tagOf } from '../../db/changes';
 import type { Change } from './changeLog';
 import type { Members } from './members';
-import { Groups, inTurns, type LiveServer, type LiveSocket } from './sockets';
+import { SetsByKey, inTurns, type LiveServer, type LiveSocket } from './sockets';
 import type { Watches } from './watches';
 
 /** Told all at once to read everything again, the apps would swamp a database that has only just come back. */
@@ -19,7 +19,7 @@ export interface Relay {
 export function createRelay(io: LiveServer, members: Members, watches: Watches, clock: Clock): Relay {
   const changedPolls = new Set<string>();
   const changedAccess = new Set<LiveSocket>();
-  const news = new Groups<LiveSocket, Topic>();
+  const news = new SetsByKey<LiveSocket, Topic>();
   let behind: LiveSocket[] = [];
   let expiryCheckedAt = 0;
   const everySocket = (): LiveSocket[] => [...io.sockets.sockets.values()];

@@ -17,8 +17,8 @@ export async function inTurns<Item>(items: Item[], send: (few: Item[]) => void):
   }
 }
 
-/** Sets of values by key, which forgets a key with its last value. */
-export class Groups<Key, Value> extends Map<Key, Set<Value>> {
+/** Forgets a key with its last value. */
+export class SetsByKey<Key, Value> extends Map<Key, Set<Value>> {
   add(key: Key, value: Value): void {
     this.set(key, (this.get(key) ?? new Set<Value>()).add(value));
   }

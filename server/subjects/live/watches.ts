@@ -10,7 +10,7 @@ import { polls } from '../../schema/polls';
 import { isLiveSession } from '../../sessions/sessions';
 import { isMember } from '../accounts/people';
 import { canSee } from '../visibility/canSee';
-import { Groups, inTurns, type LiveServer, type LiveSocket } from './sockets';
+import { SetsByKey, inTurns, type LiveServer, type LiveSocket } from './sockets';
 
 interface PollState extends Tally {
   pollId: string;
@@ -84,7 +84,7 @@ export interface Watches {
 
 export function createWatches(io: LiveServer, db: Db, clock: Clock): Watches {
   const bySocket = new WeakMap<LiveSocket, Map<string, Watch>>();
-  const byPoll = new Groups<string, Watch>();
+  const byPoll = new SetsByKey<string, Watch>();
   const unanswered = new Set<Watch>();
   const isStanding = (watch: Watch): boolean => bySocket.get(watch.socket)?.get(watch.pollId) === watch;
 

@@ -1,10 +1,10 @@
 import type { Clock } from '../../core/clock';
 import type { Db } from '../../db/database';
 import { isDeadlock, isOutage } from '../../db/errors';
+import { inGroups } from '../../core/groups';
 import { LIMITS } from '../../core/limits';
 import { unavailable } from '../../core/refusal';
 import { openAllowances } from '../quotas/allowances';
-import { inGroups } from './groups';
 import { storeBallots, type Ballot, type Outcome } from './storeBallots';
 
 interface Waiting {

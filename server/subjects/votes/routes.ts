@@ -3,13 +3,20 @@ import type { Clock } from '../../core/clock';
 import type { Database } from '../../db/database';
 import type { Route } from '../../http/api';
 import { createBallotBox } from './ballotBox';
-import { receiptFor, refuseUnlessRepeat } from './receipt';
+import { receiptFor, refusingUnlessRepeat } from './receipt';
 import type { Ballot } from './storeBallots';
 import { readVoters } from './voters';
 
-export function voteRoutes(route: Route, deps: { database: Database; clock: Clock; sessions: Sessions }): void {
-  const { database, clock, sessions } = deps;
+interface VoteParts {
+  database: Database;
+  clock: Clock;
+  sessions: Sessions;
+  countVote(): void;
+}
+
+export function voteRoutes(route: Route, { database, clock, sessions, countVote }: VoteParts): void {
   const cast = createBallotBox(database.express, clock);
+  const refuseUnlessRepeat = refusingUnlessRepeat(database.express);
 
   route('POST /polls/:id/votes', async ({ bearer, params, body }) => {
     const ballot: Ballot = {
@@ -20,7 +27,8 @@ export function voteRoutes(route: Route, deps: { database: Database; clock: Cloc
       via: body.via,
     };
     const outcome = await cast(ballot);
-    if (outcome.verdict !== 'stored') await refuseUnlessRepeat(database.express, ballot, outcome);
+    if (outcome.verdict === 'stored') countVote();
+    else await refuseUnlessRepeat(ballot, outcome);
     // The vote is committed, so a failure here must not refuse it. The next request renews instead.
     if (outcome.renewSession) await sessions.resume(bearer).catch(() => {});
     return receiptFor(ballot, outcome);
