@@ -50,5 +50,3 @@ export const prepareSignIn: PrepareSignIn = async (nonce, apple) => async () => 
     return { kind: 'failed' };
   }
 };
-
-export const appleSignIn = { prepare(): void {} };

@@ -57,5 +57,3 @@ export const prepareSignIn: PrepareSignIn = async (nonce, { servicesId, redirect
     }
   };
 };
-
-export const appleSignIn = { prepare(): void {} };
