@@ -1,8 +1,11 @@
+import { eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
+import { users } from '../../schema/accounts';
 import { photo } from '../../testing/client';
 import { aJpeg } from '../../testing/pictures';
 import { seedPolls } from '../../testing/seedPolls';
 import { everyRow, photoFiles } from '../../testing/stored';
+import { takeErrors } from '../../testing/takeErrors';
 import { useServer } from '../../testing/testServer';
 
 const server = useServer();
@@ -85,4 +88,22 @@ test('an account of many chunks is erased whole, and watchers see the recount an
   socket.close();
   expect((await other.allPolls('/me/polls?status=open')).map(poll => poll.votesA)).toEqual(Array(110).fill(0));
   expect(JSON.stringify(await everyRow(server.db))).not.toContain(user.id);
+});
+
+test('an account whose erasure keeps failing holds up no other, and is finished once it can be', async () => {
+  const [stuck, next] = await server.signUpMany(2);
+  const exists = async (user: { id: string }) => (await server.db.$count(users, eq(users.id, user.id))) > 0;
+  await server.db.execute(sql`create table obstacle (user_id uuid references users)`);
+  await server.db.execute(sql`insert into obstacle values (${stuck.id})`);
+  // Too many for the request itself to finish.
+  await seedPolls(server, next, 700);
+  await stuck.ok('DELETE', '/me');
+  await next.ok('DELETE', '/me');
+  await server.advance();
+  expect([await exists(stuck), await exists(next)]).toEqual([true, false]);
+  expect(takeErrors(server.logs)).toContain('erase deleted accounts');
+
+  await server.db.execute(sql`drop table obstacle`);
+  await server.advance(60);
+  expect(await exists(stuck)).toBe(false);
 });

@@ -64,3 +64,15 @@ test('after downtime, only a morning that has just begun gets its push', async (
   expect(await missed.heard('daily')).toEqual([]);
   expect(await current.heard('daily')).toHaveLength(1);
 });
+
+test('the daily push does not take the place of a result that waits for an offline phone', async () => {
+  await at(24 + 7);
+  const author = await phones.signUp();
+  await author.post();
+  const reconnect = server.standIns.fcm.goOffline(author.pushToken);
+  await at(8, 30);
+  await at(9);
+
+  expect(await author.heard('daily')).toHaveLength(1);
+  expect(reconnect()).toMatchObject([{ data: { type: 'result' } }]);
+});

@@ -1,5 +1,6 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { PUSH_SETTING, PUSH_TYPES } from '../../../domain/pushes';
+import type { Client } from '../../testing/client';
 import { phonesOn } from '../../testing/phones';
 import { useServer } from '../../testing/testServer';
 
@@ -56,4 +57,44 @@ test.each(PUSH_TYPES)('turning off the setting for %s silences that type and no 
   await server.advance(0.3 * HOUR);
 
   for (const type of PUSH_TYPES) expect(await user.heard(type), type).toHaveLength(type === silenced ? 0 : 1);
+});
+
+describe("a request whose push never left is not that week's one", () => {
+  async function askAndCancel(sender: Client, addressee: Client) {
+    const { id } = await sender.ok('POST', '/friend-requests', { userId: addressee.id });
+    await server.advance();
+    await sender.ok('DELETE', `/friend-requests/${id}`);
+  }
+
+  test('when the addressee had no phone', async () => {
+    const [sender, addressee] = await server.signUpMany(2);
+    await askAndCancel(sender, addressee);
+    const phone = await phones.connect(addressee);
+    await askAndCancel(sender, addressee);
+    await askAndCancel(sender, addressee);
+    expect(await phone.heard('request')).toHaveLength(1);
+  });
+
+  test('when it was cancelled while FCM was down', async () => {
+    const [sender, addressee] = [await server.signUp(), await phones.signUp()];
+    server.standIns.fcm.setOutage('unavailable');
+    await askAndCancel(sender, addressee);
+    server.standIns.fcm.setOutage(null);
+    await server.advance(60);
+    expect(await addressee.heard('request')).toEqual([]);
+
+    await askAndCancel(sender, addressee);
+    expect(await addressee.heard('request')).toHaveLength(1);
+  });
+
+  test('but one that is still on its way is not joined by another', async () => {
+    const [sender, addressee] = [await server.signUp(), await phones.signUp()];
+    server.standIns.fcm.setOutage('unavailable');
+    await askAndCancel(sender, addressee);
+    await sender.ok('POST', '/friend-requests', { userId: addressee.id });
+    await server.advance();
+    server.standIns.fcm.setOutage(null);
+    await server.advance(600);
+    expect(await addressee.heard('request')).toHaveLength(1);
+  });
 });

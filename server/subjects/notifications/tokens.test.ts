@@ -66,3 +66,40 @@ test.each(['', 'two words', 'x'.repeat(3000), 7])(
     expect(answer).toMatchObject({ status: 400, body: { error: 'invalid' } });
   },
 );
+
+test("a token from another Firebase project is dropped, with a warning in case the server's key is the wrong one", async () => {
+  const { fcm } = server.standIns;
+  const user = await phones.signUp();
+  fcm.refuse(user.pushToken, 'SENDER_ID_MISMATCH');
+  for (let turn = 0; turn < 2; turn++) await requestFrom(user).then(() => server.advance(600));
+
+  expect(fcm.refusals(user.pushToken)).toBe(1);
+  expect(server.logs).toContainEqual(expect.objectContaining({ reasons: ['FCM answered 403 SENDER_ID_MISMATCH'] }));
+});
+
+test("a push that Apple refuses is not tried again, and the phone's token is kept", async () => {
+  const { fcm } = server.standIns;
+  const user = await phones.signUp();
+  fcm.refuse(user.pushToken, 'THIRD_PARTY_AUTH_ERROR');
+  await requestFrom(user);
+  await server.advance();
+  fcm.refuse(user.pushToken, null);
+  await server.advance(600);
+  expect(await user.heard('request')).toEqual([]);
+
+  await requestFrom(user);
+  expect(await user.heard('request')).toHaveLength(1);
+});
+
+test('a push over quota waits a minute', async () => {
+  const { fcm } = server.standIns;
+  const user = await phones.signUp();
+  fcm.refuse(user.pushToken, 'QUOTA_EXCEEDED');
+  await requestFrom(user);
+  await server.advance();
+  fcm.refuse(user.pushToken, null);
+  await server.advance(30);
+  expect(await user.heard('request')).toEqual([]);
+  await server.advance(30);
+  expect(await user.heard('request')).toHaveLength(1);
+});
