@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { titleFor, type VotingRecord } from '../../../domain/titles';
+import type { VotingRecord } from '../../../domain/titles';
 import {
   MODERATION_NOTICES,
   MOST_UNREAD,
@@ -19,6 +19,7 @@ import { users } from '../../schema/accounts';
 import { activity, type ActivityKind } from '../../schema/activity';
 import { friendRequests, friends } from '../../schema/friends';
 import { polls } from '../../schema/polls';
+import { withTitle } from '../accounts/people';
 import { NEWEST_FIRST, type Position } from '../polls/paging';
 import { pollQuery, VIEWER } from '../polls/readPolls';
 import { canSee } from '../visibility/canSee';
@@ -90,12 +91,7 @@ const cursorParts = z
 const isNotice = (kind: ActivityKind): kind is ModerationNotice => MODERATION_NOTICES.some(notice => notice === kind);
 
 function shape({ id, kind, createdAt, isRead, requestId, person }: Row, poll: Poll | undefined): ActivityEntry {
-  const user = person && {
-    id: person.id,
-    handle: person.handle,
-    displayName: person.displayName,
-    photoPath: person.photoPath,
-  };
+  const user = person && withTitle(person);
   return {
     id,
     ...(isNotice(kind) ? { type: 'moderation', notice: kind } : { type: kind }),
@@ -103,7 +99,7 @@ function shape({ id, kind, createdAt, isRead, requestId, person }: Row, poll: Po
     isRead,
     ...(poll && { pollId: poll.id, poll }),
     // Only a friend sees a title.
-    ...(user && (requestId ? { requestId, user } : { user: { ...user, ...{ title: titleFor(person) } } })),
+    ...(user && (requestId ? { requestId, user: { ...user, title: undefined } } : { user })),
   };
 }
 

@@ -6,6 +6,7 @@ import { subscriptions } from '../../schema/billing';
 import { blocks } from '../../schema/moderation';
 import { noteChange } from '../../db/changes';
 import type { Db } from '../../db/database';
+import { holdHandlesOfDeleted } from '../accounts/heldHandles';
 import { leaveEveryone } from '../friends/friendships';
 import { discardPhotos } from '../media/photos';
 import { photos } from '../../schema/media';
@@ -16,6 +17,7 @@ const CHUNKS_AT_ONCE = 12;
 
 /** From this commit on, nobody can sign in as the user, find them or see their name. */
 async function closeAccount(tx: Db, userId: string, now: Date): Promise<void> {
+  await holdHandlesOfDeleted(tx, userId, now);
   const identity = { appleSub: null, handle: null, displayName: null, photoPath: null, emailHash: null };
   await tx
     .update(users)

@@ -94,7 +94,7 @@ export function eraseChunk(db: Db, userId: string, now: Date): Promise<boolean> 
 }
 
 /** Accounts take turns, a step each. One that fails or is locked sits out for a while, and holds up no other. */
-export function erasingJob(db: Db, clock: Clock, onFault?: OnFault): Job {
+export function erasingJob(db: Db, clock: Clock, onFault: OnFault): Job {
   const name = 'erase deleted accounts';
   const sittingOut = new Map<string, Date>();
   let lastId = '00000000-0000-0000-0000-000000000000';
@@ -117,7 +117,7 @@ export function erasingJob(db: Db, clock: Clock, onFault?: OnFault): Job {
       lastId = user.id;
       await eraseChunk(db, user.id, now).catch(error => {
         sittingOut.set(user.id, after(now, isLockTimeout(error) ? SIT_OUT.locked : SIT_OUT.failed));
-        if (!isLockTimeout(error)) onFault?.(error, name);
+        if (!isLockTimeout(error)) onFault(error, name);
       });
       return true;
     },

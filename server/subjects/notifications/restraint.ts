@@ -27,7 +27,7 @@ export async function mayPushRequest(tx: Db, requestId: string, now: Date): Prom
   const { notifiedAt } = friendRequests;
   const isDue = and(
     eq(friendRequests.id, requestId),
-    or(isNull(notifiedAt), lte(notifiedAt, after(now, -REQUEST_QUIET_TIME)), eq(notifiedAt, now)),
+    or(isNull(notifiedAt), lte(notifiedAt, after(now, -REQUEST_QUIET_TIME))),
     ...[outbox, deliveries].map(queue => notExists(tx.select().from(queue).where(eq(queue.requestId, requestId)))),
   );
   return (await tx.$count(friendRequests, isDue)) > 0;
