@@ -52,6 +52,8 @@ test('after a deletion, every table and the photo store are as before the user c
   expect(JSON.stringify(after)).not.toMatch(new RegExp([user.id, user.sub, user.handle, 'leaver'].join('|')));
   expect(after).toEqual({
     ...before.rows,
+    // The asker's request still counts towards their day's limit.
+    allowances: after.allowances.filter(row => row.user_id === asker.id || row.kind === 'textPolls'),
     held_handles: [expect.objectContaining({ user_id: null })],
     subscriptions: [expect.objectContaining({ user_id: null })],
     users: before.rows.users.map(row => (row.id === friend.id ? { ...row, votes_cast: 1 } : row)),

@@ -33,31 +33,37 @@ interface Turn {
   isHidden: boolean | null;
 }
 
-/** Locks due events, every sender's first before anyone's second. */
-function takeTurns(tx: Db, lane: Lane, now: Date): Promise<Turn[]> {
+/**
+ * Locks due events, every sender's first before anyone's second. Choosing and locking are two queries, because
+ * PostgreSQL takes the queue to be empty when a rush begins, and would rank it again for every row that it joined.
+ */
+async function takeTurns(tx: Db, lane: Lane, now: Date): Promise<Turn[]> {
   const isDue = and(eq(outbox.lane, lane), lte(outbox.dueAt, now));
   const waiting = tx.select().from(outbox).where(isDue).orderBy(outbox.dueAt).limit(LOOK_AHEAD).as('waiting');
   const senderId = sql<string | null>`coalesce(${polls.authorId}, ${friendRequests.requesterId})`;
-  const turns = tx
+  const chosen = await tx
     .select({
       id: waiting.id,
-      senderId: senderId.as('sender_id'),
+      senderId,
       addresseeId: friendRequests.addresseeId,
-      isHidden: sql<boolean | null>`${polls.hidden} and ${polls.status} <> 'deleted'`.as('is_hidden'),
-      turn: sql`row_number() over (partition by ${senderId} order by ${waiting.dueAt}, ${waiting.id})`.as('turn'),
     })
     .from(waiting)
     .leftJoin(polls, eq(polls.id, waiting.pollId))
     .leftJoin(friendRequests, eq(friendRequests.id, waiting.requestId))
-    .as('turns');
-  return tx
-    .select({ event: outbox, senderId: turns.senderId, addresseeId: turns.addresseeId, isHidden: turns.isHidden })
+    .orderBy(sql`row_number() over (partition by ${senderId} order by ${waiting.dueAt})`, waiting.dueAt)
+    .limit(STEPS[lane].events);
+
+  const locked = await tx
+    .select({ event: outbox, isHidden: sql<boolean | null>`${polls.hidden} and ${polls.status} <> 'deleted'` })
     .from(outbox)
-    .innerJoin(turns, eq(turns.id, outbox.id))
-    .where(isDue)
-    .orderBy(turns.turn, outbox.dueAt)
-    .limit(STEPS[lane].events)
+    .leftJoin(polls, eq(polls.id, outbox.pollId))
+    .where(and(isDue, sql`${outbox.id} = any(${sql.param(chosen.map(({ id }) => id))})`))
     .for('update', { of: outbox, skipLocked: true });
+  const lockedById = new Map(locked.map(row => [row.event.id, row]));
+  return chosen.flatMap(({ id, ...about }) => {
+    const row = lockedById.get(id);
+    return row ? { ...about, ...row } : [];
+  });
 }
 
 /** Each sender gets the same share of a step, however many events they have in it. */
