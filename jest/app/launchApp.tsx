@@ -1,5 +1,5 @@
 import '@testing-library/react-native/dont-cleanup-after-each';
-import { network, type Handler } from './network';
+import { network, usualRoutes, type Handler } from './network';
 
 import { act, cleanup, render, screen, userEvent } from '@testing-library/react-native';
 import type { Me } from '../../domain/wire/accounts';
@@ -19,13 +19,6 @@ interface Launch {
   routes?: Record<string, Handler>;
 }
 
-const CONFIG = {
-  mode: 'production',
-  publicUrl: 'https://quickpoll.example',
-  apple: { servicesId: 'app.quickpoll.web', redirectUri: 'https://quickpoll.example/app/' },
-  bugsnag: null,
-};
-
 beforeEach(() => jest.useFakeTimers());
 
 /** Moves the fake clock, and lets whatever that starts finish. */
@@ -41,15 +34,7 @@ let isRunning = false;
 /** Renders the whole app, as a phone would, against the fake network. */
 export async function launchApp({ me = aMember(), polls = [], routes }: Launch = {}) {
   network.requests = [];
-  network.routes = {
-    'GET /config': () => CONFIG,
-    'GET /me': () => me,
-    'PATCH /me': ({ body }) => (me = { ...me!, ...body }),
-    'GET /feed': () => ({ daily: null, polls, nextCursor: null }),
-    'GET /polls/:id': ({ params }) =>
-      polls.find(poll => poll.id === params[0]) ?? { error: 'not_found', message: 'No such poll.' },
-    ...routes,
-  };
+  network.routes = { ...usualRoutes(me, polls), ...routes };
   if (me) await sessionVault.save({ userId: me.id, sessionToken: 'token' });
   await render(<App />);
   isRunning = true;

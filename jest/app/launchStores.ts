@@ -1,33 +1,18 @@
-import { network, type Handler } from './network';
+import { network, usualRoutes, type Handler } from './network';
 
 import type { Me } from '../../domain/wire/accounts';
 import type { Poll } from '../../domain/wire/polls';
 import { startPhone, type Phone } from '../phone';
 import { aMember } from './samples';
 
-/** What a slow or broken network adds to the fake one. A handler that throws is a dropped connection. */
-export const wire = { serverAhead: 0, headers: [] as Record<string, string>[] };
+export { badGateway, feedPage, refusal } from './network';
 
-globalThis.XMLHttpRequest = class extends (XMLHttpRequest as any) {
-  private readonly headers: Record<string, string> = {};
-
-  setRequestHeader(name: string, value: string) {
-    this.headers[name] = value;
-  }
-
-  getResponseHeader() {
-    return String(Date.now() + wire.serverAhead);
-  }
-
-  send(body: unknown) {
-    wire.headers.push(this.headers);
-    const timer = setTimeout(this.ontimeout, this.timeout);
-    super
-      .send(body)
-      .catch(this.onerror)
-      .finally(() => clearTimeout(timer));
-  }
-} as any;
+/** The headers of every request so far. */
+export const wire = {
+  get headers() {
+    return network.requests.map(sent => sent.headers);
+  },
+};
 
 export const never = () => new Promise(() => {});
 export const dropped = () => Promise.reject(new Error('dropped'));
@@ -47,8 +32,8 @@ export function held() {
 
 function loadStores() {
   const from = (name: string) => require(`../../src/utils/stores/${name}`);
-  const names = `../api/clock connection destinations draft earnedTitle feeds friends live notices polls pushes quickPick
-    safety session signIn startApp subscription vote`;
+  const names = `../api/clock connection destinations draft earnedTitle feeds friends live KnownPolls myPolls notices
+    polls pushes quickPick refresher safety session signIn startApp subscription vote`;
   return Object.assign({}, ...names.split(/\s+/).map(from));
 }
 
@@ -67,34 +52,31 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => {
   stop();
   jest.clearAllTimers();
-  wire.serverAhead = 0;
 });
 
 /** Starts every store afresh, signed in and connected, without any screen. */
 export async function launchStores({ me = aMember(), polls = [], routes, hasFirebase, sameAs, prepare }: Launch = {}) {
   stop();
+  // The earlier launch's process is gone, with whatever it was waiting for.
+  jest.clearAllTimers();
   const keep = sameAs && { RNAsyncStorage: sameAs.RNAsyncStorage, RNKeychainManager: sameAs.RNKeychainManager };
   const phone = startPhone({ hasFirebase, keep });
   prepare?.(phone);
   network.requests = [];
-  wire.headers = [];
-  network.routes = {
-    'GET /config': () => ({ mode: 'production', publicUrl: 'https://quickpoll.example', apple: {}, bugsnag: null }),
-    'GET /me': () => me,
-    'PATCH /me': ({ body }) => (me = { ...me, ...body }),
-    'GET /feed': () => ({ daily: null, polls, nextCursor: null }),
-    'GET /polls/:id': ({ params }) => polls.find(({ id }) => id === params[0]) ?? refusal('not_found'),
-    ...routes,
-  };
+  network.routes = { ...usualRoutes(me, polls), ...routes };
   const { sessionVault } = require('../../src/utils/platform/sessionVault');
   if (!sameAs) await sessionVault.save({ userId: me.id, sessionToken: 'token' });
   const stores = loadStores();
-  stop = stores.startApp();
+  const stopApp = stores.startApp();
+  stop = () => {
+    stop = () => {};
+    stopApp();
+  };
   await pass();
   network.socket.receive('connect');
-  void stores.feeds.current.load();
   await pass();
-  return { ...stores, phone };
+  // As Home does.
+  stores.refresher.show(stores.feeds.current);
+  await pass();
+  return { ...stores, phone, unmount: stop };
 }
-
-export const refusal = (error: string, more = {}) => ({ error, message: `Refused: ${error}.`, ...more });

@@ -2,14 +2,15 @@ import { useFocusEffect } from '@react-navigation/native';
 import { observable, reaction, runInAction } from 'mobx';
 import { useCallback, useEffect, useState } from 'react';
 import { watchPoll } from '../../utils/stores/live';
+import type { PollList } from '../../utils/stores/PollList';
 
 type OnViewableItemsChanged = (change: { viewableItems: { index: number | null }[] }) => void;
 
 /**
- * Watches the polls in view while their screen has the focus, without rendering anything.
+ * Watches the polls in view while their screen has the focus, and tells their list which they are, without rendering.
  * It keeps rows and not ids, because FlashList says nothing when other polls move into the same rows.
  */
-export function useWatchesOnScreen(ids: string[]): OnViewableItemsChanged {
+export function useWatchesOnScreen(source: PollList, ids: string[]): OnViewableItemsChanged {
   const [list] = useState(() => observable({ ids, rowsInView: [] as number[] }, {}, { deep: false }));
   useEffect(() => void runInAction(() => (list.ids = ids)), [list, ids]);
 
@@ -22,14 +23,19 @@ export function useWatchesOnScreen(ids: string[]): OnViewableItemsChanged {
         releases = inView.map(id => watchPoll(id));
         for (const release of before) release();
       };
-      const stop = reaction(() => list.rowsInView.flatMap(row => list.ids[row] ?? []), watch, {
-        fireImmediately: true,
-      });
+      const stop = reaction(
+        () => list.rowsInView.flatMap(row => list.ids[row] ?? []),
+        inView => {
+          watch(inView);
+          source.setInView(inView);
+        },
+        { fireImmediately: true },
+      );
       return () => {
         stop();
         watch([]);
       };
-    }, [list]),
+    }, [list, source]),
   );
 
   return useCallback(

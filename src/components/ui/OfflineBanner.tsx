@@ -1,3 +1,4 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { observer } from 'mobx-react';
 import { View } from 'react-native';
@@ -6,15 +7,16 @@ import { makeStyles, radius, space } from '../../utils/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** Draws nothing while the app is online. */
+/** Draws nothing while counts are live. */
 export const OfflineBanner = observer(function OfflineBanner() {
   const styles = useStyles();
-  if (!connection.offline) return null;
+  const { offline, isHttpOnly } = connection;
+  if (!offline && !isHttpOnly) return null;
   return (
     <View role="alert" style={styles.banner}>
-      <Icon icon={WifiOff} color="ground" size={16} />
+      <Icon icon={offline ? WifiOff : RefreshCw} color="ground" size={16} />
       <Text variant="chip" color="ground">
-        Offline
+        {offline ? 'Offline' : "Counts aren't live"}
       </Text>
     </View>
   );

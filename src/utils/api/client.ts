@@ -1,16 +1,23 @@
 import type { ErrorBody } from '../../../domain/wire/common';
 import type { Answer, RouteName, Sent } from '../../../domain/wire/routes';
-import { SERVER_ADDRESS } from '../platform/serverAddress';
 import type { PhotoBody } from '../platform/photos/types';
-import { clock } from './clock';
-import { ApiError } from './errors';
+import { SERVER_ADDRESS } from '../platform/serverAddress';
+import { clock, sleep } from './clock';
+import { ApiError, askedWaitMs, backoffMs, hasCode } from './errors';
 import { send, type HttpAnswer } from './transport';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 const UPLOAD_TIMEOUT_MS = 90_000;
+const READ_RETRIES = 3;
+/** How long a read goes on waiting for a server that says when to come back. */
+const READ_PATIENCE_MS = 20_000;
 
-/** Set by the session store. */
-export const credentials = { token: null as string | null, onRefused: (): void => {} };
+/** What the client needs from the stores, which set it. */
+export const client = {
+  token: null as string | null,
+  onSignInEnded: (_refusal: ApiError): void => {},
+  hasNetwork: (): boolean => true,
+};
 
 type Part = 'params' | 'query' | 'headers' | 'body';
 type Parts<R extends RouteName> = { [P in Part as Sent<R, P> extends undefined ? never : P]: Sent<R, P> };
@@ -21,7 +28,9 @@ interface Call {
   query?: Record<string, string | undefined>;
   headers?: Record<string, string>;
   body?: unknown;
-  upload?: { jpeg: PhotoBody; onProgress?: (fraction: number) => void };
+  upload?: { jpeg: PhotoBody; onProgress?: (fraction: number) => void; signal?: AbortSignal };
+  /** A sign-in other than the app's present one. */
+  token?: string;
 }
 
 function urlOf(path: string, { params = {}, query = {} }: Call): string {
@@ -32,47 +41,85 @@ function urlOf(path: string, { params = {}, query = {} }: Call): string {
   return `${SERVER_ADDRESS}${filled}${search && `?${search}`}`;
 }
 
-function read({ status, text }: HttpAnswer): unknown {
-  const unreadable = new ApiError({ error: 'unavailable', message: "Quick Poll isn't answering. Try again shortly." });
+function bodyOf({ status, text, retryAfterMs }: HttpAnswer): unknown {
+  const unreadable = { error: 'unavailable', message: "Quick Poll isn't answering. Try again shortly." } as const;
   let body: Partial<ErrorBody> | null;
   try {
     body = JSON.parse(text);
   } catch {
     // A proxy or a Wi-Fi sign-in page answered in the server's place.
-    throw unreadable;
+    throw new ApiError(unreadable, retryAfterMs);
   }
   if (status < 300) return body;
-  throw body?.error && body.message ? new ApiError(body as ErrorBody) : unreadable;
+  throw new ApiError(body?.error && body.message ? (body as ErrorBody) : unreadable, retryAfterMs);
 }
 
-/**
- * A call that outlives its sign-in never settles. That keeps a previous account's answers
- * and errors out of every store, without a check after each `await`.
- */
-export function call(route: string, request: Call = {}): Promise<unknown> {
+async function callOnce(route: string, request: Call, token: string | null): Promise<unknown> {
   const [method = '', path = ''] = route.split(' ');
-  const { token } = credentials;
   const { upload, body } = request;
   const headers = { ...request.headers };
   if (token) headers.Authorization = `Bearer ${token}`;
   if (upload || body) headers['Content-Type'] = upload ? 'image/jpeg' : 'application/json';
 
   const sentAt = Date.now();
-  const answered = send({
+  const answer = await send({
     method,
     url: urlOf(path, request),
     headers,
     body: upload?.jpeg ?? JSON.stringify(body),
     timeoutMs: upload ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
     onProgress: upload?.onProgress,
-  }).then(answer => {
-    if (answer.serverTime) clock.sync(answer.serverTime, sentAt, Date.now());
-    if (answer.status === 401 && token && token === credentials.token) credentials.onRefused();
-    return read(answer);
+    signal: upload?.signal,
   });
-  return answered.finally(() => (token && token !== credentials.token ? new Promise(() => {}) : undefined));
+  if (answer.serverTime) clock.sync(answer.serverTime, sentAt, Date.now());
+  return bodyOf(answer);
+}
+
+/** Null to give up. A read that timed out has used up the reader's patience by itself. */
+function retryReadInMs(error: unknown, retries: number, waitedMs: number): number | null {
+  if (!hasCode(error, 'network', 'unavailable', 'rate_limited') || !client.hasNetwork()) return null;
+  if (error.retryAfterMs > 0) return waitedMs + error.retryAfterMs <= READ_PATIENCE_MS ? askedWaitMs(error) : null;
+  return retries < READ_RETRIES ? backoffMs(retries) : null;
+}
+
+/**
+ * Reads are retried here, and writes never: `Write` decides about those.
+ *
+ * A call that outlives its sign-in never settles. That keeps a previous account's answers
+ * and errors out of every store, without a check after each `await`.
+ */
+export async function call(route: string, request: Call = {}): Promise<unknown> {
+  const own = request.token ? null : client.token;
+  const isOutlived = (): boolean => own !== null && own !== client.token;
+  for (let retries = 0, waitedMs = 0; !isOutlived(); retries++) {
+    try {
+      const answer = await callOnce(route, request, request.token ?? own);
+      if (!isOutlived()) return answer;
+    } catch (error) {
+      if (own && !isOutlived() && hasCode(error, 'unauthorized')) client.onSignInEnded(error);
+      if (isOutlived()) break;
+      const waitMs = route.startsWith('GET ') ? retryReadInMs(error, retries, waitedMs) : null;
+      if (waitMs === null) throw error;
+      waitedMs += waitMs;
+      await sleep(waitMs);
+    }
+  }
+  return new Promise(() => {});
 }
 
 export function api<R extends RouteName>(route: R, ...[parts]: Arguments<R>): Promise<Answer<R>> {
   return call(route, parts as Call | undefined) as Promise<Answer<R>>;
+}
+
+/** Calls with a sign-in that is not the app's yet, or not any more. */
+export function apiAs<R extends 'GET /me' | 'POST /auth/sign-out'>(token: string, route: R): Promise<Answer<R>> {
+  return call(route, { token }) as Promise<Answer<R>>;
+}
+
+/** Tells a server that is out of reach from a network that only blocks WebSockets. */
+export function isServerReady(): Promise<boolean> {
+  return callOnce('GET /ready', {}, null).then(
+    () => true,
+    () => false,
+  );
 }

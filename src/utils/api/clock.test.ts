@@ -1,10 +1,10 @@
-import { launchStores, pass, wire } from '../../../jest/app/launchStores';
+import { launchStores, pass } from '../../../jest/app/launchStores';
 
 import { network } from '../../../jest/app/network';
 import { aMember, inMinutes } from '../../../jest/app/samples';
 
 test.each([5, -5])('a device clock that is %i minutes off changes no countdown', async minutes => {
-  wire.serverAhead = minutes * 60_000;
+  network.serverAhead = minutes * 60_000;
   const { clock } = await launchStores();
   const closesAt = inMinutes(minutes + 10);
   expect(clock.msUntil(closesAt)).toBe(600_000);

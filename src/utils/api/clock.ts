@@ -42,3 +42,7 @@ class Clock {
 }
 
 export const clock = new Clock();
+
+export function sleep(ms: number): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, ms));
+}

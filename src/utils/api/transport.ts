@@ -1,5 +1,5 @@
 import type { PhotoBody } from '../platform/photos/types';
-import { ApiError } from './errors';
+import { ApiError, cancelled, unreachable } from './errors';
 
 export interface HttpRequest {
   method: string;
@@ -8,17 +8,20 @@ export interface HttpRequest {
   body: string | PhotoBody | undefined;
   timeoutMs: number;
   onProgress?: (fraction: number) => void;
+  signal?: AbortSignal;
 }
 
 export interface HttpAnswer {
   status: number;
   text: string;
   serverTime: number | null;
+  retryAfterMs: number;
 }
 
 /** XMLHttpRequest rather than fetch, which cannot report an upload's progress. */
-export function send({ method, url, headers, body, timeoutMs, onProgress }: HttpRequest): Promise<HttpAnswer> {
+export function send({ method, url, headers, body, timeoutMs, onProgress, signal }: HttpRequest): Promise<HttpAnswer> {
   return new Promise((resolve, reject) => {
+    if (signal?.aborted) return reject(cancelled());
     const request = new XMLHttpRequest();
     request.open(method, url);
     request.timeout = timeoutMs;
@@ -29,11 +32,15 @@ export function send({ method, url, headers, body, timeoutMs, onProgress }: Http
         status: request.status,
         text: request.responseText,
         serverTime: Number(request.getResponseHeader('x-server-time')) || null,
+        retryAfterMs: 1000 * Number(request.getResponseHeader('retry-after')) || 0,
       });
-    request.onerror = () =>
-      reject(new ApiError({ error: 'network', message: "Can't reach Quick Poll. Check your connection." }));
+    request.onerror = () => reject(unreachable());
     request.ontimeout = () =>
       reject(new ApiError({ error: 'timeout', message: 'Quick Poll took too long to answer. Try again.' }));
+    signal?.addEventListener('abort', () => {
+      reject(cancelled());
+      request.abort();
+    });
     request.send(body as Blob);
   });
 }

@@ -5,12 +5,16 @@ import { SERVER_ADDRESS } from '../platform/serverAddress';
 export interface LiveListener {
   events: ServerEvents;
   onConnect(): void;
-  onLost(): void;
+  onDisconnect(): void;
+  onFailedToConnect(): void;
   /** The server turned the socket away, perhaps because the sign-in has ended. */
   onRefused(): void;
 }
 
 const RETRY_REFUSAL_MS = 3000;
+const ACK_TIMEOUT_MS = 2000;
+/** The spread for a server too busy to name one. */
+const WIDEST_SPREAD_MS = 10_000;
 
 /** The socket, and the polls that it watches. Several views can watch one poll. */
 export class LiveChannel {
@@ -32,23 +36,23 @@ export class LiveChannel {
       forceNew: true,
       timeout: 10_000,
       reconnectionDelay: 500,
+      reconnectionDelayMax: 3000,
     });
-    const lost = (): void => {
-      listener.onLost();
+    const lost = (tell: () => void) => (): void => {
+      tell();
       // Socket.IO retries a broken connection by itself, but not one that the server refused or ended.
       if (socket.active) return;
       this.retry = setTimeout(() => socket.connect(), RETRY_REFUSAL_MS * (1 + Math.random()));
       listener.onRefused();
     };
     socket.on('connect', () => {
-      this.watchAgain();
+      // The server answers each watch with the poll as it stands, so no poll needs a read of its own.
+      for (const pollId of this.watched) this.emit('poll:watch', pollId);
       listener.onConnect();
     });
-    socket.on('disconnect', lost);
-    socket.on('connect_error', lost);
-    socket.on('poll:counts', listener.events['poll:counts']);
-    socket.on('poll:closed', listener.events['poll:closed']);
-    socket.on('poll:removed', listener.events['poll:removed']);
+    socket.on('disconnect', lost(listener.onDisconnect));
+    socket.on('connect_error', lost(listener.onFailedToConnect));
+    for (const name of Object.keys(listener.events) as (keyof ServerEvents)[]) socket.on(name, listener.events[name]);
     this.socket = socket;
   }
 
@@ -63,9 +67,10 @@ export class LiveChannel {
     return () => this.count(pollId, -1);
   }
 
-  /** The server answers each watch with the present counts, and with the result if the poll has closed. */
-  watchAgain(): void {
-    for (const pollId of this.watched) this.emit('poll:watch', pollId);
+  /** How long to wait before a read that every app is about to make. The more apps, the wider they spread. */
+  async turnInMs(): Promise<number> {
+    const asked = this.socket?.connected ? this.socket.timeout(ACK_TIMEOUT_MS).emitWithAck('crowd:spread') : null;
+    return Math.random() * ((await asked?.catch(() => null)) ?? WIDEST_SPREAD_MS);
   }
 
   private count(pollId: string, change: 1 | -1): void {
@@ -77,7 +82,7 @@ export class LiveChannel {
   }
 
   /** Nothing is buffered while disconnected, since connecting sends what is watched by then. */
-  private emit(event: keyof ClientEvents, pollId: string): void {
+  private emit(event: 'poll:watch' | 'poll:unwatch', pollId: string): void {
     if (this.socket?.connected) this.socket.emit(event, { pollId });
   }
 }

@@ -1,55 +1,76 @@
-import { reaction, runInAction } from 'mobx';
-import type { Me } from '../../../domain/wire/accounts';
-import { readProfile } from '../api/readProfile';
+import { reaction } from 'mobx';
+import { z } from 'zod';
 import { deviceCache } from '../platform/deviceCache';
-import { photos } from '../platform/photos';
-import { sessionVault } from '../platform/sessionVault';
-import { clock } from '../api/clock';
-import { draft, type SavedDraft } from './draft';
-import { feeds, type FeedsSnapshot } from './feeds';
-import { session } from './session';
+import type { Stop } from './lifecycle';
 
-interface SavedAccount {
-  me: Me;
-  /** Apple gives it only once, and the app may close before setup is finished. */
-  suggestedName: string;
-  clockOffset: number;
+/** Rises when a kept value changes its shape. Version 1 is what 1.0.0 wrote, which has no envelope. */
+const VERSION = 2;
+
+const envelope = z.object({ version: z.number(), value: z.unknown() });
+
+// Compiling a schema needs eval, which the browser's security policy forbids.
+z.config({ jitless: true });
+
+interface Kept<T> {
+  key: string;
+  /** What does not pass is dropped, as if nothing had been saved. */
+  schema: z.ZodType<T>;
+  /** Turns what 1.0.0 saved into today's shape, where they differ. The result is checked like any other. */
+  fromVersion1?: z.ZodType;
+  /** Saved whenever what it observes changes. Null saves nothing. */
+  value(): T | null;
+  restore(saved: T): void;
+  /**
+   * `signIn`, the default, is for a copy of what the server has: it opens for the same sign-in only.
+   * `untilSignOut` is for unsent work: it is kept before sign-in too, and through one that expires.
+   */
+  lasts?: 'signIn' | 'untilSignOut';
+  /** For a value that changes often. */
+  savedEveryMs?: number;
 }
 
-/** Live counts change many times a second, and the copy need not follow each. */
-const FEEDS_SAVED_EVERY_MS = 1000;
+const kept: Kept<unknown>[] = [];
+const outlivesSignIn = ({ lasts }: Kept<unknown>): boolean => lasts === 'untilSignOut';
 
-/** Opens the app from what the device remembers, before the network has answered. */
-export async function restoreDeviceCopy(): Promise<void> {
-  const [signedIn, saved, savedFeeds, savedDraft] = await Promise.all([
-    sessionVault.read(),
-    deviceCache.get<SavedAccount>('account'),
-    deviceCache.get<FeedsSnapshot>('feeds'),
-    deviceCache.get<SavedDraft>('draft'),
-  ]);
-  const account = saved && saved.me.id === signedIn?.userId ? saved : null;
-  if (account) clock.offset = account.clockOffset;
-  const me = account?.me ?? (signedIn && (await readProfile(signedIn.sessionToken).catch(() => null)));
-  runInAction(() => {
-    if (savedDraft) draft.restore(savedDraft);
-    if (account && savedFeeds) feeds.restore(savedFeeds);
-    session.begin(signedIn?.sessionToken ?? null, me, account?.suggestedName);
-  });
+/** Makes a store's value survive a restart. Call it at the top level of the store's module. */
+export function keepOnDevice<T>(entry: Kept<T>): void {
+  kept.push(entry);
 }
 
-/** Returns the functions that stop the saving. */
-export function keepDeviceCopy(): (() => void)[] {
-  const keep = (key: string, value: () => unknown, delay = 0): (() => void) =>
-    reaction(value, latest => session.me && void deviceCache.set(key, latest), { delay, fireImmediately: true });
-  return [
-    keep('account', () => ({ me: session.me, suggestedName: session.suggestedName, clockOffset: clock.offset })),
-    keep('feeds', () => feeds.snapshot, FEEDS_SAVED_EVERY_MS),
-    keep('draft', () => draft.saved),
-  ];
+export async function readSaved<T>({
+  key,
+  schema,
+  fromVersion1 = z.unknown(),
+}: Pick<Kept<T>, 'key' | 'schema' | 'fromVersion1'>): Promise<T | null> {
+  const stored = await deviceCache.get(key);
+  const { version, value } = envelope.safeParse(stored).data ?? {
+    version: VERSION,
+    value: fromVersion1.safeParse(stored).data,
+  };
+  return version === VERSION ? (schema.safeParse(value).data ?? null) : null;
 }
 
-/** An expired sign-in keeps its draft, since the user did not choose to leave. */
-export async function wipeDeviceCopy(keepDraft: boolean): Promise<void> {
-  if (keepDraft) await Promise.all([deviceCache.remove('account'), deviceCache.remove('feeds')]);
-  else await Promise.all([deviceCache.wipe(), photos.discardAll()]);
+/** Returns what hands the values to their stores, once it is known whether they are the signed-in user's. */
+export async function readDeviceCopy(): Promise<(isSameSignIn: boolean) => void> {
+  const values = await Promise.all(kept.map(readSaved));
+  return isSameSignIn =>
+    values.forEach((value, index) => {
+      const entry = kept[index];
+      if (entry && value !== null && (isSameSignIn || outlivesSignIn(entry))) entry.restore(value);
+    });
+}
+
+export function keepSaving(isSignedIn: boolean): Stop[] {
+  const save = (key: string, value: unknown): Promise<unknown> =>
+    value === null ? deviceCache.remove(key) : deviceCache.set(key, { version: VERSION, value });
+  return kept
+    .filter(entry => isSignedIn || outlivesSignIn(entry))
+    .map(({ key, value, savedEveryMs: delay }) =>
+      reaction(value, latest => void save(key, latest), { delay, fireImmediately: isSignedIn }),
+    );
+}
+
+export async function wipeDeviceCopy({ keepUnsent }: { keepUnsent: boolean }): Promise<void> {
+  if (!keepUnsent) return deviceCache.wipe();
+  await Promise.all(kept.filter(entry => !outlivesSignIn(entry)).map(({ key }) => deviceCache.remove(key)));
 }

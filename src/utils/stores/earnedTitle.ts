@@ -1,5 +1,7 @@
-import { makeAutoObservable } from 'mobx';
+import { makeAutoObservable, reaction } from 'mobx';
 import type { Title } from '../../../domain/titles';
+import { onSignOut, whileMember } from './lifecycle';
+import { session } from './session';
 
 const RANK: Record<Title, number> = { Cucumber: 0, Pickle: 1, SourPower: 2, TheDecider: 2 };
 
@@ -22,3 +24,11 @@ class EarnedTitle {
 }
 
 export const earnedTitle = new EarnedTitle();
+
+whileMember(() =>
+  reaction(
+    () => session.me?.title,
+    (title, previous) => title && previous && earnedTitle.notice(title, previous),
+  ),
+);
+onSignOut(earnedTitle.dismiss);

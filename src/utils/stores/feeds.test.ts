@@ -5,12 +5,18 @@ import { aMember, aPoll } from '../../../jest/app/samples';
 
 const page = (ids: string, nextCursor: string | null = null) => ({
   daily: aPoll('daily', { isDaily: true }),
+  previousDailyId: 'yesterday',
   polls: [...ids].map(id => aPoll(id)),
   nextCursor,
 });
 
 test('a reload puts new polls on top and keeps the pages below, without a repeat', async () => {
-  const pages: Record<string, unknown> = { top: page('ab', 'b'), b: page('cd', 'd'), d: page('e') };
+  const pages: Record<string, unknown> = {
+    top: page('ab', 'b'),
+    a: page('bc', 'c'),
+    b: page('cd', 'd'),
+    c: page('de'),
+  };
   const { feeds } = await launchStores({ routes: { 'GET /feed': ({ query }) => pages[query.get('cursor') ?? 'top'] } });
   await feeds.current.loadMore();
   pages.top = page('na', 'a');

@@ -1,85 +1,185 @@
-import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
+import { z } from 'zod';
 import { AUDIENCES, type Audience, type Category } from '../../../domain/poll';
-import type { Poll } from '../../../domain/wire/polls';
+import type { Topic } from '../../../domain/wire/events';
+import { poll as pollSchema, type Poll } from '../../../domain/wire/polls';
 import { api } from '../api/client';
+import { clock, sleep } from '../api/clock';
+import { backoffMs } from '../api/errors';
+import { keepOnDevice } from './deviceCopy';
+import { onSignIn, onSignOut, whileMember } from './lifecycle';
+import { awaitTurn } from './live';
 import { PollList } from './PollList';
 import { polls } from './polls';
+import { refresher } from './refresher';
+import { session } from './session';
 
-export type FeedsSnapshot = Record<Audience | 'daily', Poll[]>;
+/** Nothing announces other people's public polls, since that could tell who wrote them. */
+const TOPICS: Record<Audience, Topic[]> = {
+  friends: ['friendPolls', 'ownPolls', 'blocks', 'votes'],
+  public: ['ownPolls', 'blocks', 'votes'],
+};
+
+/** Live counts change many times a second, and the saved copy need not follow each. */
+const SAVED_EVERY_MS = 1000;
+
+const savedList = z.array(pollSchema);
+/** A feed that was never read is null, which is not the same as empty. */
+const snapshot = z.object({
+  daily: savedList,
+  previousDailyId: z.string().nullish(),
+  friends: savedList.nullable(),
+  public: savedList.nullable(),
+});
+type Snapshot = z.output<typeof snapshot>;
+
+/** 1.0.0's polls had no decision or removal. An author's title is unknown until the feed is read. */
+const listOfVersion1 = z.array(
+  z.looseObject({ author: z.looseObject({}).nullable() }).transform(({ author, ...poll }) => ({
+    ...poll,
+    decision: null,
+    removal: null,
+    author: author && { ...author, title: 'Cucumber' },
+  })),
+);
 
 /** Home's two feeds and its Daily Poll. */
 class Feeds {
   scope: Audience = 'public';
   category: Category | null = null;
+  openOnly = false;
   dailyId: string | null = null;
-  private readonly newestFirst = { friends: this.listOf('friends'), public: this.listOf('public') };
-  private byCategory: PollList | null = null;
+  /** The Daily Poll before today's. */
+  yesterdayId: string | null = null;
+  readonly newestFirst = { friends: this.listOf('friends'), public: this.listOf('public') };
+  private narrowed: PollList | null = null;
+  private dailyAskedAt = 0;
 
   constructor() {
-    makeAutoObservable<this, 'newestFirst' | 'byCategory'>(
-      this,
-      { newestFirst: false, byCategory: observableRef },
-      { autoBind: true },
-    );
-    polls.keep(() => [...this.newestFirst.friends.top, ...this.newestFirst.public.top, this.dailyId ?? '']);
+    makeAutoObservable<this, 'narrowed'>(this, { newestFirst: false, narrowed: observableRef }, { autoBind: true });
   }
 
   get current(): PollList {
-    return this.byCategory ?? this.newestFirst[this.scope];
+    return this.narrowed ?? this.newestFirst[this.scope];
   }
 
-  get snapshot(): FeedsSnapshot {
+  /** Differs for each choice of feed, category and filter. */
+  get key(): string {
+    return `${this.scope} ${this.category} ${this.openOnly}`;
+  }
+
+  get isDailyOver(): boolean {
+    const daily = this.dailyId && polls.confirmed(this.dailyId);
+    return daily ? daily.status === 'closed' || clock.hasPassed(daily.closesAt) : false;
+  }
+
+  get snapshot(): Snapshot {
     const copies = (ids: string[]): Poll[] =>
       ids.flatMap(id => polls.confirmed(id) ?? []).filter(poll => poll.status !== 'deleted');
+    const copyOf = (list: PollList): Poll[] | null => (list.isKnown ? copies(list.top) : null);
     return {
       daily: copies(this.dailyId ? [this.dailyId] : []),
-      friends: copies(this.newestFirst.friends.top),
-      public: copies(this.newestFirst.public.top),
+      previousDailyId: this.yesterdayId,
+      friends: copyOf(this.newestFirst.friends),
+      public: copyOf(this.newestFirst.public),
     };
   }
 
-  restore(snapshot: FeedsSnapshot): void {
-    this.dailyId = polls.absorb(snapshot.daily)[0] ?? null;
-    for (const scope of AUDIENCES) this.newestFirst[scope].seed(polls.absorb(snapshot[scope]));
+  restore(saved: Snapshot): void {
+    this.dailyId = polls.absorb(saved.daily)[0] ?? null;
+    this.yesterdayId = saved.previousDailyId ?? null;
+    for (const scope of AUDIENCES) if (saved[scope]) this.newestFirst[scope].seed(polls.absorb(saved[scope]));
   }
 
   setScope(scope: Audience): void {
     if (scope === this.scope) return;
     this.scope = scope;
-    this.raiseCategory();
+    this.narrow();
   }
 
   toggleCategory(category: Category): void {
     this.category = category === this.category ? null : category;
-    this.raiseCategory();
+    this.narrow();
   }
 
+  toggleOpenOnly(): void {
+    this.openOnly = !this.openOnly;
+    this.narrow();
+  }
+
+  /** For a poll that the user has just posted. */
   add(poll: Poll): void {
     this.newestFirst[poll.audience].prepend(poll.id);
-    if (poll.audience === this.scope) void this.byCategory?.load();
+    void refresher.changed('ownPolls');
   }
 
   reset(): void {
-    this.category = this.dailyId = this.byCategory = null;
+    this.category = this.dailyId = this.yesterdayId = this.narrowed = null;
+    this.openOnly = false;
     for (const scope of AUDIENCES) this.newestFirst[scope].reset();
   }
 
-  /** Reorders what is loaded at once, offline too. The server's answer then covers the whole feed. */
-  private raiseCategory(): void {
-    const { scope, category } = this;
-    this.byCategory = category && this.listOf(scope, category);
-    const loaded = this.newestFirst[scope].top;
+  /** Reorders and filters what is loaded at once, offline too. The server's answer then covers the whole feed. */
+  private narrow(): void {
+    const { scope, category, openOnly } = this;
+    this.narrowed = category || openOnly ? this.listOf(scope, category ?? undefined, openOnly) : null;
+    const loaded = this.newestFirst[scope].top.filter(id => !openOnly || polls.confirmed(id)?.status === 'open');
     const isRaised = (id: string): boolean => polls.confirmed(id)?.category === category;
-    this.byCategory?.seed([...loaded.filter(isRaised), ...loaded.filter(id => !isRaised(id))]);
+    if (loaded.length > 0) this.narrowed?.seed([...loaded.filter(isRaised), ...loaded.filter(id => !isRaised(id))]);
   }
 
-  private listOf(scope: Audience, category?: Category): PollList {
-    return new PollList(async cursor => {
-      const page = await api('GET /feed', { query: { scope, category, cursor } });
-      if (!cursor) runInAction(() => (this.dailyId = page.daily && (polls.absorb([page.daily])[0] ?? null)));
-      return page;
-    });
+  private listOf(scope: Audience, category?: Category, openOnly = false): PollList {
+    const status = openOnly ? 'open' : undefined;
+    return new PollList(
+      async cursor => {
+        const askedAt = polls.moment();
+        const page = await api('GET /feed', { query: { scope, category, status, cursor } });
+        if (cursor || askedAt < this.dailyAskedAt) return page;
+        runInAction(() => {
+          this.dailyAskedAt = askedAt;
+          this.dailyId = polls.absorb(page.daily ? [page.daily] : [], askedAt)[0] ?? null;
+          this.yesterdayId = page.previousDailyId;
+        });
+        return page;
+      },
+      { topics: TOPICS[scope], holdsBack: true },
+    );
   }
 }
 
 export const feeds = new Feeds();
+
+/** The new Daily Poll is posted a moment after the old one closes, so the first read can come too soon. */
+function followDailyPoll(): () => void {
+  let latest = {};
+  const stop = reaction(
+    () => feeds.isDailyOver && feeds.dailyId,
+    async over => {
+      const mine = (latest = {});
+      if (!over) return;
+      await awaitTurn();
+      for (let reads = 0; mine === latest; reads++) {
+        await feeds.current.readAgain();
+        await sleep(backoffMs(reads));
+      }
+    },
+  );
+  return () => {
+    latest = {};
+    stop();
+  };
+}
+
+polls.keep(() => [...AUDIENCES.flatMap(scope => feeds.newestFirst[scope].top), feeds.dailyId ?? '']);
+keepOnDevice({
+  key: 'feeds',
+  schema: snapshot,
+  fromVersion1: z.object({ daily: listOfVersion1, friends: listOfVersion1, public: listOfVersion1 }),
+  value: () => feeds.snapshot,
+  restore: feeds.restore,
+  savedEveryMs: SAVED_EVERY_MS,
+});
+onSignIn(() => feeds.setScope(session.me?.friendCount ? 'friends' : 'public'));
+onSignOut(feeds.reset);
+// The Friends feed is one tap away from Public, and must not show a poll that has gone out of sight meanwhile.
+whileMember(() => [refresher.hold(feeds.newestFirst.friends), followDailyPoll()]);

@@ -1,4 +1,4 @@
-import { launchStores, pass, refusal } from '../../../jest/app/launchStores';
+import { feedPage, launchStores, pass, refusal } from '../../../jest/app/launchStores';
 
 import { network } from '../../../jest/app/network';
 import { aPoll } from '../../../jest/app/samples';
@@ -21,9 +21,9 @@ test('a lost socket means offline; a reconnect watches again and finds the misse
   network.socket.receive('disconnect');
   expect([connection.offline, polls.get('one').votesB]).toEqual([true, 1]);
 
-  network.routes['GET /polls/:id'] = () => aPoll('one', result);
+  network.routes['GET /feed'] = () => feedPage([aPoll('one', result)]);
   network.socket.receive('connect');
-  await pass();
+  await pass(1);
   expect(connection.offline).toBe(false);
   expect([...network.socket.watched]).toEqual(['one']);
   expect(polls.get('one')).toMatchObject(result);
@@ -31,12 +31,13 @@ test('a lost socket means offline; a reconnect watches again and finds the misse
 
 test('a return from the background catches up without showing the banner', async () => {
   const { watchPoll, polls, connection } = await launchStores({ polls: [aPoll('one')] });
-  const [, onChange] = require('react-native').AppState.addEventListener.mock.lastCall;
+  const listeners = require('react-native').AppState.addEventListener.mock.calls;
+  const onChange = (state: string) => listeners.forEach(([, listener]: any) => listener(state));
   watchPoll('one');
   onChange('background');
   expect(network.socket.watched.size).toBe(0);
 
-  network.routes['GET /polls/:id'] = () => aPoll('one', result);
+  network.routes['GET /feed'] = () => feedPage([aPoll('one', result)]);
   onChange('inactive');
   onChange('active');
   expect(connection.offline).toBe(false);
@@ -47,9 +48,8 @@ test('a return from the background catches up without showing the banner', async
 
 test('a deleted poll stays on screen as removed, and one out of sight leaves', async () => {
   const { polls, feeds } = await launchStores({ polls: [aPoll('deleted'), aPoll('private')] });
-  network.routes['GET /polls/:id'] = ({ params }) =>
-    params[0] === 'deleted' ? aPoll('deleted', { status: 'deleted', optionA: null }) : refusal('not_found');
-  for (const pollId of ['deleted', 'private']) network.socket.receive('poll:removed', { pollId });
+  network.socket.receive('poll:removed', { pollId: 'deleted' });
+  network.socket.receive('poll:gone', { pollId: 'private' });
   await pass();
   expect(feeds.current.ids).toEqual(['deleted']);
   expect(polls.get('deleted').status).toBe('deleted');

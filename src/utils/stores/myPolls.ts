@@ -1,12 +1,23 @@
 import { api } from '../api/client';
+import { onSignOut } from './lifecycle';
 import { PollList } from './PollList';
+import { refresher } from './refresher';
 
-function listOf(status: 'open' | 'closed'): PollList {
-  return new PollList(cursor => api('GET /me/polls', { query: { status, cursor } }));
+function ownPolls(status: 'open' | 'closed'): PollList {
+  return new PollList(cursor => api('GET /me/polls', { query: { status, cursor } }), { topics: ['ownPolls'] });
 }
 
-export const myPolls = { open: listOf('open'), closed: listOf('closed') };
+/** The lists on Profile. */
+export const myPolls = {
+  open: ownPolls('open'),
+  closed: ownPolls('closed'),
+  voted: new PollList(cursor => api('GET /me/votes', { query: { cursor } }), {
+    topics: ['votes', 'friendPolls', 'blocks'],
+  }),
+};
 
 export function reloadMyPolls(): void {
-  for (const list of Object.values(myPolls)) if (list.wasRequested) void list.load();
+  void refresher.changed('ownPolls');
 }
+
+onSignOut(() => Object.values(myPolls).forEach(list => list.reset()));

@@ -1,5 +1,5 @@
 import { makeAutoObservable, observableRef } from 'mobx';
-import { messageOf } from '../api/errors';
+import { hasCode, messageOf } from '../api/errors';
 
 export interface Notice {
   id: number;
@@ -39,7 +39,7 @@ export async function attempt(action: () => Promise<unknown>): Promise<boolean> 
     await action();
     return true;
   } catch (error) {
-    notices.show(messageOf(error), 'error');
+    if (!hasCode(error, 'cancelled')) notices.show(messageOf(error), hasCode(error, 'unconfirmed') ? 'info' : 'error');
     return false;
   }
 }

@@ -17,17 +17,16 @@ export function withCounts(poll: Poll, { votesA, votesB, version }: Counts): Pol
 }
 
 export function asRemoved(poll: Poll): Poll {
-  const content = { question: null, optionA: null, optionB: null, author: null };
+  const content = { question: null, optionA: null, optionB: null, author: null, decision: null };
   return { ...poll, ...content, status: 'deleted', votesA: 0, votesB: 0, winner: null, myVote: null };
 }
 
-/** Answers and events arrive in any order, so nothing that only moves forward may move back. */
-export function merged(known: Poll, arrived: Poll): Poll {
-  if (arrived.status === 'deleted') return arrived;
-  if (known.status === 'deleted') return known;
-  const { status, winner } = STATUSES.indexOf(known.status) > STATUSES.indexOf(arrived.status) ? known : arrived;
-  const mine = { myVote: arrived.myVote ?? known.myVote, isFollowing: arrived.isFollowing || known.isFollowing };
-  return withCounts({ ...arrived, ...mine, status, winner }, known);
+/** For two copies that crossed on their way: `other` adds what only ever moves forward, if it is further on. */
+export function withProgressOf(poll: Poll, other: Poll): Poll {
+  if (poll.status === 'deleted') return poll;
+  if (other.status === 'deleted') return other;
+  const { status, winner } = STATUSES.indexOf(other.status) > STATUSES.indexOf(poll.status) ? other : poll;
+  return withCounts({ ...poll, status, winner }, other);
 }
 
 /**

@@ -1,4 +1,4 @@
-import { launchStores, pass } from '../../../jest/app/launchStores';
+import { launchStores, never, pass } from '../../../jest/app/launchStores';
 
 import fc from 'fast-check';
 import { aPoll } from '../../../jest/app/samples';
@@ -7,17 +7,19 @@ const choice = fc.constantFrom('A', 'B');
 const arrival = fc.record({ by: fc.constantFrom('socket', 'feed', 'receipt'), moment: fc.nat() });
 
 test('whatever the order of arrival, counts never fall and the own vote shows exactly once', async () => {
-  const { polls } = await launchStores();
+  const { polls } = await launchStores({ routes: { 'POST /polls/:id/votes': never } });
+  let runs = 0;
   const property = fc.property(
     fc.array(choice),
     choice,
     fc.array(choice),
     fc.array(arrival),
     (before, mine, after, arrivals) => {
+      const id = `poll${runs++}`;
       const votes = [...before, mine, ...after];
       const stateAt = (version: number) => {
         const votesA = votes.slice(0, version).filter(vote => vote === 'A').length;
-        return aPoll('one', {
+        return aPoll(id, {
           votesA,
           votesB: version - votesA,
           version,
@@ -25,18 +27,19 @@ test('whatever the order of arrival, counts never fall and the own vote shows ex
         });
       };
       const truth = stateAt(votes.length);
-      polls.reset();
-      polls.absorb([stateAt(0)]);
-      polls.beginVote(polls.get('one'), mine, 'feed');
+      polls.absorb([stateAt(0)], polls.moment());
+      // Every answer below was asked for before any of them arrived.
+      const askedAt = polls.moment();
+      void polls.vote(polls.get(id), mine, 'feed');
 
-      let shown = polls.get('one');
+      let shown = polls.get(id);
       expect(shown.votesA + shown.votesB).toBe(1);
       for (const { by, moment } of arrivals) {
         const state = stateAt(moment % (votes.length + 1));
-        if (by === 'socket') polls.setCounts('one', state);
-        if (by === 'feed') polls.absorb([state]);
-        if (by === 'receipt') polls.confirmVote('one', stateAt(before.length + 1));
-        const next = polls.get('one');
+        if (by === 'socket') polls.setCounts(id, state);
+        if (by === 'feed') polls.absorb([state], askedAt);
+        if (by === 'receipt') polls.set(id, { myVote: mine }, stateAt(before.length + 1));
+        const next = polls.get(id);
         expect(next.myVote).toBe(mine);
         for (const side of ['votesA', 'votesB'] as const) {
           expect(next[side]).toBeGreaterThanOrEqual(shown[side]);
@@ -44,8 +47,8 @@ test('whatever the order of arrival, counts never fall and the own vote shows ex
         }
         shown = next;
       }
-      polls.setCounts('one', truth);
-      expect(polls.get('one')).toMatchObject({ votesA: truth.votesA, votesB: truth.votesB });
+      polls.setCounts(id, truth);
+      expect(polls.get(id)).toMatchObject({ votesA: truth.votesA, votesB: truth.votesB });
     },
   );
   fc.assert(property, { seed: 8, numRuns: 300 });
@@ -60,9 +63,10 @@ test('a recount after an account is deleted lowers the count, since it is newer'
 test('a slow answer neither reopens a closed poll nor brings back a removed one', async () => {
   const stale = [aPoll('closed'), aPoll('removed')];
   const { polls } = await launchStores({ polls: stale });
+  const askedAt = polls.moment();
   polls.close('closed', 'tie');
   polls.showRemoved('removed');
-  polls.absorb(stale);
+  polls.absorb(stale, askedAt);
   expect(polls.get('closed')).toMatchObject({ status: 'closed', winner: 'tie' });
   expect(polls.get('removed')).toMatchObject({ status: 'deleted', optionA: null });
 });

@@ -1,4 +1,4 @@
-import { dropped, held, launchStores, never, pass, refusal } from '../../../jest/app/launchStores';
+import { dropped, feedPage, held, launchStores, never, pass, refusal } from '../../../jest/app/launchStores';
 
 import { network } from '../../../jest/app/network';
 import { aMember, aPoll } from '../../../jest/app/samples';
@@ -61,7 +61,7 @@ test('late answers for the previous account reach nobody, and its 401 signs nobo
   session.signOut();
   network.routes['GET /me'] = never;
   session.begin('other-token', aMember({ id: 'other' }));
-  await slow.answer({ daily: null, polls: [aPoll('private')], nextCursor: null });
+  await slow.answer(feedPage([aPoll('private')]));
   await slow.answer(refusal('unauthorized'));
   expect([feeds.current.ids, polls.get('private'), session.me.id]).toEqual([[], undefined, 'other']);
 });
@@ -74,8 +74,9 @@ test("the device's time zone is reported when the server has another", async () 
 test('a profile read before a vote does not give its quota back', async () => {
   const me = aMember();
   const { session } = await launchStores({ me });
+  const refreshed = session.refresh();
   session.countVote({ votesCast: 1, title: 'Cucumber', quickPickVotes: { ...me.quota.quickPickVotes, remaining: 29 } });
-  await session.refresh();
+  await refreshed;
   expect([session.me.votesCast, session.me.quota.quickPickVotes.remaining]).toEqual([1, 29]);
 });
 

@@ -1,15 +1,43 @@
-import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
+import { z } from 'zod';
 import type { Me, ProfileChange } from '../../../domain/wire/accounts';
 import type { VoteReceipt } from '../../../domain/wire/polls';
-import { api, credentials } from '../api/client';
+import { BANNED_MESSAGE } from '../../../domain/wire/safety';
+import { api, client } from '../api/client';
+import { clock } from '../api/clock';
 import { isTransient } from '../api/errors';
 import { uploadPhoto } from '../api/uploadPhoto';
 import { reportError } from '../platform/errorReports';
 import { photos } from '../platform/photos';
 import type { PickedPhoto } from '../platform/photos/types';
 import { sessionVault } from '../platform/sessionVault';
+import { whileMember, type Ending } from './lifecycle';
+import { keepCurrent, OneAtATime, refresher } from './refresher';
+import { tellServerOfSignOut } from './signOuts';
+import { Write } from './Write';
 
 export type SessionStatus = 'starting' | 'signedOut' | 'setup' | 'ready';
+
+const FAREWELLS: Record<Ending, string | null> = {
+  signedOut: null,
+  deleted: 'Your account was deleted.',
+  expired: 'Your sign-in expired. Sign in again to carry on.',
+  banned: BANNED_MESSAGE,
+};
+
+/** If the account is gone, the check gets a 401, which ends the sign-in before the check can answer. */
+const deleting = new Write({
+  kind: 'deleteAccount',
+  input: z.object({}),
+  subject: () => 'me',
+  send: () => api('DELETE /me'),
+  check: {
+    resendOnce: true,
+    read: () => api('GET /me').then(() => null),
+    lostMessage: "Your account wasn't deleted. Try again.",
+  },
+  onDone: (): void => session.end('deleted'),
+});
 
 /** Who is signed in. `startApp` wipes everything else when that changes. */
 class Session {
@@ -17,15 +45,31 @@ class Session {
   me: Me | null = null;
   /** The name that Apple gave, for Profile Setup. */
   suggestedName = '';
-  /** The server ended the last sign-in, and not the user. */
-  expired = false;
+  /** How the last sign-in ended, until the next begins. */
+  ending: Ending | null = null;
   private started = false;
-  private deleting = false;
   private writes = 0;
+  private receipts = 0;
+  private readonly reads = new OneAtATime(() => this.read());
 
   constructor() {
-    makeAutoObservable(this, { me: observableRef }, { autoBind: true });
-    credentials.onRefused = () => this.end(!this.deleting);
+    makeAutoObservable<this, 'reads'>(this, { me: observableRef, reads: false }, { autoBind: true });
+    client.onSignInEnded = ({ message }) =>
+      this.end(message === BANNED_MESSAGE ? 'banned' : deleting.pending('me') ? 'deleted' : 'expired');
+  }
+
+  get expired(): boolean {
+    return this.ending === 'expired';
+  }
+
+  /** What Sign-in says of how the last sign-in ended. */
+  get farewell(): string | null {
+    return this.ending && FAREWELLS[this.ending];
+  }
+
+  /** The account's deletion has been asked for, and its outcome is not known yet. */
+  get isDeleting(): boolean {
+    return deleting.pending('me') !== undefined;
   }
 
   get status(): SessionStatus {
@@ -39,19 +83,17 @@ class Session {
 
   /** With the profile that the device remembers, the app opens without waiting for the network. */
   begin(token: string | null, me: Me | null, suggestedName = ''): void {
-    this.token = credentials.token = me && token;
+    this.token = client.token = me && token;
     this.me = me;
     this.suggestedName = suggestedName;
     this.started = true;
-    this.expired = this.deleting = false;
+    this.ending = null;
+    this.reads.reset();
   }
 
-  /** A failure changes nothing: the copy in hand stays until the next refresh. */
-  async refresh(): Promise<void> {
-    if (!this.token) return;
-    const { writes } = this;
-    const me = await api('GET /me').catch(() => null);
-    if (me && writes === this.writes) runInAction(() => this.adopt(me));
+  /** A failure changes nothing: the copy in hand stays. False if the server could not be heard. */
+  refresh(): Promise<boolean> {
+    return this.reads.run();
   }
 
   async update(change: ProfileChange): Promise<void> {
@@ -72,12 +114,13 @@ class Session {
   /** Takes the profile that a write answered with. Reads that were already under way are older. */
   acceptWrite(me: Me): void {
     this.writes++;
-    this.adopt(me);
+    this.keepVotesOver(me);
   }
 
   countVote({ votesCast, title, quickPickVotes }: VoteReceipt): void {
     const { me } = this;
     if (!me) return;
+    this.receipts++;
     const held = me.quota.quickPickVotes;
     const isLatest = votesCast >= me.votesCast;
     const isLower = (quickPickVotes?.remaining ?? Infinity) < (held.remaining ?? 0);
@@ -85,32 +128,39 @@ class Session {
     this.me = isLatest ? { ...me, votesCast, title, quota } : { ...me, quota };
   }
 
-  /** Works offline too: the device forgets the sign-in whether or not the server hears of it. */
+  /** Works offline too: the device forgets the sign-in at once, and tells the server when it can. */
   signOut(): void {
-    api('POST /auth/sign-out').catch(() => {});
-    this.end(false);
+    if (this.token) void tellServerOfSignOut(this.token);
+    this.end('signedOut');
   }
 
+  /** Rejects as `Write.run` does. `farewell` tells of success, since that may be found out only later. */
   async deleteAccount(): Promise<void> {
-    this.deleting = true;
-    try {
-      await api('DELETE /me');
-      this.end(false);
-    } catch (error) {
-      // With no verdict the account may be gone, and a 401 that follows must still wipe the device.
-      runInAction(() => (this.deleting = isTransient(error)));
-      throw error;
-    }
+    await deleting.run({});
   }
 
-  private end(expired: boolean): void {
+  end(ending: Ending): void {
     this.begin(null, null);
-    this.expired = expired;
+    this.ending = ending;
     sessionVault.clear().catch(reportError);
   }
 
-  /** A profile read before the latest vote must not give that vote's quota back. */
-  private adopt(me: Me): void {
+  /** A profile replaces all that was known when it was asked for, even with fewer votes, as after a restored backup. */
+  private async read(): Promise<boolean> {
+    if (!this.token) return true;
+    const { writes, receipts } = this;
+    try {
+      const me = await api('GET /me');
+      if (writes !== this.writes) return await this.read();
+      runInAction(() => (receipts === this.receipts ? (this.me = me) : this.keepVotesOver(me)));
+      return true;
+    } catch (error) {
+      return !isTransient(error);
+    }
+  }
+
+  /** A profile that crossed with a vote's receipt must not give that vote's quota back. */
+  private keepVotesOver(me: Me): void {
     const held = this.me;
     if (!held || me.votesCast >= held.votesCast) {
       this.me = me;
@@ -121,4 +171,18 @@ class Session {
   }
 }
 
-export const session = new Session();
+export const session: Session = new Session();
+
+/** Allowances and subscriptions end at times that the profile names, and no event marks them. */
+function passedDeadlines(): string {
+  const { me } = session;
+  const deadlines = me ? [me.proExpiresAt, ...Object.values(me.quota).map(quota => quota.resetsAt)] : [];
+  return deadlines.filter(time => time && clock.hasPassed(time)).join();
+}
+
+whileMember(() =>
+  reaction(passedDeadlines, async passed => {
+    if (passed) await refresher.changed('profile');
+  }),
+);
+keepCurrent({ topics: ['profile'], readAgain: session.refresh });

@@ -1,38 +1,97 @@
-import { reaction } from 'mobx';
+import { reaction, runInAction } from 'mobx';
 import { Linking } from 'react-native';
-import type { PushData } from '../../../domain/pushes';
+import { z } from 'zod';
+import { me as meSchema } from '../../../domain/wire/accounts';
+import { apiAs } from '../api/client';
+import { clock } from '../api/clock';
 import { destinationOfLink, destinationOfPush } from '../links/destination';
 import { connectivity } from '../platform/connectivity';
 import { errorReports, reportError } from '../platform/errorReports';
+import { photos } from '../platform/photos';
 import { push } from '../platform/push';
 import { serverPhotos } from '../platform/serverPhotos';
+import { sessionVault } from '../platform/sessionVault';
+import { deviceTimeZone } from '../platform/timeZone';
 import { appConfig } from './appConfig';
 import { connection } from './connection';
 import { destinations } from './destinations';
-import { keepDeviceCopy, restoreDeviceCopy, wipeDeviceCopy } from './deviceCopy';
-import { draft } from './draft';
-import { earnedTitle } from './earnedTitle';
-import { feeds } from './feeds';
+import { keepOnDevice, keepSaving, readDeviceCopy, readSaved, wipeDeviceCopy } from './deviceCopy';
+import { draft, type SavedDraft } from './draft';
 import { friends } from './friends';
-import { startMemberServices } from './memberServices';
-import { myPolls } from './myPolls';
-import { polls } from './polls';
+import { lifecycle, onSignIn, onSignOut, whileMember, type Ending, type Stop } from './lifecycle';
 import { pushes } from './pushes';
 import { quickPick } from './quickPick';
+import { keepCurrent, refresher } from './refresher';
 import { session } from './session';
+import { resumeSignOuts } from './signOuts';
 import { subscription } from './subscription';
+// Each store registers with the lifecycle as it loads. Metro would put that off until a screen first used it.
+import './earnedTitle';
+import './feeds';
+import './live';
+import './myPolls';
+import './polls';
+import './safety';
 
-const stopAll = (stops: (() => void)[]): void => stops.splice(0).forEach(stop => stop());
+keepOnDevice({
+  key: 'draft',
+  schema: z.custom<SavedDraft>(value => typeof value === 'object'),
+  lasts: 'untilSignOut',
+  value: () => draft.saved,
+  restore: draft.restore,
+});
+onSignIn(draft.handTo);
+onSignOut(ending => ending !== 'expired' && draft.clear());
+onSignOut(() => friends.reset());
+onSignOut(quickPick.reset);
+onSignOut(subscription.reset);
+onSignOut(pushes.reset);
+whileMember(subscription.start);
+whileMember(() => push.onTokenRefresh(pushes.register));
+keepCurrent({ topics: [], readAgain: async () => quickPick.lookAgain() });
 
-function forgetAccount(): void {
-  for (const store of [polls, feeds, myPolls.open, myPolls.closed, quickPick, friends, subscription, pushes]) {
-    store.reset();
-  }
-  earnedTitle.dismiss();
+/** Tells the server about this device. Each step does nothing once it has worked. */
+keepCurrent({
+  topics: [],
+  async readAgain() {
+    const timeZone = deviceTimeZone();
+    if (timeZone !== session.me?.timeZone) session.update({ timeZone }).catch(() => {});
+    await Promise.all([pushes.register(), pushes.checkPermission(), appConfig.load()]);
+  },
+});
+
+const account = {
+  key: 'account',
+  schema: z.object({
+    me: meSchema,
+    /** Apple gives it only once, and the app may close before setup is finished. */
+    suggestedName: z.string(),
+    clockOffset: z.number(),
+  }),
+};
+
+keepOnDevice({
+  ...account,
+  value: () => session.me && { me: session.me, suggestedName: session.suggestedName, clockOffset: clock.offset },
+  restore: ({ clockOffset }) => (clock.offset = clockOffset),
+});
+
+/** Opens the app from what the device remembers, before the network has answered. */
+async function restoreSignIn(): Promise<void> {
+  const [signedIn, saved, restore] = await Promise.all([sessionVault.read(), readSaved(account), readDeviceCopy()]);
+  const own = saved?.me.id === signedIn?.userId ? saved : null;
+  const me = own?.me ?? (signedIn && (await apiAs(signedIn.sessionToken, 'GET /me').catch(() => null)));
+  runInAction(() => {
+    restore(own !== null);
+    session.begin(signedIn?.sessionToken ?? null, me, own?.suggestedName);
+  });
+}
+
+function forgetAccount(ending: Ending): void {
+  const keepUnsent = ending === 'expired';
+  for (const empty of lifecycle.signOuts) empty(ending);
   serverPhotos.forget();
-  connection.setServerLost(false);
-  if (!session.expired) draft.clear();
-  wipeDeviceCopy(session.expired).catch(reportError);
+  Promise.all([wipeDeviceCopy({ keepUnsent }), keepUnsent || photos.discardAll()]).catch(reportError);
 }
 
 function openLink(url: string | null | undefined): void {
@@ -40,42 +99,62 @@ function openLink(url: string | null | undefined): void {
   if (destination) destinations.open(destination);
 }
 
-function onPushArrived({ type }: PushData): void {
-  if (session.status === 'ready') void (type === 'request' ? friends.reload() : feeds.current.load());
-}
+const stopAll = (stops: Stop[]): void => stops.splice(0).forEach(stop => stop());
 
-/** Connects the stores to the device and to each other. Returns a function that undoes it. */
-export function startApp(): () => void {
-  const accountStops: (() => void)[] = [];
-  const memberStops: (() => void)[] = [];
+/** Whose data the stores hold. Like them, it outlives `App`. */
+let heldFor: string | null = null;
+
+function connect(): Stop {
+  const saving: Stop[] = [];
+  const services: Stop[] = [];
   const links = Linking.addEventListener('url', ({ url }) => openLink(url));
   const stops = [
     () => links.remove(),
     connectivity.watch(connection.setHasNetwork),
-    push.listen({ onTap: data => destinations.open(destinationOfPush(data)), onArrive: onPushArrived }),
+    push.listen({
+      onTap: data => destinations.open(destinationOfPush(data)),
+      // The socket has usually said so first, but it may be down.
+      onArrive: ({ type }) =>
+        void refresher.changed('activity', 'profile', type === 'request' ? 'friends' : 'friendPolls'),
+    }),
     reaction(
-      () => session.me?.id ?? null,
-      userId => {
-        stopAll(accountStops);
-        errorReports.setUser(userId);
-        if (!userId) return forgetAccount();
-        draft.handTo(userId);
-        accountStops.push(...keepDeviceCopy());
+      () => ({ userId: session.me?.id ?? null, memberToken: session.status === 'ready' ? session.token : null }),
+      ({ userId, memberToken }) => {
+        [services, saving].forEach(stopAll);
+        if (userId !== heldFor) {
+          if (heldFor) forgetAccount(session.ending ?? 'signedOut');
+          heldFor = userId;
+          errorReports.setUser(userId);
+          if (userId) for (const begin of lifecycle.signIns) begin(userId);
+        }
+        saving.push(...keepSaving(userId !== null));
+        if (memberToken) services.push(...lifecycle.memberServices.flatMap(start => start()));
       },
-    ),
-    reaction(
-      () => (session.status === 'ready' ? session.token : null),
-      token => {
-        stopAll(memberStops);
-        if (token) memberStops.push(...startMemberServices(token));
-      },
+      { fireImmediately: true, equals: (a, b) => a.userId === b.userId && a.memberToken === b.memberToken },
     ),
   ];
-  Linking.getInitialURL().then(openLink, reportError);
   void appConfig.load();
-  restoreDeviceCopy().catch(error => {
-    reportError(error);
-    session.begin(null, null);
-  });
-  return () => [memberStops, accountStops, stops].forEach(stopAll);
+  resumeSignOuts().catch(reportError);
+  if (!session.token) {
+    restoreSignIn().catch(error => {
+      reportError(error);
+      session.begin(null, null);
+    });
+  }
+  return () => [services, saving, stops].forEach(stopAll);
+}
+
+let mounts = 0;
+let disconnect: Stop | undefined;
+
+/**
+ * Connects the stores to the device and the server, and returns what undoes it. When Android recreates the activity,
+ * `App` mounts again over the same stores, before or after the old one has unmounted.
+ */
+export function startApp(): Stop {
+  if (mounts++ === 0) disconnect = connect();
+  Linking.getInitialURL().then(openLink, reportError);
+  return () => {
+    if (--mounts === 0) disconnect?.();
+  };
 }

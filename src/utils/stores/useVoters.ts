@@ -4,10 +4,10 @@ import { useCallback, useMemo } from 'react';
 import type { Voter } from '../../../domain/wire/polls';
 import { api } from '../api/client';
 import { hasCode } from '../api/errors';
-import { connection } from './connection';
 import { PagedList } from './PagedList';
 import { polls } from './polls';
 import { session } from './session';
+import { useCurrent } from './useCurrent';
 
 const RELOAD_AT_MOST_EVERY_MS = 1000;
 
@@ -23,19 +23,19 @@ function votersOf(id: string): PagedList<Voter> {
       }
     },
     voter => voter.id,
+    { topics: ['blocks'] },
   );
 }
 
 /** Who voted on the user's own poll. It keeps up with the live count while its screen has the focus. */
 export function useVoters(pollId: string): PagedList<Voter> {
   const voters = useMemo(() => votersOf(pollId), [pollId]);
+  useCurrent(voters);
   useFocusEffect(
-    useCallback(() => {
-      void voters.load();
-      return reaction(() => `${polls.confirmed(pollId)?.version} ${connection.offline}`, voters.load, {
-        delay: RELOAD_AT_MOST_EVERY_MS,
-      });
-    }, [voters, pollId]),
+    useCallback(
+      () => reaction(() => polls.confirmed(pollId)?.version, voters.readAgain, { delay: RELOAD_AT_MOST_EVERY_MS }),
+      [voters, pollId],
+    ),
   );
   return voters;
 }

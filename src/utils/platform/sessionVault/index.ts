@@ -4,6 +4,9 @@ import { installFlags } from '../storage/installFlags';
 import type { SessionVault } from './types';
 
 const service = 'app.quickpoll.session';
+const SIGN_OUTS = { service: 'app.quickpoll.signOuts' };
+// A push can start the app while the phone is locked.
+const accessible = ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY;
 
 export const sessionVault: SessionVault = {
   async read() {
@@ -23,13 +26,21 @@ export const sessionVault: SessionVault = {
   },
 
   async save({ userId, sessionToken }) {
-    // A push can start the app while the phone is locked.
-    const accessible = ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY;
     await setGenericPassword(userId, sessionToken, { service, accessible });
     await installFlags.set('hasSignedIn');
   },
 
   async clear() {
     await resetGenericPassword({ service });
+  },
+
+  async readSignOuts() {
+    const stored = await getGenericPassword(SIGN_OUTS);
+    return stored ? stored.password.split(' ') : [];
+  },
+
+  async saveSignOuts(tokens) {
+    if (tokens.length === 0) await resetGenericPassword(SIGN_OUTS);
+    else await setGenericPassword('tokens', tokens.join(' '), { ...SIGN_OUTS, accessible });
   },
 };

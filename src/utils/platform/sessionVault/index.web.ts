@@ -2,6 +2,7 @@ import { browserStorage } from '../storage/browserStorage';
 import type { Session, SessionVault } from './types';
 
 const KEY = 'quickpoll.session';
+const SIGN_OUTS = 'quickpoll.signOuts';
 
 // Tabs that share a sign-in also share the cache, so none may carry on as the previous account.
 window.addEventListener('storage', event => {
@@ -18,4 +19,9 @@ export const sessionVault: SessionVault = {
   },
   save: async ({ userId, sessionToken }) => browserStorage().setItem(KEY, JSON.stringify({ userId, sessionToken })),
   clear: async () => browserStorage().removeItem(KEY),
+  readSignOuts: async () => browserStorage().getItem(SIGN_OUTS)?.split(' ') ?? [],
+  async saveSignOuts(tokens) {
+    if (tokens.length === 0) browserStorage().removeItem(SIGN_OUTS);
+    else browserStorage().setItem(SIGN_OUTS, tokens.join(' '));
+  },
 };

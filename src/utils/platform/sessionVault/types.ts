@@ -8,4 +8,7 @@ export interface SessionVault {
   read(): Promise<Session | null>;
   save(session: Session): Promise<void>;
   clear(): Promise<void>;
+  /** The tokens of sign-ins that this device has left, until the server has heard of it. */
+  readSignOuts(): Promise<string[]>;
+  saveSignOuts(tokens: string[]): Promise<void>;
 }
