@@ -1,5 +1,5 @@
 import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { observer } from 'mobx-react';
 import { useCallback, useMemo, useRef, type ReactElement } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
@@ -12,7 +12,7 @@ import { PollSkeleton } from '../poll/PollSkeleton';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
 import { ListFooter } from '../ui/ListFooter';
-import { ListCell } from './ListCell';
+import { RecycledList } from '../ui/RecycledList';
 import { NewPollsPill } from './NewPollsPill';
 import { useWatchesOnScreen } from './useWatchesOnScreen';
 
@@ -70,13 +70,12 @@ export const PollList = observer(function PollList({ list, header, pinnedId, emp
 
   return (
     <View style={styles.fill}>
-      <FlashList
+      <RecycledList
         ref={scroller}
         testID="poll-list"
         data={data}
         keyExtractor={id => id}
         renderItem={renderCard}
-        CellRendererComponent={ListCell}
         viewabilityConfig={IN_VIEW}
         onViewableItemsChanged={setRowsInView}
         onScroll={() => (isJumping.current = false)}

@@ -1,6 +1,7 @@
 import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
 import { z } from 'zod';
-import type { Me, ProfileChange } from '../../../domain/wire/accounts';
+import type { QuotaKind } from '../../../domain/plans';
+import type { Me, ProfileChange, Quota } from '../../../domain/wire/accounts';
 import type { VoteReceipt } from '../../../domain/wire/polls';
 import { BANNED_MESSAGE } from '../../../domain/wire/safety';
 import { api, client } from '../api/client';
@@ -172,6 +173,10 @@ class Session {
 }
 
 export const session: Session = new Session();
+
+export function quotaOf(kind: QuotaKind): Quota | null {
+  return session.me?.quota[kind] ?? null;
+}
 
 /** Allowances and subscriptions end at times that the profile names, and no event marks them. */
 function passedDeadlines(): string {

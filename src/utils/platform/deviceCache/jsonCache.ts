@@ -1,4 +1,11 @@
-import type { DeviceCache } from './types';
+export interface DeviceCache {
+  /** Null when the key is missing or unreadable. */
+  get(key: string): Promise<unknown>;
+  /** False when the device has no room for it. */
+  set(key: string, value: unknown): Promise<boolean>;
+  remove(key: string): Promise<void>;
+  wipe(): Promise<void>;
+}
 
 interface TextStorage {
   getItem(key: string): Promise<string | null>;

@@ -1,9 +1,9 @@
-import { setOnline, settle, startPhone } from '../../../../jest/phone';
+import { setOnline, settle, startPhone } from '../../../jest/phone';
 
 test('follows the network until stopped, and never probes an outside address', async () => {
   startPhone();
   const fetch = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('No request is expected.'));
-  const { connectivity } = require('.') as typeof import('.');
+  const { connectivity } = require('./connectivity') as typeof import('./connectivity');
   const listener = jest.fn();
 
   const stop = connectivity.watch(listener);

@@ -1,7 +1,5 @@
-import type { Connectivity } from './types';
-
-export const connectivity: Connectivity = {
-  watch(listener) {
+export const connectivity = {
+  watch(listener: (isOnline: boolean) => void): () => void {
     const tell = (): void => listener(navigator.onLine);
     const watching = new AbortController();
     window.addEventListener('online', tell, { signal: watching.signal });
