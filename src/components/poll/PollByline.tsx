@@ -31,6 +31,7 @@ export function Byline({
 }: Look & { asker: Asker; children: ReactNode }): ReactElement {
   const { author, category, isDaily, isMine } = asker;
   const name = isDaily ? 'Daily Poll' : (author?.displayName ?? 'Anonymous');
+  const title = isMine ? undefined : author?.title;
   const details = [!compact && category, isMine && 'Yours'].filter(Boolean).join(' · ');
   return (
     <View style={styles.byline}>
@@ -41,10 +42,10 @@ export function Byline({
             {name}
           </Text>
           <View style={styles.line}>
-            {author && !isMine && <TitleTag title={author.title} />}
+            {title && <TitleTag title={title} />}
             {!!details && (
               <Text variant="caption" color={onBrine ? 'onBrineMuted' : 'muted'}>
-                {details}
+                {title ? `· ${details}` : details}
               </Text>
             )}
           </View>

@@ -5,11 +5,11 @@ import type { Choice } from '../../../domain/poll';
 import type { Poll } from '../../../domain/wire/polls';
 import { polls } from '../../utils/stores/polls';
 import { castVote } from '../../utils/stores/vote';
-import { COLUMN, space } from '../../utils/theme';
+import { COLUMN, space, useLargeText } from '../../utils/theme';
 import { OptionKey, type OptionsLook } from './OptionKey';
-import { canVoteOn, speakOption, viewOption, type OptionView } from './optionView';
+import { canVoteOn, speakOption, viewOption, wordsOf, type OptionView } from './optionView';
 import { OrCoin } from './OrCoin';
-import { layOutPhotos, shapeOf } from './photoLayout';
+import { isStackOfPhotos, layOutPhotos, shapeOf } from './photoLayout';
 
 /** What the page, the card and a key's edges take from the window's width. */
 const MARGINS = 70;
@@ -31,7 +31,12 @@ interface PairProps {
 export function OptionPair({ a, b, look, canVote, onPress }: PairProps): ReactElement {
   const { width, height } = useWindowDimensions();
   const room = { width: Math.min(width, COLUMN) - MARGINS, height: Math.max(height * PHOTOS_SHARE, 300) };
-  const layout = look === 'compact' ? NO_PHOTOS : layOutPhotos(shapeOf(a.option), shapeOf(b.option), room, STRIP);
+  // Half a card is too narrow for a caption in large text.
+  const mustStack = useLargeText() && [a, b].some(({ option }) => wordsOf(option));
+  const layout =
+    look === 'compact'
+      ? NO_PHOTOS
+      : layOutPhotos(shapeOf(a.option), shapeOf(b.option), room, { lostByStacking: STRIP, mustStack });
   const draw = (view: OptionView): ReactElement => (
     <OptionKey
       view={view}
@@ -45,7 +50,7 @@ export function OptionPair({ a, b, look, canVote, onPress }: PairProps): ReactEl
   return (
     <View style={[layout.isSideBySide && styles.row, look === 'compact' && styles.close]}>
       {draw(a)}
-      {look !== 'compact' && <OrCoin />}
+      {look !== 'compact' && <OrCoin aside={isStackOfPhotos(layout)} />}
       {draw(b)}
     </View>
   );

@@ -4,12 +4,12 @@ import { layOutPhotos } from './photoLayout';
 const ROOM = { width: 320, height: 460 };
 
 test('tall photos stand side by side, and wide ones stack', () => {
-  expect(layOutPhotos(0.75, 0.75, ROOM, 60)).toEqual({
+  expect(layOutPhotos(0.75, 0.75, ROOM, { lostByStacking: 60 })).toEqual({
     isSideBySide: true,
     A: { width: 160, height: 160 / 0.75 },
     B: { width: 160, height: 160 / 0.75 },
   });
-  expect(layOutPhotos(2, 2, ROOM, 60)).toEqual({
+  expect(layOutPhotos(2, 2, ROOM, { lostByStacking: 60 })).toEqual({
     isSideBySide: false,
     A: { width: 320, height: 160 },
     B: { width: 320, height: 160 },
@@ -21,7 +21,7 @@ test('frames of any shapes fit the room, and are as large as it allows', () => {
   const room = fc.record({ width: fc.integer({ min: 200, max: 480 }), height: fc.integer({ min: 100, max: 700 }) });
   fc.assert(
     fc.property(shape, shape, room, (a, b, { width, height }) => {
-      const { isSideBySide, A, B } = layOutPhotos(a, b, { width, height }, 60);
+      const { isSideBySide, A, B } = layOutPhotos(a, b, { width, height }, { lostByStacking: 60 });
       if (isSideBySide) {
         expect(A!.width + B!.width).toBeCloseTo(width);
         expect(A!.height).toBeCloseTo(Math.min(height, Math.max(A!.width / a, B!.width / b)));

@@ -49,11 +49,19 @@ function inColumn(a: number, b: number, { width, height }: Size): [Size, Size] {
   ];
 }
 
-/**
- * Frames for two options, from their shapes alone, so that nothing moves when the photos arrive.
- * `room` is for a row of photos. A column takes `lostByStacking` of its height for the second option's words.
- */
-export function layOutPhotos(a: number | null, b: number | null, room: Size, lostByStacking: number): PhotoLayout {
+interface Stacking {
+  /** The height that a column needs for the second option's words. */
+  lostByStacking: number;
+  mustStack?: boolean;
+}
+
+/** Frames for two options, from their shapes alone, so that nothing moves when the photos arrive. */
+export function layOutPhotos(
+  a: number | null,
+  b: number | null,
+  room: Size,
+  { lostByStacking, mustStack }: Stacking,
+): PhotoLayout {
   const column = { width: room.width, height: Math.max(0, room.height - lostByStacking) };
   if (a === null || b === null) {
     const alone = (shape: number | null): Size | null =>
@@ -62,7 +70,11 @@ export function layOutPhotos(a: number | null, b: number | null, room: Size, los
   }
   const smallerOf = ([frameA, frameB]: [Size, Size]): number => Math.min(areaIn(frameA, a), areaIn(frameB, b));
   const [row, stack] = [inRow(a, b, room), inColumn(a, b, column)];
-  const isSideBySide = smallerOf(stack) <= smallerOf(row) * WORTH_STACKING;
+  const isSideBySide = !mustStack && smallerOf(stack) <= smallerOf(row) * WORTH_STACKING;
   const [A, B] = isSideBySide ? row : stack;
   return { isSideBySide, A, B };
+}
+
+export function isStackOfPhotos({ isSideBySide, A, B }: PhotoLayout): boolean {
+  return !isSideBySide && (A !== null || B !== null);
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { polls } from '../../utils/stores/polls';
 import { EDGE, LIP, space, useLargeText } from '../../utils/theme';
 import { OrCoin } from '../poll/OrCoin';
-import type { Size } from '../poll/photoLayout';
+import { isStackOfPhotos, type Size } from '../poll/photoLayout';
 import { PollByline } from '../poll/PollByline';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -26,7 +26,12 @@ export const CardFace = observer(function CardFace({ pollId, size }: { pollId: s
   const { fontSize, height: questionHeight } = fitQuestion(poll.question, { width, height: size.height });
   const headHeight = (isLow ? BYLINE.compact : BYLINE.full) + (poll.question ? gap + questionHeight : 0);
   const height = size.height - 3 * gap - EDGE - LIP - headHeight;
-  const layout = layOutCard(poll.optionA, poll.optionB, { width, height: isLargeText ? 1.2 * width : height });
+  const layout = layOutCard(
+    poll.optionA,
+    poll.optionB,
+    { width, height: isLargeText ? 1.6 * width : height },
+    isLargeText,
+  );
 
   return (
     <Card style={[styles.card, { padding: gap, gap }, !isLargeText && { height: size.height }]}>
@@ -44,7 +49,7 @@ export const CardFace = observer(function CardFace({ pollId, size }: { pollId: s
         )}
         <View style={[styles.pair, layout.isSideBySide && styles.row, !(layout.A && layout.B) && styles.fill]}>
           <CardOption choice="A" option={poll.optionA} layout={layout} />
-          <OrCoin />
+          <OrCoin aside={isStackOfPhotos(layout)} />
           <CardOption choice="B" option={poll.optionB} layout={layout} />
         </View>
       </View>

@@ -61,7 +61,7 @@ export interface CardLayout extends PhotoLayout {
 }
 
 /** Fits both options into the room that the card has for them, so that the card never has to scroll. */
-export function layOutCard(a: Option, b: Option, room: Size): CardLayout {
+export function layOutCard(a: Option, b: Option, room: Size, isLargeText: boolean): CardLayout {
   const texts = [a, b].flatMap(option => (option.kind === 'text' ? option.text : []));
   const textHeight = texts.length === 2 ? (room.height - GAP) / 2 : Math.max(56, room.height * TEXT_SHARE);
   const textBox = { width: room.width - TEXT_INSET.width, height: textHeight - TEXT_INSET.height };
@@ -69,7 +69,10 @@ export function layOutCard(a: Option, b: Option, room: Size): CardLayout {
   const underPhoto = (hasCaptions ? CAPTION_BAR : 0) + EDGES;
   const photoRoom = { width: room.width - GAP, height: Math.max(0, room.height - underPhoto) };
   const lostByStacking = GAP + (texts.length > 0 ? textHeight : underPhoto);
-  const photos = layOutPhotos(shapeOf(a), shapeOf(b), photoRoom, lostByStacking);
+  const photos = layOutPhotos(shapeOf(a), shapeOf(b), photoRoom, {
+    lostByStacking,
+    mustStack: isLargeText && hasCaptions,
+  });
   const spare = photos.isSideBySide ? photoRoom.height - (photos.A?.height ?? 0) : 0;
   return {
     ...photos,
