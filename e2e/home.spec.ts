@@ -149,7 +149,7 @@ test('Follow result is offered after a vote, and brings the push', async ({ open
   const app = await openApp(ben);
   await app.option('B', poll).tap();
   await app.button('Follow result').tap();
-  await expect(app.button('Following')).toBeVisible();
+  await expect(app.button('Unfollow')).toBeVisible();
   await expect.poll(async () => (await ben.read(poll)).isFollowing).toBe(true);
   await server.advance(3600);
   expect(await server.pushes()).toContainEqual(

@@ -5,7 +5,7 @@ test.use({ isMobile: false, hasTouch: false, launchOptions: { ...LAUNCH, ignoreD
 
 test('a mouse reaches the last category', async ({ openApp, people }) => {
   const { page } = await openApp(await people.add('Ada'));
-  const row = page.getByRole('group', { name: 'Show a category first' });
+  const row = page.getByRole('group', { name: 'a category first' });
   const last = row.getByRole('checkbox', { name: 'Other' });
   await expect(row).toBeVisible();
   await expect(last).not.toBeInViewport();

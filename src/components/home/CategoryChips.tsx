@@ -1,22 +1,26 @@
+import Timer from 'lucide-react-native/icons/timer';
 import { observer } from 'mobx-react';
-import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { CATEGORIES } from '../../../domain/poll';
 import { feeds } from '../../utils/stores/feeds';
-import { space } from '../../utils/theme';
+import { EDGE, makeStyles, space } from '../../utils/theme';
 import { CATEGORY_ICONS } from '../poll/icons';
 import { Chip } from '../ui/Chip';
 
 export const CategoryChips = observer(function CategoryChips() {
+  const styles = useStyles();
   return (
     <ScrollView
       horizontal
       role="group"
-      aria-label="Show a category first"
+      aria-label="Show only open polls, or a category first"
       // A mouse cannot swipe the row, so it needs the bar.
       showsHorizontalScrollIndicator={Platform.OS === 'web'}
       style={styles.scroller}
       contentContainerStyle={styles.row}
     >
+      <Chip role="checkbox" label="Open" icon={Timer} selected={feeds.openOnly} onPress={feeds.toggleOpenOnly} />
+      <View style={styles.divider} />
       {CATEGORIES.map(category => (
         <Chip
           key={category}
@@ -31,7 +35,8 @@ export const CategoryChips = observer(function CategoryChips() {
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(colors => ({
+  divider: { width: EDGE, marginVertical: space.sm, backgroundColor: colors.line },
   scroller: { flexGrow: 0, flexShrink: 0 },
   row: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: 10 },
-});
+}));

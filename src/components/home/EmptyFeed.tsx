@@ -3,11 +3,19 @@ import Plus from 'lucide-react-native/icons/plus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import type { Audience } from '../../../domain/poll';
+import { feeds } from '../../utils/stores/feeds';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
-export function EmptyFeed({ scope }: { scope: Audience }): ReactElement {
+export function EmptyFeed({ scope, openOnly }: { scope: Audience; openOnly: boolean }): ReactElement {
   const navigation = useNavigation();
+  if (openOnly) {
+    return (
+      <EmptyState title="No open polls" message="Nothing here needs a vote right now." mood="sleepy">
+        <Button label="Show all polls" variant="secondary" onPress={feeds.toggleOpenOnly} />
+      </EmptyState>
+    );
+  }
   if (scope === 'friends') {
     return (
       <EmptyState title="No friend polls yet" message="Pickles are better with friends." mood="sleepy">

@@ -2,7 +2,7 @@ import { launchApp, press, wait } from '../../../jest/app/launchApp';
 
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { network } from '../../../jest/app/network';
+import { feedPage, network } from '../../../jest/app/network';
 import { aPoll, inMinutes } from '../../../jest/app/samples';
 import { phone, setOnline } from '../../../jest/phone';
 import * as words from '../ui/Text';
@@ -92,7 +92,7 @@ test('scrolling 2,000 polls keeps mounted cards and watches bounded', async () =
 
 test('pulling to refresh watches the polls that take over the rows in view', async () => {
   await launchApp({ polls: [aPoll('old')] });
-  network.routes['GET /feed'] = () => ({ daily: null, polls: [aPoll('new')], nextCursor: null });
+  network.routes['GET /feed'] = () => feedPage([aPoll('new')]);
   await act(() => screen.getByTestId('poll-list').props.refreshControl.props.onRefresh());
   await wait();
   expect([...network.socket.watched]).toEqual(['new']);

@@ -14,7 +14,7 @@ import { FirstVoteNotice } from './FirstVoteNotice';
 import { PollList } from './PollList';
 
 export const HomeScreen = observer(function HomeScreen() {
-  const { scope, category, current, dailyId } = feeds;
+  const { scope, openOnly, current, dailyId } = feeds;
   const hasRoomForMascot = !useLargeText();
   const heading = (
     <>
@@ -33,11 +33,11 @@ export const HomeScreen = observer(function HomeScreen() {
       <CategoryChips />
       {/* Another feed or order starts from its top. */}
       <PollList
-        key={`${scope} ${category}`}
+        key={feeds.key}
         list={current}
         pinnedId={dailyId}
         header={<FirstVoteNotice />}
-        empty={<EmptyFeed scope={scope} />}
+        empty={<EmptyFeed scope={scope} openOnly={openOnly} />}
       />
     </Screen>
   );

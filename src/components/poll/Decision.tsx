@@ -1,10 +1,23 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import type { ReactElement } from 'react';
+import Check from 'lucide-react-native/icons/check';
+import CircleOff from 'lucide-react-native/icons/circle-off';
+import Coins from 'lucide-react-native/icons/coins';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
+import { DECISIONS, type Choice, type Decision } from '../../../domain/poll';
 import type { Poll } from '../../../domain/wire/polls';
-import { space } from '../../utils/theme';
+import { polls } from '../../utils/stores/polls';
+import { radius, space, useColors } from '../../utils/theme';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { ChoiceMark } from '../ui/ChoiceMark';
+import { CrinkleCoin } from '../ui/CrinkleCoin';
 import { Icon } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
+import { useAnnouncement } from '../ui/useAnnouncement';
 import { nameOf } from './optionView';
 
 /** "Ada went with Tacos". A public poll's names nobody. */
@@ -28,7 +41,145 @@ export function DecisionLine({ poll }: { poll: Poll }): ReactElement | null {
   );
 }
 
+/** The same on Poll Detail. */
+export function DecisionBanner({ poll, children }: { poll: Poll; children?: ReactNode }): ReactElement | null {
+  const { accentSoft } = useColors();
+  const sentence = sentenceOf(poll);
+  if (!sentence) return null;
+  return (
+    <View style={[styles.banner, { backgroundColor: accentSoft }]}>
+      <Icon icon={BadgeCheck} color="accent" size={24} />
+      <Text variant="button" style={styles.sentence}>
+        {sentence}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+/** Where the author says what they went with, corrects it, or lets a coin break a tie. */
+export function OwnDecision({ poll }: { poll: Poll }): ReactElement {
+  const [isChoosing, setIsChoosing] = useState(false);
+  const [toss, setToss] = useState<Toss | null>(null);
+
+  function close(): void {
+    setIsChoosing(false);
+    setToss(null);
+  }
+
+  function decide(decision: Decision): void {
+    close();
+    if (decision !== poll.decision) void polls.decide(poll.id, decision);
+  }
+
+  const tossCoin = (): void => setToss({ side: Math.random() < 0.5 ? 'A' : 'B', turn: (toss?.turn ?? 0) + 1 });
+  const choose = (): void => setIsChoosing(true);
+
+  return (
+    <View style={styles.offers}>
+      <DecisionBanner poll={poll}>
+        <Button label="Change what you went with" title="Change" variant="secondary" small onPress={choose} />
+      </DecisionBanner>
+      {!poll.decision && poll.winner === 'tie' && <Button label="Toss a coin" icon={Coins} onPress={tossCoin} />}
+      {!poll.decision && (
+        <Button label="Say what you went with" icon={BadgeCheck} variant="secondary" onPress={choose} />
+      )}
+      <Sheet
+        visible={isChoosing || toss !== null}
+        title={toss ? 'The coin says' : 'What did you go with?'}
+        onClose={close}
+      >
+        {toss ? (
+          <>
+            <CoinFace key={toss.turn} side={toss.side} name={nameOf(poll, toss.side)} />
+            <Button label="Go with it" onPress={() => decide(toss.side)} />
+            <Button label="Toss again" variant="secondary" onPress={tossCoin} />
+          </>
+        ) : (
+          <Choices poll={poll} onChoose={decide} />
+        )}
+      </Sheet>
+    </View>
+  );
+}
+
+function Choices({ poll, onChoose }: { poll: Poll; onChoose: (decision: Decision) => void }): ReactElement {
+  return (
+    <>
+      <Card flush>
+        {DECISIONS.map(decision => (
+          <ListRow
+            key={decision}
+            title={decision === 'neither' ? 'Neither' : nameOf(poll, decision)}
+            subtitle={decision === poll.decision ? 'What you said' : undefined}
+            leading={
+              decision === 'neither' ? (
+                <Icon icon={CircleOff} color="muted" size={28} />
+              ) : (
+                <ChoiceMark choice={decision} />
+              )
+            }
+            trailing={decision === poll.decision ? <Icon icon={Check} color="accent" /> : null}
+            onPress={() => onChoose(decision)}
+          />
+        ))}
+      </Card>
+      <Text variant="caption" color="muted" center>
+        {`Everyone who can see your poll sees this. ${poll.status === 'open' ? 'Voting stays open.' : 'The result stays as it is.'}`}
+      </Text>
+    </>
+  );
+}
+
+interface Toss {
+  side: Choice;
+  /** Makes the coin spin again when it lands on the same side. */
+  turn: number;
+}
+
+const SPIN: CSSAnimationProperties = {
+  animationName: {
+    from: { transform: [{ rotateY: '900deg' }, { scale: 0.4 }] },
+    to: { transform: [{ rotateY: '0deg' }, { scale: 1 }] },
+  },
+  animationDuration: 600,
+  animationTimingFunction: 'ease-out',
+};
+
+function CoinFace({ side, name }: { side: Choice; name: string }): ReactElement {
+  const { soft, edge } = useColors()[side];
+  const still = useReducedMotion();
+  useAnnouncement(`The coin says ${name}`);
+  return (
+    <View style={styles.coin}>
+      <Animated.View style={!still && SPIN}>
+        <CrinkleCoin size={112} fill={soft} edge={edge}>
+          <ChoiceMark choice={side} size={52} />
+        </CrinkleCoin>
+      </Animated.View>
+      <Text variant="heading" role="alert" center>
+        {name}
+      </Text>
+      <Text variant="caption" color="muted" center>
+        It's only a suggestion. The result stays a tie.
+      </Text>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: space.xs },
   words: { flexShrink: 1 },
+  banner: {
+    minHeight: 56,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: radius.md,
+  },
+  sentence: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  offers: { gap: space.sm },
+  coin: { alignItems: 'center', gap: space.xs, paddingBottom: space.sm },
 });

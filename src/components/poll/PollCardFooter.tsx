@@ -1,16 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { observer } from 'mobx-react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Poll } from '../../../domain/wire/polls';
 import { formatCount } from '../../utils/format/count';
+import { feeds } from '../../utils/stores/feeds';
 import { polls } from '../../utils/stores/polls';
 import { space, TOUCH } from '../../utils/theme';
 import { Icon } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { FollowButton } from './FollowButton';
-import { nameOf } from './optionView';
+import { nameOf, UNCONFIRMED } from './optionView';
 
 /** A longer name would only repeat the line above it, which wears the crown. */
 const SHORT_NAME = 24;
@@ -31,12 +33,23 @@ interface Props {
 }
 
 export const PollCardFooter = observer(function PollCardFooter({ poll, isCompact, onOpen }: Props) {
-  const summary = summaryOf(poll);
+  const isUnconfirmed = polls.isVoteUnconfirmed(poll.id);
+  const summary = isUnconfirmed ? UNCONFIRMED : summaryOf(poll);
   const name = poll.question ?? `${nameOf(poll, 'A')} or ${nameOf(poll, 'B')}`;
-  const offersFollow = poll.status === 'open' && polls.justVoted(poll.id);
+  const offersFollow = poll.status === 'open' && polls.justVoted(poll.id) && !isUnconfirmed;
+  const yesterdayId = poll.isDaily && poll.id === feeds.dailyId ? feeds.yesterdayId : null;
+  const navigation = useNavigation();
   return (
     <View style={[styles.footer, isCompact && (offersFollow ? styles.padded : styles.tucked)]}>
       <Link label={`Open poll: ${name}, ${summary}`} title={summary} onBrine={poll.isDaily} onPress={onOpen} />
+      {yesterdayId && (
+        <Link
+          label="Yesterday's result"
+          title={offersFollow ? 'Yesterday' : undefined}
+          onBrine
+          onPress={() => navigation.navigate('PollDetail', { id: yesterdayId })}
+        />
+      )}
       {offersFollow && <FollowButton poll={poll} small />}
     </View>
   );
@@ -44,12 +57,12 @@ export const PollCardFooter = observer(function PollCardFooter({ poll, isCompact
 
 interface LinkProps {
   label: string;
-  title: string;
+  title?: string;
   onBrine: boolean;
   onPress: () => void;
 }
 
-function Link({ label, title, onBrine, onPress }: LinkProps): ReactElement {
+function Link({ label, title = label, onBrine, onPress }: LinkProps): ReactElement {
   const color = onBrine ? 'onBrineMuted' : 'muted';
   return (
     <Tappable

@@ -7,6 +7,7 @@ import { space } from '../../utils/theme';
 import type { Routes } from '../navigation/routes';
 import { Section } from '../ui/Section';
 import { useBottomInset } from '../ui/useBottomInset';
+import { DecisionBanner, OwnDecision } from './Decision';
 import { FollowButton } from './FollowButton';
 import { LockedVoters } from './LockedVoters';
 import { PollSummary } from './PollSummary';
@@ -29,9 +30,14 @@ export const PollDetail = observer(function PollDetail({ poll, prompt }: Props) 
     <View style={styles.body}>
       {poll.underReview && <UnderReviewNotice />}
       {poll.winner !== null && <WinnerBanner poll={poll} />}
+      {poll.isMine && !isOpen && <OwnDecision poll={poll} />}
       <PollSummary poll={poll} />
+      {poll.isMine && isOpen && <OwnDecision poll={poll} />}
+      {/* Below the options, which must not move under a voter's finger when it arrives. */}
+      {!poll.isMine && <DecisionBanner poll={poll} />}
       {!poll.isMine && <VoterNotice />}
-      {isOpen && poll.myVote !== null && <FollowButton poll={poll} />}
+      {/* A follower also hears of the decision, which can come after the close. */}
+      {(poll.isFollowing || (isOpen && poll.myVote !== null)) && <FollowButton poll={poll} />}
       {isOpen && poll.isMine && !poll.underReview && prompt && <SharePrompt poll={poll} reason={prompt} />}
       {poll.isMine && (showsVoters || subscription.isOnSale) && (
         <Section title="Voters">{!showsVoters && <LockedVoters />}</Section>

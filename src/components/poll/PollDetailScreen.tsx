@@ -1,6 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { observer } from 'mobx-react';
-import { useCallback } from 'react';
 import { polls } from '../../utils/stores/polls';
 import type { ScreenProps } from '../navigation/routes';
 import { OfflineBanner } from '../ui/OfflineBanner';
@@ -8,13 +6,12 @@ import { Screen, ScrollScreen } from '../ui/Screen';
 import { AbsentPoll } from './AbsentPoll';
 import { PollActions } from './PollActions';
 import { PollDetail } from './PollDetail';
-import { useWatch } from './useWatch';
+import { useLivePoll } from './useWatch';
 
 export const PollDetailScreen = observer(function PollDetailScreen({ route }: ScreenProps<'PollDetail'>) {
   const { id, from, prompt } = route.params;
   const poll = polls.get(id);
-  useWatch(id);
-  useFocusEffect(useCallback(() => void polls.load(id), [id]));
+  useLivePoll(id);
 
   const frame = { title: 'Poll', back: true, banner: <OfflineBanner /> };
   if (!poll || poll.status === 'deleted') {

@@ -74,8 +74,9 @@ interface Props {
 export const PollOptions = observer(function PollOptions({ poll, look, onOtherTap }: Props) {
   const canVote = canVoteOn(poll);
   const showResults = look === 'detail' || !canVote;
-  const a = viewOption(poll, 'A', showResults);
-  const b = viewOption(poll, 'B', showResults);
+  const isUnconfirmed = polls.isVoteUnconfirmed(poll.id);
+  const a = viewOption(poll, 'A', showResults, isUnconfirmed);
+  const b = viewOption(poll, 'B', showResults, isUnconfirmed);
   if (!a || !b) return null;
   const onPress = canVote ? (choice: Choice): void => void vote(poll.id, choice) : onOtherTap;
   // The key stops a recycled card's bars from sliding over from the last poll's.

@@ -1,17 +1,19 @@
-import type { ReactElement } from 'react';
+import { observer } from 'mobx-react';
 import { View } from 'react-native';
 import type { Poll } from '../../../domain/wire/polls';
 import { formatCount } from '../../utils/format/count';
+import { polls } from '../../utils/stores/polls';
 import { makeStyles, radius, space } from '../../utils/theme';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
+import { UNCONFIRMED } from './optionView';
 import { PollByline } from './PollByline';
 import { PollOptions } from './PollOptions';
 
 const AUDIENCE = { friends: 'Friends only', public: 'Public' };
 
 /** Poll Detail's card: the question, the live bars and the total. */
-export function PollSummary({ poll }: { poll: Poll }): ReactElement {
+export const PollSummary = observer(function PollSummary({ poll }: { poll: Poll }) {
   const styles = useStyles();
   return (
     <Card style={styles.card}>
@@ -28,12 +30,12 @@ export function PollSummary({ poll }: { poll: Poll }): ReactElement {
           {formatCount(poll.votesA + poll.votesB, 'vote')}
         </Text>
         <Text variant="caption" color="muted">
-          {AUDIENCE[poll.audience]}
+          {polls.isVoteUnconfirmed(poll.id) ? UNCONFIRMED : AUDIENCE[poll.audience]}
         </Text>
       </View>
     </Card>
   );
-}
+});
 
 const useStyles = makeStyles(colors => ({
   card: { padding: 14 },

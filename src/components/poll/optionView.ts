@@ -26,6 +26,8 @@ export interface OptionView {
   isWinner: boolean;
 }
 
+export const UNCONFIRMED = 'Vote not confirmed yet';
+
 export function canVoteOn(poll: Poll): boolean {
   return poll.status === 'open' && !poll.isMine && poll.myVote === null;
 }

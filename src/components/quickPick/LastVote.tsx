@@ -6,7 +6,7 @@ import { quickPick } from '../../utils/stores/quickPick';
 import { session } from '../../utils/stores/session';
 import { space, TOUCH, useLargeText } from '../../utils/theme';
 import { FollowButton } from '../poll/FollowButton';
-import { wordsOf } from '../poll/optionView';
+import { UNCONFIRMED, wordsOf } from '../poll/optionView';
 import { useWatch } from '../poll/useWatch';
 import { VoterNotice } from '../poll/VoterNotice';
 import { ChoiceMark } from '../ui/ChoiceMark';
@@ -36,24 +36,26 @@ const Result = observer(function Result({ pollId }: { pollId: string }) {
   const poll = polls.get(pollId);
   useWatch(pollId);
   if (!poll?.myVote) return null;
+  const isUnconfirmed = polls.isVoteUnconfirmed(pollId);
+  const standing = isUnconfirmed ? UNCONFIRMED : agreementOn(poll);
   const pick = wordsOf(poll[`option${poll.myVote}`]) ?? 'Photo';
   return (
     <View style={styles.result}>
       <Tappable
         role="button"
-        aria-label={`You picked ${poll.myVote}: ${pick}, ${agreementOn(poll)}. Open poll`}
+        aria-label={`You picked ${poll.myVote}: ${pick}, ${standing}. Open poll`}
         onPress={() => navigation.navigate('PollDetail', { id: pollId })}
         style={({ pressed }) => [styles.pick, pressed && styles.pressed]}
       >
         <ChoiceMark choice={poll.myVote} size={32} />
         <View style={styles.words}>
-          <Text variant="chip">{agreementOn(poll)}</Text>
+          <Text variant="chip">{standing}</Text>
           <Text variant="caption" color="muted" numberOfLines={1} style={styles.option}>
             {pick}
           </Text>
         </View>
       </Tappable>
-      {poll.status === 'open' && <FollowButton key={pollId} poll={poll} small />}
+      {poll.status === 'open' && !isUnconfirmed && <FollowButton key={pollId} poll={poll} small />}
     </View>
   );
 });

@@ -137,7 +137,7 @@ test('Follow result is offered beside the deck, which stays ready', async () => 
   await openDeck(['one', 'two'], 30, { 'PUT /polls/:id/follow': () => ({}) });
   await swipe('one', -120);
   await press('Follow result');
-  expect(screen.getByRole('button', { name: 'Following' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Unfollow' })).toBeOnTheScreen();
   expectOnTop('two');
 });
 

@@ -3,7 +3,7 @@ import { reaction } from 'mobx';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { quickPick } from '../../utils/stores/quickPick';
-import { session } from '../../utils/stores/session';
+import { useCurrent } from '../../utils/stores/useCurrent';
 import { space, useLargeText } from '../../utils/theme';
 import { OfflineBanner } from '../ui/OfflineBanner';
 import { Screen } from '../ui/Screen';
@@ -15,8 +15,6 @@ import { usePlay } from './usePlay';
 import { VotesLeft } from './VotesLeft';
 
 function keepDealing(): () => void {
-  quickPick.lookAgain();
-  void session.refresh();
   return reaction(
     () => quickPick.needsCards,
     needsCards => needsCards && void quickPick.deal(),
@@ -26,6 +24,7 @@ function keepDealing(): () => void {
 
 export function QuickPickScreen(): ReactElement {
   const { flying, play } = usePlay();
+  useCurrent(quickPick);
   useFocusEffect(keepDealing);
   // Pinned under large text, the controls would leave no room for the card, so they scroll with it.
   const isLargeText = useLargeText();

@@ -6,10 +6,11 @@ import { messageOf } from '../api/errors';
 import { serverPhotos } from '../platform/serverPhotos';
 import { connection } from './connection';
 import { destinations } from './destinations';
+import { onSignOut } from './lifecycle';
 import { notices } from './notices';
 import { polls } from './polls';
-import { quotaOf } from './quota';
-import { session } from './session';
+import type { Source } from './refresher';
+import { quotaOf, session } from './session';
 import { castVote } from './vote';
 
 /** The next hand is fetched while this many cards remain, so that swiping never waits for it. */
@@ -19,7 +20,8 @@ const PHOTOS_AHEAD = 6;
 const ENDING_MS = 2000;
 
 /** The Quick Pick deck. */
-class QuickPick {
+class QuickPick implements Source {
+  readonly topics = ['friendPolls', 'blocks', 'votes'] as const;
   error: string | null = null;
   /** The poll of the latest vote, whose result shows under the deck. */
   lastVotedId: string | null = null;
@@ -30,12 +32,13 @@ class QuickPick {
   /** Undefined before the first hand, and null after the last. */
   private cursor: string | null | undefined = undefined;
   private dealing = false;
+  private changedWhileDealing = false;
   private round = 0;
 
   constructor() {
     makeAutoObservable<this, 'deck' | 'skipped'>(
       this,
-      { ending: observableRef, deck: observableRef, skipped: false, cards: computedStruct },
+      { topics: false, ending: observableRef, deck: observableRef, skipped: false, cards: computedStruct },
       { autoBind: true },
     );
     polls.keep(() => [...this.deck, this.lastVotedId ?? '']);
@@ -125,18 +128,28 @@ class QuickPick {
     this.error = null;
   }
 
+  /** A hand that is on its way is still used, or a stream of changes would keep the deck empty. */
+  async readAgain(): Promise<void> {
+    if (this.dealing) this.changedWhileDealing = true;
+    else this.lookAgain();
+  }
+
   async deal(): Promise<void> {
     const { round } = this;
     this.dealing = true;
+    this.changedWhileDealing = false;
     try {
-      const page = await api('GET /quick-pick', { query: { cursor: this.cursor ?? undefined } });
+      const query = { cursor: this.cursor ?? undefined };
+      const page = await polls.readPage(() => api('GET /quick-pick', { query }));
       if (round !== this.round) return;
       runInAction(() => {
-        const dealt = polls.absorb(page.polls).filter(id => !this.skipped.has(id));
+        const dealt = page.items.filter(id => !this.skipped.has(id));
         // A first hand may bring friends' new polls, which go ahead of all but the card on show.
         const ahead = this.cursor === undefined ? this.cards.slice(0, 1) : this.cards;
+        // A card on show that was not dealt again may have been voted on elsewhere.
+        if (this.cursor === undefined && ahead[0] && !dealt.includes(ahead[0])) void polls.load(ahead[0]);
         this.deck = [...new Set([...ahead, ...dealt])];
-        this.cursor = page.nextCursor;
+        this.cursor = this.changedWhileDealing ? undefined : page.nextCursor;
         this.dealing = false;
         this.preloadPhotos();
       });
@@ -201,3 +214,5 @@ class QuickPick {
 }
 
 export const quickPick = new QuickPick();
+
+onSignOut(quickPick.reset);
