@@ -8,8 +8,8 @@ import type { PollRow } from '../../schema/polls';
 export async function noteListed(tx: Db, changed: Pick<PollRow, 'authorId' | 'audience'>[]): Promise<void> {
   const authors = changed.map(poll => poll.authorId);
   const named = changed.flatMap(poll => (poll.audience === 'friends' && poll.authorId) || []);
-  await noteChange(tx, authors, ['ownPolls', 'profile']);
+  await noteChange(tx, authors, ['ownPolls', 'profile', 'activity']);
   if (named.length === 0) return;
   const circle = tx.select({ id: friends.friendId }).from(friends).where(inArray(friends.userId, named));
-  await noteChange(tx, circle, ['friendPolls']);
+  await noteChange(tx, circle, ['friendPolls', 'activity']);
 }

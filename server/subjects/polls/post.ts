@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { and, desc, eq, gt, inArray } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { planFor, quotaForPoll } from '../../../domain/plans';
-import { STATUSES } from '../../../domain/poll';
 import type { NewPoll } from '../../../domain/wire/polls';
 import { isPro, lockViewer } from '../accounts/people';
 import { after, HOUR, MINUTE, type Clock } from '../../core/clock';
 import type { Db } from '../../db/database';
+import { statement } from '../../db/statement';
 import { Refusal } from '../../core/refusal';
 import { attachPhoto } from '../media/photos';
 import { refuseOffensive } from '../wordFilter/refuseOffensive';
@@ -26,21 +26,23 @@ interface Post {
   idempotencyKey: string | undefined;
 }
 
-/** Deleted polls count, so the limit cannot be reset. Naming every status lets the author's index find the hour. */
-async function refuseFlood(tx: Db, authorId: string, now: Date): Promise<void> {
-  const [oldest] = await tx
-    .select({ createdAt: polls.createdAt })
-    .from(polls)
-    .where(
-      and(eq(polls.authorId, authorId), inArray(polls.status, [...STATUSES]), gt(polls.createdAt, after(now, -HOUR))),
-    )
-    .orderBy(desc(polls.createdAt))
-    .offset(POLLS_PER_HOUR - 1)
-    .limit(1);
-  if (!oldest) return;
-  const message = `That's the limit of ${POLLS_PER_HOUR} polls an hour. Try again a little later.`;
-  throw limitReached(message, after(oldest.createdAt, HOUR), now);
-}
+const { placeholder } = sql;
+const AUTHORS = sql`${polls} where author_id = ${placeholder('authorId')}`;
+
+/**
+ * The poll that a key has made already, and the time of the post whose hour must pass before there is room for another.
+ * Deleted polls count, so the limit cannot be reset. Naming every status lets the author's index find the hour.
+ */
+const readEarlierPosts = statement<
+  { authorId: string; key: string | null; since: Date },
+  { sameKey: string | null; limitingMs: number | null }
+>(
+  'earlier_posts',
+  sql`select (select id from ${AUTHORS} and idempotency_key = ${placeholder('key')}) as "sameKey", (
+    select date_part('epoch', created_at) * 1000 from ${AUTHORS}
+      and status = any(enum_range(null::poll_status)) and created_at > ${placeholder('since')}
+    order by created_at desc offset ${sql.raw(String(POLLS_PER_HOUR - 1))} limit 1) as "limitingMs"`,
+);
 
 /** Returns the id of the new poll, or of the one that this key already made. */
 export async function postPoll(db: Db, clock: Clock, { authorId, poll, idempotencyKey }: Post): Promise<string> {
@@ -51,21 +53,19 @@ export async function postPoll(db: Db, clock: Clock, { authorId, poll, idempoten
 
   return db.transaction(async tx => {
     const author = await lockViewer(tx, authorId);
-    if (idempotencyKey) {
-      const [posted] = await tx
-        .select({ id: polls.id })
-        .from(polls)
-        .where(and(eq(polls.authorId, authorId), eq(polls.idempotencyKey, idempotencyKey)));
-      if (posted) return posted.id;
-    }
-
     const now = clock.now();
+    const [earlier] = await readEarlierPosts(tx, { authorId, key: idempotencyKey ?? null, since: after(now, -HOUR) });
+    if (earlier?.sameKey) return earlier.sameKey;
+
     if (!planFor(isPro(author, now)).durations.includes(durationMinutes)) {
       throw new Refusal('quota', 'That duration needs a subscription. Free polls run for 1 hour or 24 hours.', {
         field: 'durationMinutes',
       });
     }
-    await refuseFlood(tx, authorId, now);
+    if (earlier?.limitingMs) {
+      const message = `That's the limit of ${POLLS_PER_HOUR} polls an hour. Try again a little later.`;
+      throw limitReached(message, new Date(Math.round(earlier.limitingMs) + HOUR), now);
+    }
     const id = randomUUID();
     if (photoA) await attachPhoto(tx, authorId, photoA, { optionAOf: id }, 'optionA');
     if (photoB) await attachPhoto(tx, authorId, photoB, { optionBOf: id }, 'optionB');
