@@ -20,7 +20,7 @@ test('a posted poll opens in Poll Detail, offers its link and leads the feed', a
   await writePoll(app);
   await app.radio('Travel').tap();
   await app.radio('24 h').tap();
-  await app.button('Post').tap();
+  await app.button('Post publicly').tap();
 
   await expect(app.heading('Weekend?')).toBeVisible();
   const [poll] = (await ada.api('GET /me/polls', { query: { status: 'open' } })).polls;
@@ -44,7 +44,7 @@ test('a free user who has posted three text polls today gets a paywall link and 
   const app = await openApp(ada);
   await app.goTo('Create');
   await expect(app.text(/^No text polls left today\. Resets tomorrow at 12:00\sAM\.$/)).toBeVisible();
-  await expect(app.button('Post')).toHaveCount(0);
+  await expect(app.button('Post publicly')).toHaveCount(0);
   await app.button('Subscribe to post more').tap();
   await expect(app.button('Subscribe')).toBeVisible();
 });
@@ -58,7 +58,7 @@ test('the draft survives the paywall, a purchase and a restart', async ({ openAp
 
   await app.button('5 min, locked').tap();
   await app.button('Subscribe').tap();
-  await app.radio('5 min').tap();
+  await expect(app.radio('5 min')).toBeChecked();
   await app.page.reload();
   await app.goTo('Create');
   await expect(app.field('Question (optional)')).toHaveValue('Weekend?');
@@ -73,10 +73,12 @@ test('a subscriber out of photo polls sees the reset time and no paywall', async
   for (let count = 0; count < 3; count++) await ada.post({ optionA: await ada.upload() });
   const app = await openApp(ada);
   await app.goTo('Create');
-  await expect(app.button('Post')).toBeVisible();
+  await expect(app.button('Post publicly')).toBeVisible();
   await app.radio('Photo').first().tap();
-  await expect(app.text(/^No photo polls left this week\. Resets (Monday|tomorrow) at/).last()).toBeVisible();
-  await expect(app.button(/^(Post|Subscribe.*)$/)).toHaveCount(0);
+  await expect(
+    app.text(/^No photo polls left this week\. Resets (next Monday|Monday|tomorrow) at/).last(),
+  ).toBeVisible();
+  await expect(app.button(/^(Post|Subscribe)/)).toHaveCount(0);
 });
 
 test('with no friends, Create starts on Public and warns about Friends', async ({ openApp, people }) => {
@@ -84,7 +86,7 @@ test('with no friends, Create starts on Public and warns about Friends', async (
   await app.goTo('Create');
   await expect(app.radio('Public')).toBeChecked();
   await app.radio('Friends').tap();
-  await expect(app.text(/nobody would see this poll/)).toBeVisible();
+  await expect(app.text(/no friends here yet/)).toBeVisible();
 });
 
 test('bad input is named beside its field, and the draft stays', async ({ openApp, people }) => {
@@ -93,7 +95,7 @@ test('bad input is named beside its field, and the draft stays', async ({ openAp
   await writePoll(app);
   await app.field('Option A').fill(' \u200b ');
   await app.field('Option B').fill(`${families}!`);
-  await app.button('Post').tap();
+  await app.button('Post publicly').tap();
   await expect(app.page.getByRole('alert')).toHaveText([
     "Option A can't be empty.",
     'Option B can be at most 80 characters.',
@@ -103,7 +105,7 @@ test('bad input is named beside its field, and the draft stays', async ({ openAp
 
   await app.field('Option A').fill('<b>Beach</b>');
   await app.field('Option B').fill(families);
-  await app.button('Post').tap();
+  await app.button('Post publicly').tap();
   await expect(app.option('A')).toContainText('<b>Beach</b>');
   await expect(app.option('B')).toContainText(families);
 });
@@ -113,7 +115,7 @@ test('a mixed poll takes a 12-megapixel PNG, and its photo opens full screen', a
   await writePoll(app);
   await addPhotoA(app, await drawPhoto('orange', 'png', 4000), 'screenshot.png');
   await expect(app.button('Change photo for option A')).toBeVisible();
-  await app.button('Post').tap();
+  await app.button('Post publicly').tap();
   await expect(app.option('B')).toContainText('Hills');
 
   await app.button('Enlarge photo A').tap();
@@ -135,11 +137,11 @@ test('a file that is no photo, or a failed upload, makes no poll and keeps the d
   await expect(app.button('Change photo for option A')).toBeVisible();
   const json = { error: 'unavailable', message: 'Photos cannot be stored right now.' };
   await app.page.route('**/media', route => route.fulfill({ status: 503, json }), { times: 1 });
-  await app.button('Post').tap();
+  await app.button('Post publicly').tap();
   await expect(app.page.getByRole('alert')).toHaveText(json.message);
   expect((await ada.api('GET /me')).quota.photoPolls.remaining).toBe(1);
 
-  await app.button('Post').tap();
+  await app.button('Post publicly').tap();
   await expect(app.heading('Weekend?')).toBeVisible();
 });
 
@@ -151,9 +153,85 @@ test('a new poll shows at the top of a list that was already open', async ({ ope
   await app.goTo('Profile');
   await expect(app.text('Tacos').first()).toBeVisible();
   await writePoll(app);
-  await app.button('Post').tap();
+  await app.button('Post publicly').tap();
   await app.button('Back').tap();
   await app.goTo('Profile');
   await expect(app.text('Beach')).toBeInViewport();
   await expect(app.page.getByTestId('poll-list').last()).toHaveJSProperty('scrollTop', 0);
+});
+
+test('two photos are picked in one go, captioned, previewed and posted', async ({ openApp, people }) => {
+  const ada = await people.add('Ada');
+  const app = await openApp(ada);
+  await app.goTo('Create');
+  const choosing = app.page.waitForEvent('filechooser');
+  await app.button('Pick two photos').tap();
+  const files = ['red', 'blue'].map(async name => ({ name, mimeType: 'image/jpeg', buffer: await drawPhoto(name) }));
+  await (await choosing).setFiles(await Promise.all(files));
+  await app.field('Caption A').fill('Red dress');
+  await expect(app.page.getByTestId('poll-preview')).toContainText('Red dress');
+  await expect(app.button('Public, 1 h. Change audience or duration')).toBeInViewport();
+  await app.button('Post publicly').tap();
+  await expect(app.option('A')).toContainText('Red dress');
+  const [poll] = (await ada.api('GET /me/polls', { query: { status: 'open' } })).polls;
+  expect(poll).toMatchObject({ optionA: { kind: 'photo', caption: 'Red dress' }, optionB: { kind: 'photo' } });
+});
+
+test('a begun draft keeps its audience when its writer gains a first friend', async ({ openApp, people }) => {
+  const [ada, bo] = [await people.add('Ada'), await people.add('Bo')];
+  const app = await openApp(ada);
+  await writePoll(app);
+  await ada.befriend(bo);
+  await app.page.reload();
+  await app.goTo('Create');
+  await app.button('Post publicly').tap();
+  await app.button('Back').tap();
+  await expect(app.button('Post to friends')).toBeVisible();
+  expect((await ada.api('GET /me/polls', { query: { status: 'open' } })).polls).toMatchObject([{ audience: 'public' }]);
+});
+
+test('identical options are posted only after a question', async ({ openApp, people }) => {
+  const app = await openApp(await people.add('Ada'));
+  await writePoll(app);
+  await app.field('Option B').fill(' beach ');
+  await app.button('Post publicly').tap();
+  await app.button('Keep editing').tap();
+  await app.button('Post publicly').tap();
+  await app.button('Post anyway').tap();
+  await expect(app.heading('Weekend?')).toBeVisible();
+});
+
+test('the last allowance, stored with every answer lost, ends as one poll and no paywall under a draft', async ({
+  openApp,
+  people,
+}) => {
+  const ada = await people.add('Ada');
+  for (let count = 0; count < 2; count++) await ada.post();
+  const app = await openApp(ada);
+  await writePoll(app);
+  await app.page.route('**/polls', route => route.fetch().then(() => route.fulfill({ status: 502 })));
+  await app.page.route('**/me/post?*', route => route.abort());
+  await app.button('Post publicly').tap();
+  await expect(app.text(/checking whether your pickle was posted/)).toBeVisible();
+  await expect(app.button('Subscribe to post more')).toHaveCount(0);
+
+  await app.page.unrouteAll();
+  await app.page.reload();
+  await expect(app.text('Your pickle was posted.')).toBeVisible();
+  await app.goTo('Create');
+  await expect(app.field('Option A')).toHaveValue('');
+  expect((await ada.api('GET /me/polls', { query: { status: 'open' } })).polls).toHaveLength(3);
+});
+
+test('a stalled upload can be cancelled, which keeps the draft', async ({ openApp, people }) => {
+  const app = await openApp(await people.add('Ada'));
+  await writePoll(app);
+  await addPhotoA(app, await drawPhoto());
+  await expect(app.button('Change photo for option A')).toBeVisible();
+  await app.page.route('**/media', () => {}, { times: 1 });
+  await app.button('Post publicly').tap();
+  await app.button('Cancel upload').tap();
+  await expect(app.page.getByRole('progressbar', { name: 'Uploading photos' })).toHaveCount(0);
+  await app.button('Post publicly').tap();
+  await expect(app.heading('Weekend?')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { reports } from '../../schema/moderation';
 import { useServer } from '../../testing/testServer';
 
 const server = useServer();
@@ -14,7 +15,10 @@ test("a Friends page is full and in order when many friends' latest polls are no
   await server.advance(1);
   for (const friend of friends.slice(0, 23)) {
     const latest = await friend.post({ audience: 'friends' });
-    await viewer.ok('POST', `/polls/${latest.id}/reports`, { reason: 'Unkind' });
+    // Stored directly, since nobody may report this many in a day.
+    await server.db
+      .insert(reports)
+      .values({ reporterId: viewer.id, pollId: latest.id, reason: 'Unkind', createdAt: server.clock.now() });
   }
 
   expect((await viewer.get('/feed?scope=friends')).polls).toHaveLength(20);

@@ -28,7 +28,7 @@ test('a denied camera is explained, with a Settings link', async () => {
   expect(openSettings).toHaveBeenCalled();
 });
 
-test('on iOS the library opens only once the menu has gone, and the photo is posted', async () => {
+test('on iOS the library opens only once the menu has gone, and both its photos are posted', async () => {
   const photoPath = `${'a'.repeat(32)}.jpg`;
   const posted = aPoll('new', { isMine: true, optionA: { kind: 'photo', photoPath } });
   await launchApp({ polls: [posted], routes: { 'POST /media': () => ({ photoPath }), 'POST /polls': () => posted } });
@@ -40,10 +40,10 @@ test('on iOS the library opens only once the menu has gone, and the photo is pos
   await act(onDismiss);
   await wait();
 
-  await fireEvent.changeText(screen.getByLabelText('Option B'), 'Ramen');
-  await press('Post');
+  await fireEvent.changeText(screen.getByLabelText('Caption B'), 'Ramen');
+  await press('Post publicly');
   expect(network.bodiesSentTo('POST /polls')).toMatchObject([
-    { optionA: { kind: 'photo', photoPath }, optionB: { kind: 'text', text: 'Ramen' }, audience: 'public' },
+    { optionA: { kind: 'photo', photoPath }, optionB: { kind: 'photo', caption: 'Ramen' }, audience: 'public' },
   ]);
   expect(screen.getByText('Your pickle is live!')).toBeOnTheScreen();
 });
@@ -54,7 +54,7 @@ test('a filtered word is named beside its field, and the draft stays', async () 
   await press('Create', 'tab');
   await fireEvent.changeText(screen.getByLabelText('Option A'), 'Tacos');
   await fireEvent.changeText(screen.getByLabelText('Option B'), 'Ramen');
-  await press('Post');
+  await press('Post publicly');
   expect(screen.getByRole('alert')).toHaveTextContent(refusal.message);
   expect(screen.getByLabelText('Option B')).toHaveDisplayValue('Ramen');
 });

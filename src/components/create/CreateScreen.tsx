@@ -1,15 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react';
-import { useRef, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { TEXT_RULES } from '../../../domain/text';
 import { draft } from '../../utils/stores/draft';
+import { areAlike } from '../../utils/stores/draftRules';
+import { notices } from '../../utils/stores/notices';
+import { posting } from '../../utils/stores/posting';
 import { OrCoin } from '../poll/OrCoin';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Field } from '../ui/Field';
 import { FormScreen } from '../ui/FormScreen';
 import { OfflineBanner } from '../ui/OfflineBanner';
+import { DraftPreview } from './DraftPreview';
 import { OptionEditor } from './OptionEditor';
+import { BothPhotosButton } from './PhotoSlot';
 import { AudiencePicker, CategoryPicker, DurationPicker } from './PollSettings';
 import { PostFooter } from './PostFooter';
 import { NEXT_FIELD } from './returnKeys';
@@ -18,26 +24,56 @@ export function CreateScreen(): ReactElement {
   const navigation = useNavigation();
   const form = useRef<KeyboardAwareScrollViewRef>(null);
   const optionsTop = useRef(0);
+  const [isAskingTwins, setIsAskingTwins] = useState(false);
+  useFocusEffect(useCallback(() => draft.settleWish(), []));
+
+  const showSettings = (): void => form.current?.scrollToEnd();
 
   async function post(): Promise<void> {
+    setIsAskingTwins(false);
+    const poll = await posting.post();
+    // Someone who has gone elsewhere meanwhile is not pulled away from it.
+    if (poll && navigation.isFocused()) navigation.navigate('PollDetail', { id: poll.id, prompt: 'posted' });
+    else if (poll) notices.show('Your pickle was posted.', 'success');
+    const { question, optionA, optionB, durationMinutes } = draft.errors;
+    if (poll || question) form.current?.scrollTo({ y: 0, animated: !poll });
+    else if (optionA || optionB) form.current?.scrollTo({ y: optionsTop.current });
+    else if (durationMinutes) showSettings();
+  }
+
+  function askOrPost(): void {
     Keyboard.dismiss();
-    const poll = await draft.post();
-    if (poll) navigation.navigate('PollDetail', { id: poll.id, prompt: 'posted' });
-    if (poll || draft.errors.question) form.current?.scrollTo({ y: 0, animated: !poll });
-    else if (draft.errors.optionA || draft.errors.optionB) form.current?.scrollTo({ y: optionsTop.current });
+    if (draft.check() && areAlike(draft.options)) setIsAskingTwins(true);
+    else void post();
   }
 
   return (
-    <FormScreen title="New pickle" banner={<OfflineBanner />} scrollRef={form} footer={<PostFooter onPost={post} />}>
+    <FormScreen
+      title="New pickle"
+      banner={<OfflineBanner />}
+      scrollRef={form}
+      footer={<PostFooter onPost={askOrPost} onShowSettings={showSettings} />}
+    >
       <QuestionField />
+      <BothPhotosButton />
       <View onLayout={event => (optionsTop.current = event.nativeEvent.layout.y)}>
         <OptionEditor choice="A" />
         <OrCoin />
         <OptionEditor choice="B" />
       </View>
-      <AudiencePicker />
+      <DraftPreview />
       <CategoryPicker />
+      <AudiencePicker />
       <DurationPicker />
+      <ConfirmDialog
+        visible={isAskingTwins}
+        title="Both options are the same"
+        message="Voters won't be able to tell them apart."
+        confirmLabel="Post anyway"
+        cancelLabel="Keep editing"
+        onConfirm={post}
+        onClose={() => setIsAskingTwins(false)}
+      />
     </FormScreen>
   );
 }

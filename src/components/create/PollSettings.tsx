@@ -5,6 +5,7 @@ import { CATEGORIES, DURATIONS } from '../../../domain/poll';
 import { formatDuration } from '../../utils/format/time';
 import { draft } from '../../utils/stores/draft';
 import { session } from '../../utils/stores/session';
+import { subscription } from '../../utils/stores/subscription';
 import { AUDIENCE_SEGMENTS, CATEGORY_ICONS } from '../poll/icons';
 import { Button } from '../ui/Button';
 import { Chip, ChipGroup } from '../ui/Chip';
@@ -30,7 +31,7 @@ export const AudiencePicker = observer(function AudiencePicker() {
         onChange={value => draft.edit({ audience: value })}
       />
       {audience === 'friends' && session.me?.friendCount === 0 ? (
-        <Notice message="You have no friends here yet, so nobody would see this poll.">
+        <Notice message="You have no friends here yet. After posting, share an invitation, and whoever accepts it can vote.">
           <Button label="Add friends" variant="secondary" small onPress={() => navigation.navigate('Friends')} />
         </Notice>
       ) : (
@@ -64,7 +65,7 @@ export const DurationPicker = observer(function DurationPicker() {
   return (
     <Section title="Duration">
       <ChipGroup label="Duration">
-        {DURATIONS.map(duration => {
+        {DURATIONS.filter(duration => subscription.isOnSale || !draft.isLocked(duration)).map(duration => {
           const title = formatDuration(duration);
           const locked = { role: 'button', icon: Lock, label: `${title}, locked` } as const;
           return (

@@ -1,28 +1,48 @@
 import { useNavigation } from '@react-navigation/native';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import Timer from 'lucide-react-native/icons/timer';
 import { observer } from 'mobx-react';
+import { StyleSheet, View } from 'react-native';
+import { formatDuration } from '../../utils/format/time';
 import { connection, RECONNECT_MESSAGE } from '../../utils/stores/connection';
 import { draft } from '../../utils/stores/draft';
+import { posting } from '../../utils/stores/posting';
 import { session } from '../../utils/stores/session';
+import { subscription } from '../../utils/stores/subscription';
+import { space, TOUCH } from '../../utils/theme';
+import { AUDIENCE_SEGMENTS } from '../poll/icons';
 import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
+import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { allowanceOf } from './allowance';
 import { UploadProgress } from './UploadProgress';
 
-/** Post, or what stands in its way. */
-export const PostFooter = observer(function PostFooter({ onPost }: { onPost: () => void }) {
-  const navigation = useNavigation();
-  const { quotaKind, posting, progress, errors } = draft;
-  const allowance = allowanceOf(quotaKind);
+const POST = { friends: 'Post to friends', public: 'Post publicly' };
 
-  if (allowance?.isUsedUp && !posting) {
+interface Props {
+  onPost: () => void;
+  onShowSettings: () => void;
+}
+
+/** Post with the audience and duration that it will use, or what stands in its way. */
+export const PostFooter = observer(function PostFooter({ onPost, onShowSettings }: Props) {
+  const navigation = useNavigation();
+  const { quotaKind } = draft;
+  const { isBusy, isChecking, progress } = posting;
+  const allowance = allowanceOf(quotaKind);
+  const problem = draft.errors.form ?? draft.durationProblem;
+
+  if (allowance?.isUsedUp && !isBusy) {
     const openPaywall = (): void => navigation.navigate('Paywall', { reason: quotaKind });
     return (
       <>
         <Notice icon={Hourglass} message={allowance.sentence} />
-        {!session.isPro && <Button label="Subscribe to post more" icon={Sparkles} onPress={openPaywall} />}
+        {!session.isPro && subscription.isOnSale && (
+          <Button label="Subscribe to post more" icon={Sparkles} onPress={openPaywall} />
+        )}
       </>
     );
   }
@@ -30,14 +50,57 @@ export const PostFooter = observer(function PostFooter({ onPost }: { onPost: () 
   const note = connection.offline ? RECONNECT_MESSAGE : allowance?.sentence;
   return (
     <>
-      {!!errors.form && <Notice tone="error" message={errors.form} />}
-      <Button label="Post" busy={posting} disabled={connection.offline && !posting} onPress={onPost} />
-      {progress !== null && <UploadProgress fraction={progress} />}
-      {progress === null && !!note && (
+      {!!problem && <Notice tone="error" message={problem} />}
+      {isChecking && (
+        <Notice icon={Hourglass} message="No answer yet. We're checking whether your pickle was posted." />
+      )}
+      {progress !== null && <UploadProgress fraction={progress} onCancel={posting.cancelUpload} />}
+      <View style={styles.row}>
+        <Summary onPress={onShowSettings} />
+        <Button
+          label={POST[draft.audience]}
+          busy={isBusy}
+          disabled={connection.offline && !isBusy}
+          onPress={onPost}
+          style={styles.post}
+        />
+      </View>
+      {!!note && (
         <Text variant="caption" color="muted" center>
           {note}
         </Text>
       )}
     </>
   );
+});
+
+const Summary = observer(function Summary({ onPress }: { onPress: () => void }) {
+  const audience = AUDIENCE_SEGMENTS.find(segment => segment.value === draft.audience);
+  const lines = [audience, { icon: Timer, label: formatDuration(draft.durationMinutes) }];
+  return (
+    <Tappable
+      role="button"
+      aria-label={`${lines.map(line => line?.label).join(', ')}. Change audience or duration`}
+      onPress={onPress}
+      style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
+    >
+      {lines.map(
+        line =>
+          line?.icon && (
+            <View key={line.label} style={styles.line}>
+              <Icon icon={line.icon} color="accent" size={16} />
+              <Text variant="chip">{line.label}</Text>
+            </View>
+          ),
+      )}
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
+  summary: { minHeight: TOUCH, justifyContent: 'center', gap: 2, paddingHorizontal: space.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  post: { flexGrow: 1, flexShrink: 1 },
+  pressed: { opacity: 0.6 },
 });

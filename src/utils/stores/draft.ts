@@ -1,40 +1,33 @@
-import { action, makeAutoObservable, observableRef, runInAction } from 'mobx';
-import { nanoid } from 'nanoid/non-secure';
+import { makeAutoObservable, observableRef } from 'mobx';
 import { planFor, quotaForPoll } from '../../../domain/plans';
 import type { Audience, Category, Choice, Duration } from '../../../domain/poll';
-import type { Poll } from '../../../domain/wire/polls';
-import { hasCode } from '../api/errors';
+import { cleanText } from '../../../domain/text';
+import { formatDuration } from '../format/time';
 import { photos } from '../platform/photos';
-import { connection } from './connection';
+import type { PickedPhoto } from '../platform/photos/types';
 import { destinations } from './destinations';
+import { keepOnDevice } from './deviceCopy';
 import {
   BLANK_DRAFT,
-  errorsFrom,
   problemsOf,
+  savedDraft,
   type DraftContent,
   type DraftErrors,
   type DraftOption,
+  type SavedDraft,
+  type Submission,
 } from './draftRules';
-import { submit, type Submission } from './draftSubmission';
-import { feeds } from './feeds';
-import { reloadMyPolls } from './myPolls';
-import { polls } from './polls';
-import { pushes } from './pushes';
+import { onSignIn, onSignOut } from './lifecycle';
 import { session } from './session';
 
-export interface SavedDraft {
-  ownerId: string | null;
-  content: DraftContent;
-  submission: Submission | null;
-}
-
-/** The poll being written on Create. */
+/** The poll being written on Create. `posting` sends it. */
 class Draft {
   errors: DraftErrors = {};
-  posting = false;
-  /** How far the photos have uploaded, from 0 to 1. Null when none is uploading. */
-  progress: number | null = null;
   saved: SavedDraft = { ownerId: null, content: BLANK_DRAFT, submission: null };
+  /** Its photos are on their way up. */
+  isUploading = false;
+  /** The locked duration that opened the paywall. */
+  private wish: Duration | null = null;
 
   constructor() {
     makeAutoObservable(this, { errors: observableRef, saved: observableRef }, { autoBind: true });
@@ -57,59 +50,77 @@ class Draft {
   }
 
   get durationMinutes(): Duration {
-    const { durationMinutes } = this.saved.content;
-    return this.isLocked(durationMinutes) ? BLANK_DRAFT.durationMinutes : durationMinutes;
+    return this.saved.content.durationMinutes;
   }
 
   get quotaKind(): 'textPolls' | 'photoPolls' {
     return quotaForPoll(this.options.A, this.options.B);
   }
 
+  /** A draft that may already be a poll cannot be changed, or posting it again would make a second one. */
+  get isHeld(): boolean {
+    return this.isUploading || this.saved.submission?.isInDoubt === true;
+  }
+
+  /** Set when the chosen duration went with a subscription. Only the user picks another. */
+  get durationProblem(): string | null {
+    if (!this.isLocked(this.durationMinutes)) return null;
+    return `Your subscription has ended, so ${formatDuration(this.durationMinutes)} is locked. Choose another duration.`;
+  }
+
+  isEmpty(side: Choice): boolean {
+    const { kind, text, photo } = this.options[side];
+    return kind === 'text' ? cleanText(text) === '' : photo === null;
+  }
+
   isLocked(duration: Duration): boolean {
     return !planFor(session.isPro).durations.includes(duration);
   }
 
+  /** The first edit fixes the audience, so that gaining or losing a friend cannot change who will see the poll. */
   edit(change: Partial<DraftContent>): void {
-    if (this.posting) return;
-    this.saved = { ...this.saved, content: { ...this.saved.content, ...change }, submission: null };
-    this.errors = { ...this.errors, form: undefined, ...('question' in change && { question: undefined }) };
+    if (this.isHeld) return;
+    const content = { ...this.saved.content, audience: this.audience, ...change };
+    this.saved = { ...this.saved, content, submission: null };
+    const mended = Object.fromEntries(['form', ...Object.keys(change)].map(field => [field, undefined]));
+    this.errors = { ...this.errors, ...mended };
   }
 
   editOption(side: Choice, change: Partial<DraftOption>): void {
-    if (this.posting) return;
+    if (this.isHeld) return;
     const before = this.options[side];
     this.edit({ options: { ...this.options, [side]: { ...before, ...change } } });
     this.errors = { ...this.errors, [`option${side}`]: undefined };
     if (before.photo && before.photo.uri !== this.options[side].photo?.uri) void photos.discard(before.photo);
   }
 
+  /** One photo goes to `side`, and two fill both options in the order that they were picked. */
+  addPhotos([first, second]: PickedPhoto[], side: Choice): void {
+    if (first) this.editOption(second ? 'A' : side, { kind: 'photo', photo: first });
+    if (second) this.editOption('B', { kind: 'photo', photo: second });
+  }
+
   chooseDuration(durationMinutes: Duration): void {
-    if (this.isLocked(durationMinutes)) destinations.open({ screen: 'Paywall', reason: 'duration' });
+    this.wish = this.isLocked(durationMinutes) ? durationMinutes : null;
+    if (this.wish) destinations.open({ screen: 'Paywall', reason: 'duration' });
     else this.edit({ durationMinutes });
   }
 
-  /** Resolves to null, with the draft kept and the cause in `errors`, when no poll was made. */
-  async post(): Promise<Poll | null> {
-    if (this.posting || connection.refuseIfOffline()) return null;
-    this.errors = problemsOf(this.saved.content);
-    if (Object.keys(this.errors).length > 0) return null;
-    this.posting = true;
-    try {
-      const poll = await this.send();
-      runInAction(() => {
-        polls.absorb([poll]);
-        feeds.add(poll);
-        this.clear();
-      });
-      reloadMyPolls();
-      void session.refresh();
-      void pushes.offer();
-      return poll;
-    } catch (error) {
-      if (hasCode(error, 'quota')) await session.refresh();
-      this.fail(error);
-      return null;
-    }
+  /** For the return from the paywall: someone who subscribed there gets the duration that they had tapped. */
+  settleWish(): void {
+    if (this.wish && !this.isLocked(this.wish)) this.edit({ durationMinutes: this.wish });
+    this.wish = null;
+  }
+
+  /** Shows what stands in the way of posting, and tells whether nothing does. */
+  check(): boolean {
+    const { durationProblem } = this;
+    this.errors = { ...problemsOf(this.saved.content), ...(durationProblem && { durationMinutes: durationProblem }) };
+    return Object.keys(this.errors).length === 0;
+  }
+
+  submit(submission: Submission | null): void {
+    this.saved = { ...this.saved, submission };
   }
 
   clear(): void {
@@ -120,38 +131,34 @@ class Draft {
   restore(saved: SavedDraft): void {
     this.saved = saved;
     this.errors = {};
-    this.posting = false;
-    this.progress = null;
+    this.isUploading = false;
+    this.wish = null;
   }
 
   /** A draft outlives an expired sign-in, but only for the person who wrote it. */
   handTo(ownerId: string): void {
     if (ownerId !== this.saved.ownerId) this.clear();
     this.restore({ ...this.saved, ownerId });
-  }
-
-  private send(): Promise<Poll> {
-    const { question, audience, category, durationMinutes, options } = this;
-    const submission = this.saved.submission ?? { key: nanoid(), uploaded: {} };
-    // The default audience follows the friend count, and must not change under a retry.
-    this.saved = { ...this.saved, content: { ...this.saved.content, audience }, submission };
-    return submit({
-      poll: { question, audience, category, durationMinutes },
-      options,
-      submission,
-      onUploaded: action(further => (this.saved = { ...this.saved, submission: further })),
-      onProgress: action(fraction => (this.progress = fraction)),
-    });
-  }
-
-  private fail(error: unknown): void {
-    // The server erases an upload that waits for a day, so a refused post uploads afresh.
-    this.restore(hasCode(error, 'invalid') ? { ...this.saved, submission: null } : this.saved);
-    this.errors = errorsFrom(error);
-    if (hasCode(error, 'quota') && !session.isPro) {
-      destinations.open({ screen: 'Paywall', reason: error.resetsAt ? this.quotaKind : 'duration' });
-    }
+    // 1.0.0 left the audience of a begun draft open.
+    const isBegun = this.question !== '' || !this.isEmpty('A') || !this.isEmpty('B');
+    if (isBegun && !this.saved.content.audience) this.edit({});
   }
 }
 
 export const draft = new Draft();
+
+keepOnDevice({
+  key: 'draft',
+  schema: savedDraft,
+  lasts: 'untilSignOut',
+  value: () => (draft.saved.ownerId ? draft.saved : null),
+  restore: draft.restore,
+});
+
+onSignIn(draft.handTo);
+
+onSignOut(ending => {
+  if (ending === 'expired') return;
+  draft.clear();
+  draft.restore({ ...draft.saved, ownerId: null });
+});
