@@ -2,11 +2,20 @@ import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { blocks, reports } from '../../schema/moderation';
 import { polls } from '../../schema/polls';
 
+function between(after: SQLWrapper, until: SQLWrapper): SQL {
+  return sql`case when ${after} < ${until} then tstzrange(${after}, ${until}, '(]') else 'empty' end`;
+}
+
 /**
- * Whether a poll belongs in this viewer's feeds, pushes and Activity: they have not reported it or blocked it, and
- * it is not withheld from them. Polls that vanished together, or came back together, would be linked to one author.
- * So nothing is withheld that was posted before the operator's verdict, and lifting a block returns only its own poll.
+ * When a block's author must have posted a public poll for it to be withheld. Polls that vanished together, or came
+ * back together, would be linked to one author. So nothing is withheld that was posted before the operator's verdict,
+ * and lifting a block returns only its own poll.
  */
+export const WITHHELD_TIMES = sql`tstzmultirange(
+  ${between(blocks.upheldAt, sql`coalesce(${blocks.liftedAt}, 'infinity')`)},
+  ${between(blocks.createdAt, blocks.withheldUntil)})`;
+
+/** Whether a poll belongs in this viewer's feeds, pushes and Activity: it is not reported, blocked or withheld. */
 export function isWelcome(viewerId: SQLWrapper | string): SQL {
   const ownBlocks = sql`${blocks} where ${blocks.blockerId} = ${viewerId}`;
   // PostgreSQL reads an IN list once per query, so most polls cost two look-ups in memory and none in an index.
@@ -17,8 +26,7 @@ export function isWelcome(viewerId: SQLWrapper | string): SQL {
     select ${blocks.pollId} from ${ownBlocks} and ${blocks.pollId} is not null and ${blocks.liftedAt} is null)`;
   const isWithheld = sql`${polls.audience} = 'public' and exists (
     select from ${ownBlocks} and ${blocks.authorId} = ${polls.authorId}
-      and (${polls.createdAt} > ${blocks.upheldAt} and ${polls.createdAt} <= coalesce(${blocks.liftedAt}, 'infinity')
-        or ${polls.createdAt} > ${blocks.createdAt} and ${polls.createdAt} <= ${blocks.withheldUntil})
+      and ${WITHHELD_TIMES} @> ${polls.createdAt}
     offset 0)`;
   const byBlockedAuthor = sql`${polls.authorId} in (select ${blocks.authorId} from ${ownBlocks} and ${blocks.authorId} is not null)`;
   return sql`(case when ${isDismissed} then false when ${byBlockedAuthor} then not (${isWithheld}) else true end)`;
