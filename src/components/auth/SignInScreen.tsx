@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { pickFromLink } from '../../utils/stores/linkPick';
 import { session } from '../../utils/stores/session';
 import { signIn } from '../../utils/stores/signIn';
 import { COLUMN, space } from '../../utils/theme';
@@ -8,18 +9,20 @@ import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { LegalLinks } from './LegalLinks';
 import { TestAccountSheet } from './localMode';
+import { PickedPoll } from './PickedPoll';
 import { SignInButton } from './SignInButton';
 import { SignInHero } from './SignInHero';
 
 export const SignInScreen = observer(function SignInScreen() {
   const { top, bottom } = useSafeAreaInsets();
+  const pick = pickFromLink.current;
   return (
     <>
       <ScrollView
         contentContainerStyle={[styles.page, { paddingTop: top + space.lg, paddingBottom: bottom + space.sm }]}
       >
-        <SignInHero />
-        {session.expired && !signIn.error && <Notice message="Your sign-in expired. Sign in again to carry on." />}
+        {pick ? <PickedPoll pick={pick} /> : <SignInHero />}
+        {!!session.farewell && !signIn.error && <Notice message={session.farewell} />}
         <SignInButton />
         <View>
           <Text variant="caption" color="muted" center>

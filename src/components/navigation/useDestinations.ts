@@ -19,6 +19,8 @@ function go(navigation: Navigation, to: Destination): void {
       );
     case 'Invite':
       return navigation.navigate('Invite', { handle: to.handle }, REUSE);
+    case 'Invitation':
+      return navigation.navigate('Invitation', { token: to.token }, REUSE);
     case 'Paywall':
       return navigation.navigate('Paywall', { reason: to.reason }, REUSE);
     case 'Home':

@@ -1,15 +1,16 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { REMOVAL_REASONS } from '../../../domain/poll';
+import { friends } from '../../utils/stores/friends';
 import { polls } from '../../utils/stores/polls';
+import { session } from '../../utils/stores/session';
 import { InviteCard } from '../friends/InviteCard';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
 import { PollSkeleton } from './PollSkeleton';
-
-const RETRY_EVERY_MS = 4000;
 
 interface Props {
   pollId: string;
@@ -17,43 +18,64 @@ interface Props {
   from?: string;
 }
 
-/** Poll Detail when there is no poll to draw. */
+/** Poll Detail when there is no poll to draw. The server never says why a poll is out of sight, so neither does this. */
 export const AbsentPoll = observer(function AbsentPoll({ pollId, from }: Props) {
-  if (polls.get(pollId)?.status === 'deleted')
-    return <DeadEnd title="Removed" message="This pickle is gone for good." />;
-  if (polls.isMissing(pollId)) {
-    if (from) return <FriendsOnly pollId={pollId} from={from} />;
-    return <DeadEnd title="Can't find this pickle" message="It may be for friends only, or the link may be wrong." />;
+  const poll = polls.get(pollId);
+  if (poll?.removal) {
+    return (
+      <DeadEnd title="Removed by a moderator" message={REMOVAL_REASONS[poll.removal]}>
+        <SupportButton />
+      </DeadEnd>
+    );
   }
-  const error = polls.loadError(pollId);
-  return error ? <ErrorState message={error} onRetry={() => void polls.load(pollId)} /> : <PollSkeleton />;
+  if (poll?.status === 'deleted') return <DeadEnd title="Removed" message="This pickle is gone for good." />;
+  if (!polls.isMissing(pollId)) {
+    const error = polls.loadError(pollId);
+    return error ? <ErrorState message={error} onRetry={() => void polls.load(pollId)} /> : <PollSkeleton />;
+  }
+  if (!from) {
+    return (
+      <DeadEnd
+        title="Can't find this pickle"
+        message="It may be for friends only, or no longer here, or the link may be wrong."
+      />
+    );
+  }
+  if (from === session.me?.handle || isFriend(from)) return <Unavailable pollId={pollId} />;
+  return (
+    <View>
+      <EmptyState title="This pickle is for friends only" message={`Only friends of @${from} can open it.`} />
+      <InviteCard handle={from} />
+    </View>
+  );
 });
 
-function DeadEnd(words: { title: string; message: string }): ReactElement {
+const isFriend = (handle: string): boolean => !!friends.circle.value?.friends.some(friend => friend.handle === handle);
+
+/** The news of a friendship can come before the poll that it opens, so this asks once more before giving up. */
+function Unavailable({ pollId }: Props): ReactElement {
+  const [hasAsked, setHasAsked] = useState(false);
+  useEffect(() => void polls.load(pollId).then(() => setHasAsked(true)), [pollId]);
+  if (!hasAsked) return <PollSkeleton />;
+  return (
+    <DeadEnd title="This pickle isn't available" message="It may be gone or under review, or the link may be wrong." />
+  );
+}
+
+function SupportButton(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Button label="Contact support" variant="quiet" onPress={() => navigation.navigate('Legal', { page: 'support' })} />
+  );
+}
+
+function DeadEnd({ children, ...words }: { title: string; message: string; children?: ReactElement }): ReactElement {
   const navigation = useNavigation();
   const goHome = (): void => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
   return (
     <EmptyState {...words} mood="worried">
       <Button label="See other polls" variant="secondary" onPress={goHome} />
+      {children}
     </EmptyState>
-  );
-}
-
-function FriendsOnly({ pollId, from }: Required<Props>): ReactElement {
-  const isFocused = useIsFocused();
-  // The server sends no event about a poll that the user may not see yet, so ask again until they may.
-  useEffect(() => {
-    if (!isFocused) return;
-    const timer = setInterval(() => void polls.load(pollId), RETRY_EVERY_MS);
-    return () => clearInterval(timer);
-  }, [pollId, isFocused]);
-  return (
-    <View>
-      <EmptyState
-        title="This pickle is for friends only"
-        message={`It opens here once you and @${from} are friends.`}
-      />
-      <InviteCard handle={from} />
-    </View>
   );
 }

@@ -1,13 +1,10 @@
 import VenetianMask from 'lucide-react-native/icons/venetian-mask';
 import { observer } from 'mobx-react';
-import { useEffect, useState, type ReactElement } from 'react';
 import type { Block } from '../../../domain/wire/safety';
-import { api } from '../../utils/api/client';
 import { formatDate } from '../../utils/format/time';
 import { attempt } from '../../utils/stores/notices';
-import { Remote } from '../../utils/stores/Remote';
-import { unblock } from '../../utils/stores/safety';
-import { useAction } from '../../utils/stores/useAction';
+import { blocks, isUnblocking, unblock } from '../../utils/stores/safety';
+import { useCurrent } from '../../utils/stores/useCurrent';
 import { useColors } from '../../utils/theme';
 import { NameRow } from '../friends/NameRow';
 import { Avatar } from '../ui/Avatar';
@@ -22,23 +19,22 @@ import { ScrollScreen } from '../ui/Screen';
 import { RowsSkeleton } from '../ui/Skeleton';
 
 export const BlockedScreen = observer(function BlockedScreen() {
-  const [list] = useState(() => new Remote(() => api('GET /blocks')));
-  useEffect(() => void list.load(), [list]);
-  const blocks = list.value?.blocks;
+  useCurrent(blocks);
+  const { value: list, error } = blocks;
   return (
     <ScrollScreen title="Blocked" back banner={<OfflineBanner />}>
-      {!blocks && (list.error ? <ErrorState message={list.error} onRetry={list.load} /> : <RowsSkeleton />)}
-      {blocks?.length === 0 && (
+      {!list && (error ? <ErrorState message={error} onRetry={blocks.load} /> : <RowsSkeleton />)}
+      {list?.length === 0 && (
         <EmptyState
           mood="happy"
           title="Nobody is blocked"
           message="You can block someone from their poll, or from the menu beside their name."
         />
       )}
-      {!!blocks?.length && (
+      {!!list?.length && (
         <Card flush>
-          {blocks.map(block => (
-            <BlockRow key={block.id} block={block} onUnblocked={list.load} />
+          {list.map(block => (
+            <BlockRow key={block.id} block={block} />
           ))}
         </Card>
       )}
@@ -46,10 +42,9 @@ export const BlockedScreen = observer(function BlockedScreen() {
   );
 });
 
-function BlockRow({ block, onUnblocked }: { block: Block; onUnblocked: () => Promise<void> }): ReactElement {
+const BlockRow = observer(function BlockRow({ block }: { block: Block }) {
   const { id, user, createdAt } = block;
   const { sunken } = useColors();
-  const { busy, run } = useAction();
   const name = user?.displayName ?? 'Author of an anonymous poll';
   const mask = (
     <CrinkleCoin size={44} fill={sunken} edge={sunken}>
@@ -67,10 +62,10 @@ function BlockRow({ block, onUnblocked }: { block: Block; onUnblocked: () => Pro
           title="Unblock"
           variant="secondary"
           small
-          busy={busy}
-          onPress={() => run(() => attempt(() => unblock(id).then(onUnblocked)))}
+          busy={isUnblocking(id)}
+          onPress={() => attempt(() => unblock(id))}
         />
       }
     />
   );
-}
+});

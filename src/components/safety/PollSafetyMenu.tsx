@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Poll } from '../../../domain/wire/polls';
-import { blockAuthor, reportPoll } from '../../utils/stores/safety';
+import { blockAnonymousAuthor, blockNamedAuthor, reportPoll } from '../../utils/stores/safety';
 import { blockingAnonymous, blockingNamed } from './measures';
 import { SafetyMenu } from './SafetyMenu';
 
@@ -13,10 +13,14 @@ interface Props {
 }
 
 export function PollSafetyMenu({ poll, ...menu }: Props): ReactElement {
-  const block = (): Promise<void> => blockAuthor(poll);
-  const blocking = poll.author ? blockingNamed(poll.author.handle, block) : blockingAnonymous(block);
+  const handle = poll.author?.handle;
+  const blocking = handle
+    ? blockingNamed(handle, () => blockNamedAuthor(poll, handle))
+    : blockingAnonymous(() => blockAnonymousAuthor(poll));
   return (
     <SafetyMenu
+      // A half-written report belongs to its poll, and must not pass to the next.
+      key={poll.id}
       {...menu}
       title="Something wrong?"
       reportLabel="Report poll"

@@ -1,7 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Flag from 'lucide-react-native/icons/flag';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { messageOf } from '../../utils/api/errors';
 import { notices } from '../../utils/stores/notices';
+import { REPORT_SENT } from '../../utils/stores/safety';
 import { useAction } from '../../utils/stores/useAction';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -18,8 +20,8 @@ export interface Measure {
   question: string;
   consequences: string;
   confirmLabel: string;
-  done: string;
-  take: () => Promise<unknown>;
+  /** Resolves to what to tell the user. */
+  take: () => Promise<string>;
 }
 
 interface Props {
@@ -28,7 +30,7 @@ interface Props {
   onClose: () => void;
   onDone?: () => void;
   reportLabel: string;
-  report: (reason: string) => Promise<void>;
+  report: (reason: string) => Promise<unknown>;
   measures: Measure[];
 }
 
@@ -40,20 +42,42 @@ export function SafetyMenu({ title, visible, onClose, onDone, reportLabel, repor
   // Held here, so that closing the sheet by accident loses nothing.
   const [draft, setDraft] = useState(NO_REPORT);
 
+  const [isBusy, setIsBusy] = useState(false);
+  const isShown = useRef(false);
+  useEffect(() => {
+    isShown.current = visible;
+    return () => void (isShown.current = false);
+  }, [visible]);
+
   function close(): void {
     setStep(null);
     onClose();
   }
 
-  function finish(message: string): void {
-    setDraft(NO_REPORT);
-    close();
-    notices.show(message, 'success');
-    onDone?.();
+  /** A link or a push can take the user elsewhere meanwhile. They then get the outcome, and stay where they are. */
+  async function carryOut(act: () => Promise<string>): Promise<void> {
+    setIsBusy(true);
+    try {
+      notices.show(await act(), 'success');
+      setDraft(NO_REPORT);
+      if (!isShown.current) return;
+      close();
+      onDone?.();
+    } catch (error) {
+      if (isShown.current) throw error;
+      notices.show(messageOf(error), 'error');
+    } finally {
+      setIsBusy(false);
+    }
   }
 
   return (
-    <Sheet visible={visible} onClose={close} title={step === 'report' ? reportLabel : (step?.question ?? title)}>
+    <Sheet
+      visible={visible}
+      busy={isBusy}
+      onClose={close}
+      title={step === 'report' ? reportLabel : (step?.question ?? title)}
+    >
       {step === null && (
         <Card flush>
           <ListRow title={reportLabel} icon={Flag} onPress={() => setStep('report')} />
@@ -72,29 +96,30 @@ export function SafetyMenu({ title, visible, onClose, onDone, reportLabel, repor
         <ReportForm
           draft={draft}
           onChange={setDraft}
-          onSend={reason => report(reason).then(() => finish('Thanks. Your report was sent.'))}
+          onSend={reason => carryOut(() => report(reason).then(() => REPORT_SENT))}
         />
       )}
-      {step !== null && step !== 'report' && <Confirmation measure={step} onTaken={finish} onCancel={close} />}
+      {step !== null && step !== 'report' && (
+        <Confirmation measure={step} onConfirm={() => carryOut(step.take)} onCancel={close} />
+      )}
     </Sheet>
   );
 }
 
 interface ConfirmationProps {
   measure: Measure;
-  onTaken: (message: string) => void;
+  onConfirm: () => Promise<void>;
   onCancel: () => void;
 }
 
-function Confirmation({ measure, onTaken, onCancel }: ConfirmationProps): ReactElement {
+function Confirmation({ measure, onConfirm, onCancel }: ConfirmationProps): ReactElement {
   const { busy, error, run } = useAction();
-  const take = (): Promise<void> => run(() => measure.take().then(() => onTaken(measure.done)));
   return (
     <>
       <Text color="muted">{measure.consequences}</Text>
       {!!error && <Notice tone="error" message={error} />}
-      <Button label={measure.confirmLabel} variant="danger" busy={busy} onPress={take} />
-      <Button label="Cancel" variant="secondary" onPress={onCancel} />
+      <Button label={measure.confirmLabel} variant="danger" busy={busy} onPress={() => run(onConfirm)} />
+      <Button label="Cancel" variant="secondary" disabled={busy} onPress={onCancel} />
     </>
   );
 }

@@ -2,7 +2,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { Measure } from './SafetyMenu';
 
-export function blockingNamed(handle: string, take: Measure['take']): Measure {
+export function blockingNamed(handle: string, act: () => Promise<unknown>): Measure {
   return {
     label: 'Block user',
     icon: Ban,
@@ -10,32 +10,31 @@ export function blockingNamed(handle: string, take: Measure['take']): Measure {
     consequences:
       "You won't be friends, and their requests won't reach you. They aren't told. Public polls are anonymous, so you may still see theirs.",
     confirmLabel: 'Block',
-    done: `Blocked @${handle}`,
-    take,
+    take: () => act().then(() => `Blocked @${handle}`),
   };
 }
 
-export function blockingAnonymous(take: Measure['take']): Measure {
+/** `act` says whether the poll was reported too. */
+export function blockingAnonymous(act: () => Promise<boolean>): Measure {
   return {
     label: 'Block author',
     icon: Ban,
     question: "Block this poll's author?",
     consequences:
-      "You won't see this poll, or public polls that they post from now on. They stay anonymous, and aren't told.",
+      "This hides the poll from you and reports it. If a moderator removes it, you won't see public polls that its author posts after that. They stay anonymous, and aren't told who blocked them.",
     confirmLabel: 'Block',
-    done: 'Blocked the author',
-    take,
+    take: async () =>
+      (await act()) ? 'Blocked and reported' : "Blocked, but not reported: you've used today's reports.",
   };
 }
 
-export function unfriending(handle: string, take: Measure['take']): Measure {
+export function unfriending(handle: string, act: () => Promise<unknown>): Measure {
   return {
     label: 'Remove friend',
     icon: UserMinus,
     question: `Remove @${handle}?`,
     consequences: "You'll stop seeing each other's friends-only polls. They aren't told, and you can add them again.",
     confirmLabel: 'Remove',
-    done: `Removed @${handle}`,
-    take,
+    take: () => act().then(() => `Removed @${handle}`),
   };
 }

@@ -1,25 +1,42 @@
+import { z } from 'zod';
+import { readLink } from '../../../domain/links';
 import type { QuotaKind } from '../../../domain/plans';
 import type { PushData } from '../../../domain/pushes';
 
 export type PaywallReason = QuotaKind | 'duration' | 'voters';
 
+/** Where the links that people send each other lead. */
+export const sharedDestination = z.discriminatedUnion('screen', [
+  z.object({
+    screen: z.literal('Poll'),
+    pollId: z.string(),
+    from: z.string().optional(),
+    offerShare: z.boolean().optional(),
+  }),
+  z.object({ screen: z.literal('Invite'), handle: z.string() }),
+  z.object({ screen: z.literal('Invitation'), token: z.string() }),
+]);
+
 export type Destination =
-  | { screen: 'Poll'; pollId: string; from?: string; offerShare?: boolean }
-  | { screen: 'Invite'; handle: string }
+  | z.output<typeof sharedDestination>
   | { screen: 'Paywall'; reason?: PaywallReason }
   | { screen: 'Home' | 'Friends' | 'DeleteAccount' };
 
-const LINK = /^(?:quickpoll:\/\/\/?|https?:\/\/[^/]+\/(?:app\/)?)([^?#]*?)\/?(\?[^#]*)?(?:#.*)?$/i;
-
-/** Where a share, invite or deletion link leads. React Native's URL cannot parse the app's own scheme. */
+/** Where a share, invite, invitation or deletion link leads. */
 export function destinationOfLink(url: string): Destination | null {
-  const [, path = '', query = ''] = LINK.exec(url) ?? [];
-  const pollId = /^p\/([\w-]+)$/.exec(path)?.[1]?.toLowerCase();
-  const from = /[?&]from=(\w+)(?:&|$)/.exec(query)?.[1]?.toLowerCase();
-  const handle = /^u\/@?(\w+)$/.exec(path)?.[1]?.toLowerCase();
-  if (pollId) return { screen: 'Poll', pollId, from };
-  if (handle) return { screen: 'Invite', handle };
-  return path === 'delete-account' ? { screen: 'DeleteAccount' } : null;
+  const link = readLink(url);
+  switch (link?.kind) {
+    case 'poll':
+      return { screen: 'Poll', pollId: link.pollId, from: link.from };
+    case 'invite':
+      return { screen: 'Invite', handle: link.handle };
+    case 'invitation':
+      return { screen: 'Invitation', token: link.token };
+    case 'deleteAccount':
+      return { screen: 'DeleteAccount' };
+    default:
+      return null;
+  }
 }
 
 export function destinationOfPush({ type, pollId }: PushData): Destination {
