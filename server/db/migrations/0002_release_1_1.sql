@@ -55,6 +55,16 @@ CREATE TABLE "invitations" (
 	CONSTRAINT "invitations_token_unique" UNIQUE("token")
 );
 --> statement-breakpoint
+CREATE TABLE "streak_search" (
+	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"resume_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "streaks" (
+	"author_id" uuid PRIMARY KEY NOT NULL,
+	"spans" "tstzmultirange" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "pushed_posts" (
 	"author_id" uuid PRIMARY KEY NOT NULL,
 	"times" timestamp (3) with time zone[] NOT NULL
@@ -100,6 +110,7 @@ ALTER TABLE "rebuffs" ADD CONSTRAINT "rebuffs_other_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "arrivals" ADD CONSTRAINT "arrivals_poll_id_polls_id_fk" FOREIGN KEY ("poll_id") REFERENCES "public"."polls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "arrivals" ADD CONSTRAINT "arrivals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_poll_id_polls_id_fk" FOREIGN KEY ("poll_id") REFERENCES "public"."polls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "streaks" ADD CONSTRAINT "streaks_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pushed_posts" ADD CONSTRAINT "pushed_posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_poll_id_polls_id_fk" FOREIGN KEY ("poll_id") REFERENCES "public"."polls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "held_handles_by_user" ON "held_handles" USING btree ("user_id");--> statement-breakpoint
