@@ -88,23 +88,59 @@ test("one user's stalled uploads hold up nobody, too many get a 503, and hanging
   expect(errorsLogged(site)).toEqual([]);
 });
 
-test('signed-out requests are limited per address, which only a trusted proxy can name', async () => {
+test('a flood of reads that fills the queue refuses no vote', async () => {
+  const server = await site.serve();
+  const [author, voter, latecomer, ...crowd] = await addPeople(site, server, 103);
+  const poll = await author.post();
+
+  // Reading a poll needs this table, and voting does not.
+  await site.holding('lock table follows', async () => {
+    const flood = () => Promise.all(crowd.map(user => pipeline(user, 4, `GET /polls/${poll.id}`)));
+    const isRefused = async () => (await server.visitor.send('GET', '/config')).status === 503;
+    await expect.poll(async () => flood().then(isRefused), { interval: 100 }).toBe(true);
+    const answers = await Promise.all([voter, voter, latecomer].map(user => site.ledger.vote(user, poll)));
+    expect(answers.map(answer => answer.status)).toEqual([200, 200, 200]);
+  });
+  await expectNothingLost(site);
+});
+
+const from = (address: string) => ({ 'x-forwarded-for': address });
+
+test('signed-out requests are limited per address and route, and only a trusted proxy can name the address', async () => {
   const [behindProxy, exposed] = await Promise.all([site.serve(), site.serve({ TRUSTED_PROXIES: '127.0.0.2' })]);
-  const from = (address: string) => ({ 'x-forwarded-for': address });
 
   for (const server of [behindProxy, exposed]) {
     const [member] = await addPeople(site, server, 1);
-    const visit = (address: string) => server.visitor.send('GET', '/config', undefined, from(address));
-    const statuses = [];
-    for (let sent = 0; sent < LIMITS.perAddress.max; sent += 50) {
-      statuses.push(...(await Promise.all(Array.from({ length: 50 }, async () => (await visit('192.0.2.1')).status))));
-    }
-    expect(new Set(statuses)).toEqual(new Set([200]));
+    const visit = (address: string, headers = {}) =>
+      server.visitor.send('GET', '/config', undefined, { ...from(address), ...headers });
+    const crowd = await rawConnection(server);
+    crowd.write('GET /config HTTP/1.1\r\nHost: a\r\nX-Forwarded-For: 192.0.2.1\r\n\r\n'.repeat(LIMITS.perAddress.max));
+    await expect.poll(() => crowd.received().match(/HTTP\/1\.1 200/g)).toHaveLength(LIMITS.perAddress.max);
 
     const refused = await visit('192.0.2.1');
     expect(refused).toMatchObject(refusal(429, 'rate_limited'));
     expect(Number(refused.headers.get('retry-after'))).toBeGreaterThan(0);
+    const page = await visit('192.0.2.1', { accept: 'text/html' });
+    expect(page).toMatchObject({ status: 429, body: expect.stringContaining('<p>Too many requests. Try again in') });
+    expect(Number(page.headers.get('retry-after'))).toBeGreaterThan(0);
+
     expect((await visit('192.0.2.2')).status).toBe(server === behindProxy ? 200 : 429);
     for (const path of ['/me', '/health', '/ready']) await member.ok('GET', path, undefined, from('192.0.2.1'));
+    await server.visitor.ok('POST', '/auth/nonce', undefined, from('192.0.2.1'));
   }
+});
+
+test('a proxy that is not listed is named in the log, once, with the setting to add it to', async () => {
+  const [behindProxy, exposed] = await Promise.all([site.serve(), site.serve({ TRUSTED_PROXIES: '127.0.0.2' })]);
+  for (const server of [behindProxy, exposed]) {
+    await server.visitor.get('/config');
+    for (const address of ['192.0.2.1', '192.0.2.2'])
+      await server.visitor.ok('GET', '/terms', undefined, from(address));
+    await server.kill('SIGTERM');
+  }
+  const warnings = (server: typeof exposed) => server.logs().filter(line => line.msg.includes('TRUSTED_PROXIES'));
+  expect(warnings(behindProxy)).toEqual([]);
+  expect(warnings(exposed)).toMatchObject([
+    { level: 40, msg: expect.stringContaining('add 127.0.0.1 to TRUSTED_PROXIES') },
+  ]);
 });

@@ -18,7 +18,7 @@ import { deletionRoutes } from './subjects/deletion/routes';
 import { faultHandler } from './faults';
 import { friendRoutes } from './subjects/friends/routes';
 import { invitationRoutes } from './subjects/invitations/routes';
-import { createRateLimits } from './http/access';
+import { createRateLimits } from './http/rateLimits';
 import { routesOn } from './http/api';
 import { browserBuild } from './http/browserBuild';
 import { createApp } from './http/createApp';
@@ -189,7 +189,7 @@ export async function assemble({
     onFault,
   );
   const live = serveLive(app.server, {
-    db: database.express,
+    db: database.urgent,
     clock,
     sessions,
     onFault,

@@ -6,11 +6,15 @@ import type { Site } from './site';
 
 const AUTHORS = 2;
 export const FOLLOWERS = 5;
-const MOST_POLLS_EACH = 10_000;
+const MOST_POLLS_EACH = 5000;
+/** Under the hourly limit on posting. */
+const POLLS_PER_AUTHOR = 50;
 
 export interface Stage {
   /** The first two must be subscribers: they post, and the rest vote. */
   people: Client[];
+  /** Subscribers who take over the posting in turn, where the clock cannot move on an hour. */
+  spareAuthors?: Client[];
   ledger: Ledger;
   /** Read before each poll, so a test can swap a process for its successor. */
   servers: { url: string }[];
@@ -19,14 +23,15 @@ export interface Stage {
 
 export async function productionStage(site: Site, servers: Stage['servers']): Promise<Stage> {
   const people = await addPeople(site, servers[0]!, 32);
-  return { people, servers, ledger: site.ledger, close: poll => makeDue(site, poll) };
+  const spareAuthors = await addPeople(site, servers[0]!, (AUTHORS * MOST_POLLS_EACH) / POLLS_PER_AUTHOR);
+  return { people, spareAuthors, servers, ledger: site.ledger, close: poll => makeDue(site, poll) };
 }
 
 /**
  * Posts, follows, votes and closes until stopped. Every vote goes to every server at once, and two
  * polls in three close with votes on their way.
  */
-export function startTraffic({ people, ledger, servers, close }: Stage) {
+export function startTraffic({ people, spareAuthors, ledger, servers, close }: Stage) {
   const voters = people.slice(AUTHORS);
   const outcomes = new Set<string>();
   let stopped = false;
@@ -55,7 +60,10 @@ export function startTraffic({ people, ledger, servers, close }: Stage) {
   }
 
   const running = people.slice(0, AUTHORS).map(async author => {
-    for (let turn = 0; !stopped && turn < MOST_POLLS_EACH; turn++) await runPoll(author, turn);
+    for (let turn = 0; !stopped && turn < MOST_POLLS_EACH; turn++) {
+      if (turn % POLLS_PER_AUTHOR === POLLS_PER_AUTHOR - 1) author = spareAuthors?.pop() ?? author;
+      await runPoll(author, turn);
+    }
   });
 
   return {

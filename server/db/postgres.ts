@@ -5,7 +5,7 @@ import pg from 'pg';
 import { SECOND } from '../core/clock';
 import { packageFile } from '../core/packageFiles';
 import { forDriver, ignore, withConnection } from './connecting';
-import type { Database, Db } from './database';
+import type { Database, Db, ListsDb, UrgentDb } from './database';
 import { pooled } from './pooled';
 import { stamp, type Mode } from './stamp';
 
@@ -90,15 +90,15 @@ export async function openPostgres(url: string, mode: Mode, options: Options = {
   await prepare(url, mode, options);
   const pools = {
     general: connectionPool(url, 10, {}),
-    express: connectionPool(url, 4, BY_KEY_ONLY),
+    urgent: connectionPool(url, 5, BY_KEY_ONLY),
     lists: connectionPool(url, 6, BY_KEY_ONLY),
   };
   const { onWait } = options;
   if (onWait) for (const [name, pool] of Object.entries(pools)) timeWaits(pool, seconds => onWait(name, seconds));
   return {
     db: pooled(pools.general),
-    express: pooled(pools.express),
-    lists: pooled(pools.lists),
+    urgent: pooled(pools.urgent) as UrgentDb,
+    lists: pooled(pools.lists) as ListsDb,
     backlog: () => pools.general.waitingCount + pools.lists.waitingCount,
     close: async () => void (await Promise.all(Object.values(pools).map(pool => pool.end()))),
   };

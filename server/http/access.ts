@@ -5,8 +5,6 @@ import { setupRequired, signedOut, type Sessions, type Viewer } from '../session
 import type { Bearer } from '../sessions/tokens';
 import type { RateLimits } from './rateLimits';
 
-export { createRateLimits } from './rateLimits';
-
 declare module 'fastify' {
   interface FastifyRequest {
     bearer: Bearer | null;

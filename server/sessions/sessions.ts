@@ -86,8 +86,8 @@ async function renew(db: Db, tokenHashes: string[], now: Date): Promise<void> {
     .where(inArray(sessions.tokenHash, free));
 }
 
-export function createSessions({ db, express }: Database, clock: Clock, key: Buffer): Sessions {
-  const signIns = sharedLookUp((tokenHashes: string[]) => resumeSignIns(express, tokenHashes, clock.now()));
+export function createSessions({ db, urgent }: Database, clock: Clock, key: Buffer): Sessions {
+  const signIns = sharedLookUp((tokenHashes: string[]) => resumeSignIns(urgent, tokenHashes, clock.now()));
   return {
     async begin(tx, userId) {
       const { token, tokenHash } = issueToken(key, userId);

@@ -17,43 +17,59 @@ export interface Change {
   sessionTags: string[];
 }
 
+interface Reading {
+  snapshot: string;
+  readAt: string;
+  wentBack: boolean;
+  found: Change[];
+}
+
 const since = sql`${sql.placeholder('snapshot')}::text::pg_snapshot`;
+const notedSince = sql`${sql.placeholder('notedSince')}::text::timestamptz`;
 
 // Transactions do not commit in the order in which they are numbered, so no counter can say how far a reader has got.
 // A snapshot can: what is new is what had not begun, or was still running, when the last one was taken.
-const readSince = statement<{ snapshot: string | null }, { snapshot: string; wentBack: boolean; found: Change[] }>(
+const readSince = statement<{ snapshot: string | null; notedSince: string | null }, Reading>(
   'live_changes',
-  sql`select pg_current_snapshot()::text as snapshot,
+  sql`select pg_current_snapshot()::text as snapshot, now()::text as "readAt",
         (pg_snapshot_xmax(pg_current_snapshot()) < pg_snapshot_xmax(${since})) is true as "wentBack",
         coalesce(json_agg(json_build_object(
           'pollTags', poll_tags, 'userTags', user_tags, 'topics', topics, 'sessionTags', session_tags)), '[]') as found
       from (
         select * from ${changes} where xid >= pg_snapshot_xmax(${since}) and xid < pg_snapshot_xmax(pg_current_snapshot())
         union all select * from ${changes} where xid = any(array(select pg_snapshot_xip(${since})))
+        union all select * from ${changes} where ${notedSince} is not null and noted_at >= ${notedSince}
       ) as unread`,
 );
 
+export interface News {
+  changes: Change[];
+  /** After so long a gap that changes may have been forgotten, or a failover to a replica that was behind. */
+  mayLackSome: boolean;
+}
+
 export interface ChangeLog {
-  /**
-   * Each change that has committed since the last read, exactly once. A read that fails loses nothing. The answer is
-   * `unknown` after so long a gap that changes may have been forgotten, or a failover to a replica that was behind.
-   */
-  read(): Promise<Change[] | 'unknown'>;
+  /** What has committed since the last read. One that fails loses nothing, though the next may repeat a change. */
+  read(): Promise<News>;
   /** Makes the next read start afresh, for when nobody is listening. */
   skip(): void;
 }
 
 export function followChanges(db: Db): ChangeLog {
-  let last: { snapshot: string; askedAt: number } | undefined;
+  let last: { snapshot: string; readAt: string; askedAt: number } | undefined;
+  let hasFailed = false;
   return {
     async read() {
       // Unlike performance.now(), this goes on while the machine sleeps.
       const askedAt = Date.now();
-      const [row] = await readSince(db, { snapshot: last?.snapshot ?? null });
-      if (!row) throw new Error('An aggregate gave no row');
+      // A database that crashed may hand out its last few numbers again, so after a failure times count too.
+      const position = { snapshot: last?.snapshot ?? null, notedSince: last && hasFailed ? last.readAt : null };
+      hasFailed = true;
+      const [{ snapshot, readAt, wentBack, found }] = (await readSince(db, position)) as [Reading];
+      hasFailed = false;
       const isGap = last !== undefined && Date.now() - last.askedAt > LONGEST_GAP_MS;
-      last = { snapshot: row.snapshot, askedAt };
-      return isGap || row.wentBack ? 'unknown' : row.found;
+      last = { snapshot, readAt, askedAt };
+      return { changes: found, mayLackSome: isGap || wentBack };
     },
     skip() {
       last = undefined;

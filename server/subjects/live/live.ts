@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { id } from '../../../domain/wire/common';
 import { SECOND, type Clock } from '../../core/clock';
 import { LIMITS } from '../../core/limits';
-import type { Db } from '../../db/database';
+import type { UrgentDb } from '../../db/database';
 import type { OnFault } from '../../jobs/jobs';
 import type { Sessions } from '../../sessions/sessions';
 import { followChanges } from './changeLog';
@@ -20,7 +20,7 @@ const SPREAD = { msPerSocket: 10, longestMs: 10 * SECOND };
 const pollRef = z.object({ pollId: id });
 
 interface LiveOptions {
-  db: Db;
+  db: UrgentDb;
   clock: Clock;
   sessions: Sessions;
   onFault: OnFault;

@@ -1,7 +1,7 @@
 import { TOPICS, type Topic } from '../../../domain/wire/events';
 import { MINUTE, type Clock } from '../../core/clock';
 import { tagOf } from '../../db/changes';
-import type { Change } from './changeLog';
+import type { Change, News } from './changeLog';
 import type { Members } from './members';
 import { SetsByKey, inTurns, type LiveServer, type LiveSocket } from './sockets';
 import type { Watches } from './watches';
@@ -11,7 +11,7 @@ const CATCHING_UP_PER_ROUND = 50;
 
 /** Turns changes into events. What it has taken in stays until it has been sent, so a failure loses nothing. */
 export interface Relay {
-  take(changes: Change[] | 'unknown'): void;
+  take(news: News): void;
   /** Sends all that the changes since the last round call for, once per socket and poll. */
   sendRound(): Promise<void>;
 }
@@ -19,7 +19,7 @@ export interface Relay {
 export function createRelay(io: LiveServer, members: Members, watches: Watches, clock: Clock): Relay {
   const changedPolls = new Set<string>();
   const changedAccess = new Set<LiveSocket>();
-  const news = new SetsByKey<LiveSocket, Topic>();
+  const untold = new SetsByKey<LiveSocket, Topic>();
   let behind: LiveSocket[] = [];
   let expiryCheckedAt = 0;
   const everySocket = (): LiveSocket[] => [...io.sockets.sockets.values()];
@@ -28,7 +28,8 @@ export function createRelay(io: LiveServer, members: Members, watches: Watches, 
     for (const pollTag of pollTags) changedPolls.add(pollTag);
     for (const socket of userTags.flatMap(members.socketsOf)) {
       if (topics.length === 0) changedAccess.add(socket);
-      else if (!sessionTags.includes(tagOf(socket.data.tokenHash))) for (const topic of topics) news.add(socket, topic);
+      else if (!sessionTags.includes(tagOf(socket.data.tokenHash)))
+        for (const topic of topics) untold.add(socket, topic);
     }
   }
 
@@ -41,8 +42,9 @@ export function createRelay(io: LiveServer, members: Members, watches: Watches, 
   }
 
   return {
-    take(changes) {
-      if (changes !== 'unknown') return changes.forEach(takeOne);
+    take({ changes, mayLackSome }) {
+      changes.forEach(takeOne);
+      if (!mayLackSome) return;
       behind = everySocket();
       for (const socket of behind) changedAccess.add(socket);
     },
@@ -54,11 +56,11 @@ export function createRelay(io: LiveServer, members: Members, watches: Watches, 
       changedPolls.clear();
       changedAccess.clear();
 
-      for (const socket of behind.splice(0, CATCHING_UP_PER_ROUND)) news.set(socket, new Set(TOPICS));
-      await inTurns([...news], few => {
+      for (const socket of behind.splice(0, CATCHING_UP_PER_ROUND)) untold.set(socket, new Set(TOPICS));
+      await inTurns([...untold], few => {
         for (const [socket, topics] of few) socket.emit('me:changed', { topics: TOPICS.filter(t => topics.has(t)) });
       });
-      news.clear();
+      untold.clear();
     },
   };
 }

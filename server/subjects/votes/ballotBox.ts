@@ -1,5 +1,5 @@
 import type { Clock } from '../../core/clock';
-import type { Db } from '../../db/database';
+import type { UrgentDb } from '../../db/database';
 import { isDeadlock, isOutage } from '../../db/errors';
 import { inGroups } from '../../core/groups';
 import { LIMITS } from '../../core/limits';
@@ -19,7 +19,7 @@ export type BallotBox = (ballot: Ballot) => Promise<Outcome>;
 const voterOf = ({ ballot }: Waiting): string => ballot.userId;
 
 /** Votes that arrive during one commit share the next, one per user, because a commit reads each quota once. */
-export function createBallotBox(db: Db, clock: Clock): BallotBox {
+export function createBallotBox(db: UrgentDb, clock: Clock): BallotBox {
   const toStore = inGroups(voterOf, group => attempt(store, group));
   // Opening an allowance takes several queries, so it has a queue of its own and holds up no other vote.
   const toOpen = inGroups(voterOf, group => attempt(open, group));

@@ -5,7 +5,7 @@ import type { Choice } from '../../../domain/poll';
 import { titleFor } from '../../../domain/titles';
 import type { VoteReceipt } from '../../../domain/wire/polls';
 import { setupRequired, signInEnded } from '../../sessions/sessions';
-import type { Db } from '../../db/database';
+import type { UrgentDb } from '../../db/database';
 import { statement } from '../../db/statement';
 import { sharedLookUp } from '../../core/groups';
 import { notFound, Refusal } from '../../core/refusal';
@@ -33,7 +33,7 @@ const readChoices = statement<{ voters: string[]; polls: string[] }, { choice: C
 /** Refuses a ballot that was not stored, unless it repeats the user's vote: that succeeds, even late or past the quota. */
 export type RefuseUnlessRepeat = (ballot: Ballot, outcome: Outcome) => Promise<void>;
 
-export function refusingUnlessRepeat(db: Db): RefuseUnlessRepeat {
+export function refusingUnlessRepeat(db: UrgentDb): RefuseUnlessRepeat {
   // When a busy poll closes, its late votes come as thick as the stored ones did.
   const earlierVotes = sharedLookUp((ballots: Ballot[]) =>
     readChoices(db, { voters: ballots.map(ballot => ballot.userId), polls: ballots.map(ballot => ballot.pollId) }),

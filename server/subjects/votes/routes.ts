@@ -15,8 +15,8 @@ interface VoteParts {
 }
 
 export function voteRoutes(route: Route, { database, clock, sessions, countVote }: VoteParts): void {
-  const cast = createBallotBox(database.express, clock);
-  const refuseUnlessRepeat = refusingUnlessRepeat(database.express);
+  const cast = createBallotBox(database.urgent, clock);
+  const refuseUnlessRepeat = refusingUnlessRepeat(database.urgent);
 
   route('POST /polls/:id/votes', async ({ bearer, params, body }) => {
     const ballot: Ballot = {
