@@ -43,7 +43,7 @@ test('offline, a tap says Reconnect to vote and records nothing', async ({ openA
   await app.option('A', poll).tap();
   await expect(app.toast).toHaveText('Reconnect to vote');
   await app.goTo('Create');
-  await expect(app.button('Post')).toBeDisabled();
+  await expect(app.button(/^Post (to friends|publicly)$/)).toBeDisabled();
   await app.goTo('Home');
 
   await app.page.context().setOffline(false);
@@ -64,7 +64,7 @@ test('votes and a close that were missed offline arrive on reconnect', async ({ 
   await server.advance(3600);
   await app.page.context().setOffline(false);
 
-  await expect(app.heading('B wins')).toBeVisible();
+  await expect(app.heading('Ramen')).toBeVisible();
   await expect(app.totalVotes).toHaveText('3 votes');
 });
 

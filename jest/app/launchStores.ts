@@ -33,7 +33,7 @@ export function held() {
 function loadStores() {
   const from = (name: string) => require(`../../src/utils/stores/${name}`);
   const names = `../api/clock connection destinations draft earnedTitle feeds friends live KnownPolls myPolls notices
-    polls pushes quickPick refresher safety session signIn startApp subscription vote`;
+    polls posting pushes quickPick refresher safety session signIn startApp subscription vote`;
   return Object.assign({}, ...names.split(/\s+/).map(from));
 }
 

@@ -46,7 +46,6 @@ export class KnownPolls {
       showRemoved: action,
       set: action,
       unlist: action,
-      relistAll: action,
       forget: action,
       forgetFriendsOnlyBy: action,
       forgetAll: action,
@@ -166,10 +165,6 @@ export class KnownPolls {
   /** Takes a poll out of every list until the server lists it again. It can still be opened. */
   unlist(id: string): void {
     this.unlistedAt.set(id, this.moment());
-  }
-
-  relistAll(): void {
-    this.unlistedAt.clear();
   }
 
   /** For a poll that does not exist, or that this user may no longer see. */

@@ -149,7 +149,7 @@ test('a banned user is told so, and their draft is wiped', async () => {
   network.socket.active = false;
   network.socket.receive('disconnect');
   await pass();
-  expect([session.farewell, session.expired, draft.question]).toEqual([BANNED_MESSAGE, false, '']);
+  expect([session.farewell, draft.question]).toEqual([BANNED_MESSAGE, '']);
 });
 
 test('an offline sign-out reaches the server later, after a restart too, and only once', async () => {

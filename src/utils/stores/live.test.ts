@@ -61,5 +61,5 @@ test('a socket that the server ends leads to Sign-in when the sign-in has ended'
   network.socket.active = false;
   network.socket.receive('disconnect');
   await pass();
-  expect([session.status, session.expired]).toEqual(['signedOut', true]);
+  expect([session.status, session.ending]).toEqual(['signedOut', 'expired']);
 });

@@ -1,7 +1,6 @@
 import { api } from '../api/client';
 import { onSignOut } from './lifecycle';
 import { PollList } from './PollList';
-import { refresher } from './refresher';
 
 function ownPolls(status: 'open' | 'closed'): PollList {
   return new PollList(cursor => api('GET /me/polls', { query: { status, cursor } }), { topics: ['ownPolls'] });
@@ -15,9 +14,5 @@ export const myPolls = {
     topics: ['votes', 'friendPolls', 'blocks'],
   }),
 };
-
-export function reloadMyPolls(): void {
-  void refresher.changed('ownPolls');
-}
 
 onSignOut(() => Object.values(myPolls).forEach(list => list.reset()));

@@ -33,7 +33,7 @@ test('a deletion whose answer is overtaken by a 401 still wipes the draft', asyn
   network.routes['GET /me'] = () => refusal('unauthorized');
   void session.refresh();
   await pass();
-  expect([session.status, session.expired, draft.question]).toEqual(['signedOut', false, '']);
+  expect([session.status, session.ending, draft.question]).toEqual(['signedOut', 'deleted', '']);
 });
 
 test.each([
@@ -45,7 +45,7 @@ test.each([
   network.routes['GET /me'] = () => refusal('unauthorized');
   void session.refresh();
   await pass();
-  expect([session.status, session.expired]).toEqual(['signedOut', true]);
+  expect([session.status, session.ending]).toEqual(['signedOut', 'expired']);
 
   network.routes['GET /me'] = never;
   session.begin('new-token', aMember({ id }));

@@ -59,10 +59,6 @@ class Session {
       this.end(message === BANNED_MESSAGE ? 'banned' : deleting.pending('me') ? 'deleted' : 'expired');
   }
 
-  get expired(): boolean {
-    return this.ending === 'expired';
-  }
-
   /** What Sign-in says of how the last sign-in ended. */
   get farewell(): string | null {
     return this.ending && FAREWELLS[this.ending];

@@ -16,11 +16,9 @@ import { appConfig } from './appConfig';
 import { connection } from './connection';
 import { destinations } from './destinations';
 import { keepOnDevice, keepSaving, readDeviceCopy, readSaved, wipeDeviceCopy } from './deviceCopy';
-import { draft, type SavedDraft } from './draft';
 import { friends } from './friends';
-import { lifecycle, onSignIn, onSignOut, whileMember, type Ending, type Stop } from './lifecycle';
+import { lifecycle, onSignOut, whileMember, type Ending, type Stop } from './lifecycle';
 import { pushes } from './pushes';
-import { quickPick } from './quickPick';
 import { keepCurrent, refresher } from './refresher';
 import { session } from './session';
 import { resumeSignOuts } from './signOuts';
@@ -28,27 +26,19 @@ import { subscription } from './subscription';
 // Each store registers with the lifecycle as it loads. Metro would put that off until a screen first used it.
 import './earnedTitle';
 import './feeds';
+import './linkPick';
 import './live';
 import './myPolls';
 import './polls';
+import './posting';
+import './quickPick';
 import './safety';
 
-keepOnDevice({
-  key: 'draft',
-  schema: z.custom<SavedDraft>(value => typeof value === 'object'),
-  lasts: 'untilSignOut',
-  value: () => draft.saved,
-  restore: draft.restore,
-});
-onSignIn(draft.handTo);
-onSignOut(ending => ending !== 'expired' && draft.clear());
 onSignOut(() => friends.reset());
-onSignOut(quickPick.reset);
 onSignOut(subscription.reset);
 onSignOut(pushes.reset);
 whileMember(subscription.start);
 whileMember(() => push.onTokenRefresh(pushes.register));
-keepCurrent({ topics: [], readAgain: async () => quickPick.lookAgain() });
 
 /** Tells the server about this device. Each step does nothing once it has worked. */
 keepCurrent({
