@@ -37,6 +37,11 @@ const noIconBarrel = {
   allowTypeImports: true,
   message: 'Import icons one by one: the barrel adds 2 MB.',
 };
+const guardedTaps = {
+  regex: '^react-native$',
+  importNames: ['Pressable', 'TouchableOpacity', 'TouchableHighlight'],
+  message: 'Use ui/Tappable, which guards against double taps.',
+};
 const noPlatform = { regex: '^(node:|react|fastify|drizzle)', message: 'domain/ holds pure rules.' };
 const APP = [noServer, noIconBarrel];
 
@@ -69,7 +74,8 @@ export default defineConfig(
   },
   { files: ['**/*.cjs', ...TESTS], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: TESTS, languageOptions: { globals: globals.jest }, rules: { '@typescript-eslint/no-explicit-any': 'off' } },
-  restrict('src/components/**', [...APP, noDeviceService, wireTypesOnly]),
+  restrict('src/components/**', [...APP, noDeviceService, wireTypesOnly, guardedTaps]),
+  restrict('src/components/ui/Tappable.tsx', [...APP, noDeviceService]),
   restrict('src/utils/**', [...APP, noDeviceService, noComponents]),
   restrict('src/utils/platform/**', [...APP, noComponents]),
   restrict('domain/**', [noApp, noServer, noPlatform]),

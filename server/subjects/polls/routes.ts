@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Clock } from '../../core/clock';
-import type { Db } from '../../db/database';
+import type { Db, ListsDb } from '../../db/database';
 import type { Route } from '../../http/api';
 import { Refusal } from '../../core/refusal';
 import { decide } from './decision';
@@ -13,7 +13,7 @@ import { readPoll } from './readPolls';
 import { removePolls } from './removePolls';
 import { polls } from '../../schema/polls';
 
-export function pollRoutes(route: Route, { db, lists, clock }: { db: Db; lists: Db; clock: Clock }): void {
+export function pollRoutes(route: Route, { db, lists, clock }: { db: Db; lists: ListsDb; clock: Clock }): void {
   route('GET /feed', ({ viewer, query }) => readFeed(lists, viewer.id, query));
 
   route('GET /quick-pick', ({ viewer, query }) => dealQuickPick(lists, viewer.id, query.cursor, clock.now()));
@@ -33,7 +33,7 @@ export function pollRoutes(route: Route, { db, lists, clock }: { db: Db; lists: 
     return readPoll(db, viewer.id, id);
   });
 
-  route('GET /polls/:id', ({ viewer, params }) => readPoll(db, viewer.id, params.id));
+  route('GET /polls/:id', ({ viewer, params }) => readPoll(lists, viewer.id, params.id));
 
   route('DELETE /polls/:id', async ({ viewer, params }) => {
     const { isMine } = await readPoll(db, viewer.id, params.id);

@@ -1,7 +1,7 @@
 import { clock } from '../../utils/api/clock';
 import { formatCount } from '../../utils/format/count';
 import { formatResetTime } from '../../utils/format/time';
-import { quotaOf } from '../../utils/stores/quota';
+import { quotaOf } from '../../utils/stores/session';
 
 const WORDS = {
   textPolls: { noun: 'text poll', period: 'today' },
