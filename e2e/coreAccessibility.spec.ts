@@ -38,7 +38,7 @@ test('axe: Create, with errors and its photo menu', async ({ openApp, people }) 
   const app = await openApp(await people.add('Ada'));
   await app.goTo('Create');
   await app.radio('Photo').last().tap();
-  await app.button('Post').tap();
+  await app.button(/^Post (to friends|publicly)$/).tap();
   await expect(app.page.getByRole('alert')).toHaveCount(2);
   await expectAccessible(app.page);
   await app.button('Add photo for option B').tap();

@@ -41,7 +41,7 @@ test('the whole journey, from signing up to deleting the account', async ({ open
       await expect(sam.button(`Change photo for option ${side}`)).toBeVisible();
     }
     await sam.radio('Friends').tap();
-    await sam.button('Post').tap();
+    await sam.button(/^Post (to friends|publicly)$/).tap();
     await expect(sam.heading('Which view?')).toBeVisible();
   });
 

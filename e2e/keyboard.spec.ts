@@ -34,7 +34,7 @@ test('Escape closes the sheet on top, and only that one', async ({ openApp, peop
   await app.page.keyboard.press('Escape');
   await expect(app.button('Subscribe')).toBeVisible();
   await app.page.keyboard.press('Escape');
-  await expect(app.button('Post')).toBeVisible();
+  await expect(app.button(/^Post (to friends|publicly)$/)).toBeVisible();
 });
 
 test('a vote on Poll Detail keeps the focus on its option', async ({ openApp, people }) => {

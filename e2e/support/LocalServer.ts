@@ -1,10 +1,11 @@
 import getPort from 'get-port';
-import { spawn, type ChildProcess } from 'node:child_process';
+import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
+import { promisify } from 'node:util';
 import { request } from './request';
 
 const ROOT = join(import.meta.dirname, '../..');
@@ -51,6 +52,14 @@ export class LocalServer {
 
   async stop(): Promise<void> {
     if (this.process?.kill()) await once(this.process, 'exit');
+  }
+
+  /** Runs `quick-poll moderate --local`, for which the server stops and starts again. */
+  async moderate(...args: string[]): Promise<void> {
+    await this.stop();
+    const command = ['--import', 'tsx', 'server/cli/main.ts', 'moderate', '--local', ...args];
+    await promisify(execFile)(process.execPath, command, { cwd: ROOT, env: { DATA_DIR: this.dataDir } });
+    await this.start();
   }
 
   async dispose(): Promise<void> {

@@ -19,6 +19,7 @@ export type Routes = {
   PollDetail: { id: string; from?: string; prompt?: 'posted' | 'nudge' };
   Friends: undefined;
   Invite: { handle: string };
+  Invitation: { token: string };
   EditProfile: undefined;
   NotificationSettings: undefined;
   Subscription: undefined;

@@ -45,7 +45,7 @@ export function Byline({
             {title && <TitleTag title={title} />}
             {!!details && (
               <Text variant="caption" color={onBrine ? 'onBrineMuted' : 'muted'}>
-                {title ? `· ${details}` : details}
+                {details}
               </Text>
             )}
           </View>
@@ -98,6 +98,6 @@ const styles = StyleSheet.create({
   asker: { flexGrow: 1, flexBasis: 120, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   ownLine: { flexBasis: '100%' },
   words: { flex: 1, alignItems: 'flex-start' },
-  line: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  line: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   name: { maxWidth: '100%' },
 });

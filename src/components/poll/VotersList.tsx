@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { observer } from 'mobx-react';
 import { useCallback, useState, type ReactElement } from 'react';
 import type { Voter } from '../../../domain/wire/polls';
@@ -8,6 +7,7 @@ import { PersonSafetyMenu } from '../safety/PersonSafetyMenu';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
 import { ListFooter } from '../ui/ListFooter';
+import { RecycledList } from '../ui/RecycledList';
 import { RowsSkeleton } from '../ui/Skeleton';
 import { useBottomInset } from '../ui/useBottomInset';
 import { VoterRow } from './VoterRow';
@@ -19,7 +19,7 @@ export const VotersList = observer(function VotersList({ pollId, header }: { pol
   const renderVoter = useCallback(({ item }: { item: Voter }) => <VoterRow voter={item} onMore={setInMenu} />, []);
   return (
     <>
-      <FlashList
+      <RecycledList
         data={voters.items}
         keyExtractor={voter => voter.id}
         renderItem={renderVoter}

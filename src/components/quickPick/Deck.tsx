@@ -18,7 +18,8 @@ const UNCLIPPED = { overflow: 'visible' } as const;
 const EDGES_BELOW = 22;
 
 export const Deck = observer(function Deck({ flying, play, children }: PropsWithChildren<Play>) {
-  const [size, setSize] = useState<Size>();
+  // It is measured while the first hand is still on its way.
+  const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   // Otherwise a card fits its words to the room, and a swipe up is always a skip.
   const scrolls = useLargeText();
   const cards = quickPick.onShow.filter(id => !flying.has(id));
@@ -50,20 +51,19 @@ export const Deck = observer(function Deck({ flying, play, children }: PropsWith
         {cards.length === 0 && <NoCards />}
         {cards.length > 2 && <BlankCard depth={2} />}
         {cards.length > 1 && <BlankCard depth={1} />}
-        {size &&
-          [...flying.keys(), ...shown].map(id => (
-            <SwipeCard
-              key={id}
-              pollId={id}
-              size={size}
-              depth={Math.max(0, shown.indexOf(id))}
-              ending={id === quickPick.ending?.id ? quickPick.ending.message : undefined}
-              exit={flying.get(id)}
-              canVote={quickPick.canVote}
-              sidewaysOnly={scrolls}
-              onMove={play}
-            />
-          ))}
+        {[...flying.keys(), ...shown].map(id => (
+          <SwipeCard
+            key={id}
+            pollId={id}
+            size={size}
+            depth={Math.max(0, shown.indexOf(id))}
+            ending={id === quickPick.ending?.id ? quickPick.ending.message : undefined}
+            exit={flying.get(id)}
+            canVote={quickPick.canVote}
+            sidewaysOnly={scrolls}
+            onMove={play}
+          />
+        ))}
       </View>
       {children}
     </ScrollView>
