@@ -1,7 +1,7 @@
 import { clock } from '../../utils/api/clock';
 import { formatResetTime } from '../../utils/format/time';
 import type { PaywallReason } from '../../utils/links/destination';
-import { quotaOf } from '../../utils/stores/quota';
+import { quotaOf } from '../../utils/stores/session';
 
 interface Pitch {
   title: string;

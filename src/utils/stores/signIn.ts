@@ -1,8 +1,7 @@
 import { makeAutoObservable, runInAction } from 'mobx';
 import { AppState } from 'react-native';
-import { api } from '../api/client';
+import { api, apiAs } from '../api/client';
 import { ApiError, hasCode, messageOf } from '../api/errors';
-import { readProfile } from '../api/readProfile';
 import { loadStandIns } from '../api/standIns';
 import { isBuiltInBrowser, prepareSignIn } from '../platform/appleSignIn';
 import type { AppleSignInResult } from '../platform/appleSignIn/result';
@@ -52,7 +51,7 @@ async function signInWith({ nonce, askApple }: Attempt): Promise<void> {
   }
   const { identityToken, authorizationCode } = apple;
   const { userId, sessionToken } = await api('POST /auth/apple', { body: { identityToken, nonce, authorizationCode } });
-  const me = await readProfile(sessionToken);
+  const me = await apiAs(sessionToken, 'GET /me');
   // Without the keychain, the sign-in still lasts until the app closes.
   await sessionVault.save({ userId, sessionToken }).catch(reportError);
   session.begin(sessionToken, me, apple.name ?? '');

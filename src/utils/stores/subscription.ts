@@ -7,6 +7,7 @@ import { loadStandIns } from '../api/standIns';
 import { billing } from '../platform/billing';
 import type { ProductResult, Store, StorePurchase } from '../platform/billing/types';
 import { appConfig } from './appConfig';
+import { onSignOut, whileMember } from './lifecycle';
 import { session } from './session';
 
 export interface Outcome {
@@ -199,3 +200,6 @@ class Subscription {
 }
 
 export const subscription = new Subscription();
+
+whileMember(subscription.start);
+onSignOut(subscription.reset);
