@@ -8,7 +8,6 @@ export function UploadProgress({ fraction, onCancel }: { fraction: number; onCan
   const percent = Math.round(fraction * 100);
   return (
     <View style={styles.row}>
-      {' '}
       <View
         accessible
         role="progressbar"
