@@ -16,12 +16,14 @@ const UNCLIPPED = { overflow: 'visible' } as const;
 
 /** Room for the edges of the cards under the top one. */
 const EDGES_BELOW = 22;
+/** Until the room is measured, which happens while the first hand is still on its way. */
+const USUAL_CARD: Size = { width: 358, height: 560 };
 
 export const Deck = observer(function Deck({ flying, play, children }: PropsWithChildren<Play>) {
-  // It is measured while the first hand is still on its way.
-  const [size, setSize] = useState<Size>({ width: 0, height: 0 });
-  // Otherwise a card fits its words to the room, and a swipe up is always a skip.
-  const scrolls = useLargeText();
+  const [size, setSize] = useState(USUAL_CARD);
+  const [contentHeight, setContentHeight] = useState(0);
+  // Only large text can overflow. Otherwise a card fits its words to the room, and a swipe up is always a skip.
+  const scrolls = useLargeText() && contentHeight > size.height + EDGES_BELOW + 1;
   const cards = quickPick.onShow.filter(id => !flying.has(id));
   // The next card mounts once the last one has flown, which keeps that work out of the swipe.
   const shown = cards.slice(0, flying.size > 0 ? 1 : 2);
@@ -38,8 +40,8 @@ export const Deck = observer(function Deck({ flying, play, children }: PropsWith
   return (
     <ScrollView
       ref={scroller}
-      testID="deck"
       alwaysBounceVertical={false}
+      onContentSizeChange={(_, height) => setContentHeight(height)}
       tabIndex={scrolls ? 0 : undefined}
       style={[styles.window, !scrolls && UNCLIPPED]}
       contentContainerStyle={styles.content}

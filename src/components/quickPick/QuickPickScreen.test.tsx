@@ -13,17 +13,23 @@ const VOTES = 'POST /polls/:id/votes';
 async function openDeck(ids: string[], remaining = 30, routes: Record<string, Handler> = {}) {
   const me = aMember();
   me.quota.quickPickVotes.remaining = remaining;
-  const polls = ids.map(id => aPoll(id));
-  let votesCast = 0;
+  const voted = new Set<string>();
   await launchApp({
     me,
     polls: [],
     routes: {
-      'GET /quick-pick': () => ({ polls, nextCursor: null }),
+      'GET /quick-pick': () => ({ polls: ids.filter(id => !voted.has(id)).map(id => aPoll(id)), nextCursor: null }),
       'GET /polls/:id': ({ params }) => aPoll(params[0]!),
-      [VOTES]: ({ body }) => ({
-        ...{ votesA: 3, votesB: 1, version: 4, myVote: body.choice, votesCast: ++votesCast, title: 'Cucumber' },
-        quickPickVotes: { remaining: remaining - votesCast, resetsAt: inMinutes(600) },
+      [VOTES]: ({ body, params }) => ({
+        ...{
+          votesA: 3,
+          votesB: 1,
+          version: 4,
+          myVote: body.choice,
+          votesCast: voted.add(params[0]!).size,
+          title: 'Cucumber',
+        },
+        quickPickVotes: { remaining: remaining - voted.size, resetsAt: inMinutes(600) },
       }),
       ...routes,
     },
@@ -117,7 +123,7 @@ test('the next hand is fetched before the deck runs out', async () => {
 });
 
 test('a refused vote is explained and costs nothing, and its card comes back', async () => {
-  await openDeck(['one', 'two'], 30, { [VOTES]: () => ({ error: 'unavailable', message: 'Too busy just now.' }) });
+  await openDeck(['one', 'two'], 30, { [VOTES]: () => ({ error: 'rate_limited', message: 'Too busy just now.' }) });
   await swipe('one', -120);
   expect(screen.getByText('Too busy just now.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: '30 votes left today' })).toBeOnTheScreen();
@@ -174,4 +180,15 @@ test('agreement is a count while votes are few, and a percentage from ten', () =
     [9, 1],
   ].map(([votesA, votesB]) => agreementOn(aPoll('one', { myVote: 'A', votesA, votesB })));
   expect(said).toEqual(['2 of 2 agree', '1 of 9 agree', '90% agree']);
+});
+
+test("a friend's new poll joins the open deck, behind the card on show", async () => {
+  const ids = ['one', 'two'];
+  await openDeck(ids);
+  ids.unshift('new');
+  await act(() => network.socket.receive('me:changed', { topics: ['friendPolls'] }));
+  await wait();
+  expectOnTop('one');
+  await press('Skip');
+  expectOnTop('new');
 });
