@@ -68,8 +68,6 @@ export async function removeFriend(tx: Db, userId: string, friendId: string): Pr
   await noteChange(tx, [userId, friendId], FRIENDSHIP);
 }
 
-export const partWays = removeFriend;
-
 /** Tells everyone whose lists name the user: friends, and the other side of each request that they can see. */
 export async function noteToCircle(tx: Db, userId: string): Promise<void> {
   const { requesterId, addresseeId, status } = friendRequests;

@@ -1,7 +1,7 @@
 import { id } from '../../../domain/wire/common';
 import { lockUsers, lockViewer } from '../accounts/people';
 import type { Clock } from '../../core/clock';
-import type { Db } from '../../db/database';
+import type { Db, ListsDb } from '../../db/database';
 import type { Route } from '../../http/api';
 import { notFound } from '../../core/refusal';
 import { spendDailyCap } from '../quotas/allowances';
@@ -14,7 +14,7 @@ import { acceptRequest, cancelRequest, declineRequest, sendRequest } from './req
 
 const CONTACTS_BODY_BYTES = 256 * 1024;
 
-export function friendRoutes(route: Route, deps: { db: Db; lists: Db; clock: Clock; keys: Keys }): void {
+export function friendRoutes(route: Route, deps: { db: Db; lists: ListsDb; clock: Clock; keys: Keys }): void {
   const { db, lists, clock, keys } = deps;
   const commit = async (work: (tx: Db) => Promise<void>): Promise<Record<string, never>> => {
     await db.transaction(work);

@@ -2,26 +2,42 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useState, type ReactElement } from 'react';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 
-/** Asks before Back, in any of its forms, throws typed changes away. */
-export function DiscardGuard({ when }: { when: boolean }): ReactElement {
-  const navigation = useNavigation();
-  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  usePreventRemove(when, ({ data }) => setLeaving(data.action));
+const QUESTIONS = {
+  unsaved: {
+    title: 'Discard your changes?',
+    message: "You haven't saved them yet.",
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+  },
+  saving: {
+    title: 'Still saving',
+    message: "If you leave, we'll tell you how it ends. Changes that are refused will be lost.",
+    confirmLabel: 'Leave',
+    cancelLabel: 'Wait',
+  },
+};
 
-  function discard(): void {
+type Risk = keyof typeof QUESTIONS;
+
+/** Asks before Back, in any of its forms, could throw typed changes away. */
+export function DiscardGuard({ risk }: { risk: Risk | null }): ReactElement {
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<{ action: NavigationAction; risk: Risk } | null>(null);
+  usePreventRemove(risk !== null, ({ data }) => setLeaving(risk && { action: data.action, risk }));
+  // A save that ends takes its question with it, so that a refusal is in plain sight.
+  if (leaving && leaving.risk !== risk) setLeaving(null);
+
+  function leave(): void {
     setLeaving(null);
-    if (leaving) navigation.dispatch(leaving);
+    if (leaving) navigation.dispatch(leaving.action);
   }
 
   return (
     <ConfirmDialog
+      {...QUESTIONS[risk ?? 'unsaved']}
       visible={leaving !== null}
-      title="Discard your changes?"
-      message="You haven't saved them yet."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
       danger
-      onConfirm={discard}
+      onConfirm={leave}
       onClose={() => setLeaving(null)}
     />
   );

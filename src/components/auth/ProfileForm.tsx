@@ -1,6 +1,6 @@
 import AtSign from 'lucide-react-native/icons/at-sign';
 import { observer } from 'mobx-react';
-import { useRef, type ComponentRef } from 'react';
+import { useRef, type ComponentRef, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import { HANDLE_MAX, HANDLE_MIN } from '../../../domain/handle';
 import { TEXT_RULES } from '../../../domain/text';
@@ -15,15 +15,17 @@ import { Notice } from '../ui/Notice';
 import { SwitchRow } from '../ui/SwitchRow';
 import { DiscardGuard } from './DiscardGuard';
 import { ProfilePhotoField } from './ProfilePhotoField';
-import { useProfileForm } from './useProfileForm';
+import { useProfileForm, type Fault } from './useProfileForm';
 
 interface Props extends HeaderProps {
-  submitLabel: string;
-  onSaved?: () => void;
+  /** Each try at saving ends here, with null once it has worked. */
+  onEnd?: (fault: Fault | null) => void;
+  /** Shown under the fields. */
+  children?: ReactNode;
 }
 
 /** The whole screen for both Profile Setup and Edit profile. */
-export const ProfileForm = observer(function ProfileForm({ submitLabel, onSaved, ...header }: Props) {
+export const ProfileForm = observer(function ProfileForm({ onEnd, children, ...header }: Props) {
   const { values, errors, isSaving, isChanged, edit, save } = useProfileForm();
   const nameInput = useRef<ComponentRef<typeof TextInput>>(null);
   const handleInput = useRef<ComponentRef<typeof TextInput>>(null);
@@ -31,9 +33,9 @@ export const ProfileForm = observer(function ProfileForm({ submitLabel, onSaved,
   async function submit(): Promise<void> {
     if (isSaving) return;
     const fault = await save();
-    if (fault === 'displayName') nameInput.current?.focus();
-    if (fault === 'handle') handleInput.current?.focus();
-    if (fault === null) onSaved?.();
+    if (fault?.field === 'displayName') nameInput.current?.focus();
+    if (fault?.field === 'handle') handleInput.current?.focus();
+    onEnd?.(fault);
   }
 
   return (
@@ -42,7 +44,7 @@ export const ProfileForm = observer(function ProfileForm({ submitLabel, onSaved,
       footer={
         <>
           {!!errors.form && <Notice tone="error" message={errors.form} />}
-          <Button label={submitLabel} busy={isSaving} onPress={submit} />
+          <Button label="Save" busy={isSaving} onPress={submit} />
         </>
       }
     >
@@ -88,7 +90,8 @@ export const ProfileForm = observer(function ProfileForm({ submitLabel, onSaved,
           onChange={findableByContacts => edit({ findableByContacts })}
         />
       </Card>
-      {header.back && <DiscardGuard when={isChanged && !isSaving} />}
+      {children}
+      {header.back && <DiscardGuard risk={isSaving ? 'saving' : isChanged ? 'unsaved' : null} />}
     </FormScreen>
   );
 });

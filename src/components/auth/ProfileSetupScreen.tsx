@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { session } from '../../utils/stores/session';
+import type { ScreenProps } from '../navigation/routes';
 import { Button } from '../ui/Button';
 import { ProfileForm } from './ProfileForm';
 
-export function ProfileSetupScreen(): ReactElement {
+export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>): ReactElement {
   return (
     <ProfileForm
       title="Your profile"
-      submitLabel="Save"
       actions={<Button label="Sign out" variant="quiet" small onPress={session.signOut} />}
-    />
+    >
+      <Button label="Delete account" variant="quiet" small onPress={() => navigation.navigate('DeleteAccount')} />
+    </ProfileForm>
   );
 }

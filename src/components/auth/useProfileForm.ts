@@ -1,10 +1,13 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { checkHandle } from '../../../domain/handle';
 import { checkText, TEXT_RULES } from '../../../domain/text';
 import { ApiError, messageOf } from '../../utils/api/errors';
 import { photos } from '../../utils/platform/photos';
 import type { PickedPhoto } from '../../utils/platform/photos/types';
+import { saveProfile, suggestHandle } from '../../utils/stores/profile';
 import { session } from '../../utils/stores/session';
+
+const TYPING_PAUSE_MS = 400;
 
 interface Values {
   displayName: string;
@@ -14,65 +17,106 @@ interface Values {
   photo?: PickedPhoto | null;
 }
 
-type Errors = Partial<Record<keyof Values | 'form', string | null>>;
+type Field = keyof Values | 'form';
+
+export interface Fault {
+  field: Field;
+  message: string;
+}
 
 export interface ProfileFormState {
   values: Values;
-  errors: Errors;
+  errors: Partial<Record<Field, string | null>>;
   isSaving: boolean;
   isChanged: boolean;
   edit(change: Partial<Values>): void;
-  /** Resolves to the first field at fault, or to null once saved. */
-  save(): Promise<keyof Errors | null>;
+  /** Resolves to the first thing at fault, or to null once saved. */
+  save(): Promise<Fault | null>;
 }
 
-function savedValues(): Values {
-  const { me, suggestedName } = session;
+function fieldAtFault(error: unknown): Field {
+  const field = error instanceof ApiError && error.field;
+  return field === 'handle' || field === 'displayName' ? field : 'form';
+}
+
+/** A free handle that follows the name as it is typed. A null name stops that. */
+function useSuggestedHandle(name: string | null): { handle: string; forName(typed: string): Promise<string> } {
+  const [suggestion, setSuggestion] = useState({ name: '', handle: '' });
+  const isFirst = suggestion.handle === '';
+  const isDue = !!name && name !== suggestion.name;
+  useEffect(() => {
+    if (!isDue) return;
+    let isWanted = true;
+    // Without a suggestion the field stays as it is, and Save asks again.
+    const ask = (): unknown =>
+      suggestHandle(name).then(
+        handle => isWanted && setSuggestion({ name, handle }),
+        () => {},
+      );
+    const timer = setTimeout(ask, isFirst && name === session.suggestedName ? 0 : TYPING_PAUSE_MS);
+    return () => {
+      isWanted = false;
+      clearTimeout(timer);
+    };
+  }, [name, isDue, isFirst]);
   return {
-    displayName: me?.displayName ?? suggestedName ?? '',
-    handle: me?.handle ?? '',
-    findableByContacts: me?.findableByContacts ?? false,
-    photo: undefined,
+    handle: suggestion.handle,
+    forName: async typed => (typed === suggestion.name ? suggestion.handle : suggestHandle(typed)),
   };
 }
 
-function fieldAtFault(error: unknown): keyof Errors {
-  if (!(error instanceof ApiError)) return 'form';
-  if (error.code === 'handle_taken') return 'handle';
-  return error.field === 'handle' || error.field === 'displayName' ? error.field : 'form';
-}
-
+/** For an observer. It holds only what the user has changed, so the other fields follow the server and are not sent. */
 export function useProfileForm(): ProfileFormState {
-  const [saved] = useState(savedValues);
-  const [values, setValues] = useState(saved);
-  const [errors, setErrors] = useState<Errors>({});
+  const { me, suggestedName } = session;
+  const [edits, setEdits] = useState<Partial<Values>>({});
+  const [errors, setErrors] = useState<ProfileFormState['errors']>({});
   const [isSaving, setIsSaving] = useState(false);
 
+  const displayName = edits.displayName ?? me?.displayName ?? suggestedName;
+  const isSuggesting = !me?.handle && edits.handle === undefined;
+  const suggested = useSuggestedHandle(isSuggesting && !isSaving ? displayName : null);
+  const saved = { handle: me?.handle ?? suggested.handle, findableByContacts: me?.findableByContacts ?? false };
+  const values: Values = { ...saved, ...edits, displayName };
+
   function edit(change: Partial<Values>): void {
-    if ('photo' in change && values.photo) void photos.discard(values.photo);
-    setValues(current => ({ ...current, ...change }));
+    if (isSaving) return;
+    if ('photo' in change && edits.photo) void photos.discard(edits.photo);
+    setEdits(current => ({ ...current, ...change }));
     setErrors(current => Object.fromEntries(Object.entries(current).filter(([field]) => !(field in change))));
   }
 
-  async function save(): Promise<keyof Errors | null> {
-    const name = checkText(TEXT_RULES.displayName, values.displayName);
-    const handle = checkHandle(values.handle);
-    setErrors({ displayName: name.problem, handle: handle.problem });
-    if (name.problem) return 'displayName';
-    if (handle.problem) return 'handle';
+  async function save(): Promise<Fault | null> {
+    const name = checkText(TEXT_RULES.displayName, displayName);
+    const typedHandle = isSuggesting ? null : checkHandle(values.handle);
+    setErrors({ displayName: name.problem, handle: typedHandle?.problem });
+    if (name.problem) return { field: 'displayName', message: name.problem };
+    if (typedHandle?.problem) return { field: 'handle', message: typedHandle.problem };
     setIsSaving(true);
     try {
-      const { findableByContacts, photo } = values;
-      await session.saveProfile({ displayName: name.value, handle: handle.value, findableByContacts }, photo);
+      const isSetup = !me?.handle;
+      const handle = typedHandle?.value ?? (await suggested.forName(displayName));
+      if (isSetup) setEdits(current => ({ ...current, handle }));
+      await saveProfile(
+        {
+          displayName: isSetup || 'displayName' in edits ? name.value : undefined,
+          handle: isSetup || 'handle' in edits ? handle : undefined,
+          findableByContacts: edits.findableByContacts,
+        },
+        edits.photo,
+      );
+      setEdits({});
       return null;
     } catch (error) {
-      const field = fieldAtFault(error);
-      setErrors({ [field]: messageOf(error) });
+      const fault = { field: fieldAtFault(error), message: messageOf(error) };
+      setErrors({ [fault.field]: fault.message });
+      return fault;
+    } finally {
       setIsSaving(false);
-      return field;
     }
   }
 
-  const isChanged = (Object.keys(saved) as (keyof Values)[]).some(field => values[field] !== saved[field]);
+  const { photo, ...typed } = edits;
+  const isChanged =
+    photo !== undefined || Object.entries(typed).some(([field, value]) => value !== me?.[field as keyof typeof typed]);
   return { values, errors, isSaving, isChanged, edit, save };
 }

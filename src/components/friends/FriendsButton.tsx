@@ -1,15 +1,12 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import { observer } from 'mobx-react';
-import { useCallback } from 'react';
 import { formatCount } from '../../utils/format/count';
 import { session } from '../../utils/stores/session';
 import { IconButton } from '../ui/IconButton';
 
 export const FriendsButton = observer(function FriendsButton() {
   const navigation = useNavigation();
-  // With pushes off, nothing else tells the app that a request has come.
-  useFocusEffect(useCallback(() => void session.refresh(), []));
   const waiting = session.me?.waitingRequests ?? 0;
   return (
     <IconButton

@@ -1,46 +1,60 @@
-import { useFocusEffect } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import { observer } from 'mobx-react';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { HANDLE_MAX } from '../../../domain/handle';
+import { cleanHandle, handlesMeant } from '../../../domain/handle';
 import type { Person } from '../../../domain/wire/friends';
 import { formatCount } from '../../utils/format/count';
-import { useHandleSearch, type ContactMatches } from '../../utils/stores/findPeople';
+import { useHandleSearch } from '../../utils/stores/findPeople';
 import { friends } from '../../utils/stores/friends';
 import type { Remote } from '../../utils/stores/Remote';
+import { blockedPerson, blocks } from '../../utils/stores/safety';
+import { session } from '../../utils/stores/session';
 import { shareInvite } from '../../utils/stores/shareLinks';
+import { useCurrent } from '../../utils/stores/useCurrent';
 import { space, useLargeText } from '../../utils/theme';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { ErrorState } from '../ui/ErrorState';
 import { Field } from '../ui/Field';
 import { Icon } from '../ui/Icon';
 import { OfflineBanner } from '../ui/OfflineBanner';
 import { Screen } from '../ui/Screen';
 import { RowsSkeleton } from '../ui/Skeleton';
+import { BlockedByYou } from './InviteCard';
 import { PeopleList, type PeopleGroup } from './PeopleList';
+import { untilRead } from './untilRead';
 import { WaysToAdd } from './WaysToAdd';
 
-function circleGroups(matches: ContactMatches | null): PeopleGroup[] {
+/** People who were found before the user blocked them. */
+const withoutBlocked = (people: Person[] | null): Person[] =>
+  people?.filter(({ handle }) => !blockedPerson(handle)) ?? [];
+
+function circleGroups(matches: Person[] | null): PeopleGroup[] {
   const { incoming = [], outgoing = [], friends: accepted = [] } = friends.circle.value ?? {};
   return [
-    { title: 'From your contacts', people: matches?.kind === 'matched' ? matches.people : [], showStanding: true },
-    { title: 'Requests', people: incoming.map(request => request.user) },
-    { title: 'Sent', people: outgoing.map(request => request.user) },
-    { title: formatCount(accepted.length, 'friend'), people: accepted },
+    { key: 'contacts', title: 'From your contacts', people: withoutBlocked(matches), showStanding: true },
+    { key: 'incoming', title: 'Requests', people: incoming.map(request => request.user) },
+    { key: 'outgoing', title: 'Sent', people: outgoing.map(request => request.user) },
+    { key: 'friends', title: formatCount(accepted.length, 'friend'), people: accepted },
   ];
 }
 
 export const FriendsScreen = observer(function FriendsScreen() {
   const isLargeText = useLargeText();
   const [typed, setTyped] = useState('');
-  const [matches, setMatches] = useState<ContactMatches | null>(null);
-  const search = useHandleSearch(typed.slice(0, HANDLE_MAX * 2));
-  useFocusEffect(useCallback(() => void friends.reload(), []));
+  const [matches, setMatches] = useState<Person[] | null>(null);
+  const handles = handlesMeant(typed);
+  const search = useHandleSearch(handles);
+  useCurrent(friends.circle);
+  useCurrent(blocks);
 
-  const groups = search ? [{ title: 'People', people: search.value ?? [], showStanding: true }] : circleGroups(matches);
+  const isSearching = cleanHandle(typed) !== '';
+  // Until the circle is known, every result would offer Add, even a friend's.
+  const found = friends.circle.value && withoutBlocked(search.value);
+  const groups = isSearching
+    ? [{ key: 'found', title: 'People', people: found ?? [], showStanding: true }]
+    : circleGroups(matches);
   const isEmpty = groups.every(group => group.people.length === 0);
   return (
     <Screen title="Friends" back banner={<OfflineBanner />}>
@@ -61,24 +75,29 @@ export const FriendsScreen = observer(function FriendsScreen() {
       <KeyboardAvoidingView behavior="padding" style={styles.list}>
         <PeopleList
           groups={groups}
-          header={search ? null : <WaysToAdd matches={matches} onMatches={setMatches} />}
-          footer={isEmpty ? <Nobody search={search} /> : null}
+          header={isSearching ? null : <WaysToAdd matches={matches} onMatches={setMatches} />}
+          footer={isEmpty ? <Nobody search={isSearching ? search : null} handles={handles} /> : null}
         />
       </KeyboardAvoidingView>
     </Screen>
   );
 });
 
-const Nobody = observer(function Nobody({ search }: { search: Remote<Person[]> | null }) {
-  const { value, error, load } = search ?? friends.circle;
-  if (error) return <ErrorState message={error} onRetry={load} />;
-  if (!value) return <RowsSkeleton />;
+const Nobody = observer(function Nobody({ search, handles }: { search: Remote<Person[]> | null; handles: string[] }) {
+  const waiting = untilRead(search ? [search, friends.circle, blocks] : [friends.circle], <RowsSkeleton />);
+  if (waiting) return waiting;
   if (!search) {
     return <EmptyState title="No friends yet" message="Friends see your friends-only polls, and you see theirs." />;
   }
+
+  const blocked = handles.find(handle => blockedPerson(handle));
+  if (blocked) return <BlockedByYou handle={blocked} />;
+  const words = handles.some(handle => handle === session.me?.handle)
+    ? { title: "That's your own handle", message: 'Send friends your link, and they can add you.' }
+    : { title: 'Nobody has that handle', message: 'Check the spelling, or send them your link.' };
   return (
-    <EmptyState title="Nobody has that handle" message="Check the spelling, or send them your link.">
-      <Button label="Share your invite link" variant="secondary" onPress={shareInvite} />
+    <EmptyState {...words}>
+      <Button label="Share your invite link" variant="secondary" onPress={() => void shareInvite()} />
     </EmptyState>
   );
 });

@@ -1,25 +1,18 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react';
-import { useCallback, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { cleanHandle } from '../../../domain/handle';
-import { shareInvite } from '../../utils/stores/shareLinks';
+import type { ReactElement } from 'react';
+import { cleanHandle, handlesMeant } from '../../../domain/handle';
 import { useHandleSearch } from '../../utils/stores/findPeople';
 import { friends } from '../../utils/stores/friends';
+import { blockedPerson, blocks } from '../../utils/stores/safety';
 import { session } from '../../utils/stores/session';
-import { space } from '../../utils/theme';
-import { Avatar } from '../ui/Avatar';
+import { shareInvite } from '../../utils/stores/shareLinks';
+import { useCurrent } from '../../utils/stores/useCurrent';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
-import { ErrorState } from '../ui/ErrorState';
-import { Bone, Skeleton } from '../ui/Skeleton';
-import { Text } from '../ui/Text';
-import { useAnnouncement } from '../ui/useAnnouncement';
+import { Introduction, IntroductionSkeleton } from './Introduction';
 import { RelationButtons } from './RelationButtons';
-
-/** No push tells a sender that their request was accepted, so a waiting card asks. */
-const CHECK_EVERY_MS = 5000;
+import { untilRead } from './untilRead';
 
 const STANDING = {
   none: "Be friends to see each other's friends-only polls.",
@@ -29,73 +22,43 @@ const STANDING = {
 };
 
 /** The person behind an invite, and the next step to being friends. */
-export const InviteCard = observer(function InviteCard({ handle }: { handle: string }) {
-  const search = useHandleSearch(handle, 0);
-  const person = search?.value?.find(user => user.handle === cleanHandle(handle));
-  const kind = person && friends.relationTo(person).kind;
-  const isWaiting = kind === 'outgoing';
-  useFocusEffect(
-    useCallback(() => {
-      void friends.reload();
-      const timer = isWaiting ? setInterval(friends.reload, CHECK_EVERY_MS) : undefined;
-      return () => clearInterval(timer);
-    }, [isWaiting]),
-  );
+export const InviteCard = observer(function InviteCard(props: { handle: string }) {
+  const handle = cleanHandle(props.handle);
+  const search = useHandleSearch(handlesMeant(handle), 0);
+  useCurrent(friends.circle);
+  useCurrent(blocks);
 
   const { me } = session;
-  if (me?.handle === cleanHandle(handle)) {
+  if (me?.handle === handle) {
     return (
-      <Introduction {...me} words="This is your own invite link. Send it to a friend.">
-        <Button label="Share your invite link" onPress={shareInvite} />
+      <Introduction
+        person={{ ...me, handle, displayName: me.displayName ?? '' }}
+        words="This is your own invite link. Send it to a friend."
+      >
+        <Button label="Share your invite link" onPress={() => void shareInvite()} />
       </Introduction>
     );
   }
-  const error = search?.error ?? (friends.circle.value ? null : friends.circle.error);
-  if (error) return <ErrorState message={error} onRetry={() => void Promise.all([search?.load(), friends.reload()])} />;
-  if (search?.value === null || !friends.circle.value) {
-    return (
-      <Skeleton>
-        <Bone height={300} />
-      </Skeleton>
-    );
-  }
-  if (!person || !kind) {
+  const waiting = untilRead([search, friends.circle, blocks], <IntroductionSkeleton />);
+  if (waiting) return waiting;
+  if (blockedPerson(handle)) return <BlockedByYou handle={handle} />;
+
+  const person = search.value?.find(user => user.handle === handle);
+  if (!person) {
     return <EmptyState title="Nobody has that handle" message="They may have changed it. Ask them for a new link." />;
   }
   return (
-    <Introduction {...person} words={STANDING[kind]}>
+    <Introduction person={person} words={STANDING[friends.relationTo(person).kind]}>
       <RelationButtons person={person} />
     </Introduction>
   );
 });
 
-interface IntroductionProps {
-  displayName: string | null;
-  handle: string | null;
-  photoPath: string | null;
-  words: string;
-  children: ReactNode;
-}
-
-function Introduction({ displayName, handle, photoPath, words, children }: IntroductionProps): ReactElement {
-  useAnnouncement(words);
+export function BlockedByYou({ handle }: { handle: string }): ReactElement {
+  const navigation = useNavigation();
   return (
-    <Card style={styles.card}>
-      <View style={styles.picture}>
-        <Avatar name={displayName ?? ''} photoPath={photoPath} size={96} />
-      </View>
-      <View>
-        <Text variant="heading" role="heading" aria-level={2} center>
-          {displayName}
-        </Text>
-        <Text color="muted" center>{`@${handle}`}</Text>
-      </View>
-      <Text center aria-live="polite">
-        {words}
-      </Text>
-      {children}
-    </Card>
+    <EmptyState title={`You blocked @${handle}`} message="Unblock them if you want to be friends.">
+      <Button label="See who you blocked" variant="secondary" onPress={() => navigation.navigate('Blocked')} />
+    </EmptyState>
   );
 }
-
-const styles = StyleSheet.create({ card: { padding: space.xl }, picture: { alignSelf: 'center' } });

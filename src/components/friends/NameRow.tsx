@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Title } from '../../../domain/titles';
 import { space, useLargeText } from '../../utils/theme';
 import { Text } from '../ui/Text';
+import { TitleTag } from './TitleTag';
 
 interface Props {
-  picture: ReactNode;
+  picture?: ReactNode;
   name: string;
+  title?: Title;
   detail: string;
   action?: ReactNode;
   /** Gives the action a line of its own, as a narrow screen or large text does too. */
@@ -15,7 +18,7 @@ interface Props {
 
 const NARROW = 360;
 
-export function NameRow({ picture, name, detail, action, stacked, menu }: Props): ReactElement {
+export function NameRow({ picture, name, title, detail, action, stacked, menu }: Props): ReactElement {
   const isLargeText = useLargeText();
   const isStacked = useWindowDimensions().width < NARROW || isLargeText || stacked;
   return (
@@ -23,9 +26,12 @@ export function NameRow({ picture, name, detail, action, stacked, menu }: Props)
       <View style={styles.line}>
         {!isLargeText && picture}
         <View style={styles.words}>
-          <Text variant="strong" style={styles.text}>
-            {name}
-          </Text>
+          <View style={styles.name}>
+            <Text variant="strong" style={styles.text}>
+              {name}
+            </Text>
+            {title && <TitleTag title={title} />}
+          </View>
           <Text variant="caption" color="muted" style={styles.text}>
             {detail}
           </Text>
@@ -42,6 +48,7 @@ const styles = StyleSheet.create({
   row: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1, alignItems: 'flex-start' },
+  name: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   text: { maxWidth: '100%' },
   menu: { marginLeft: -space.md, marginRight: -space.sm },
 });

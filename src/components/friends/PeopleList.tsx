@@ -1,14 +1,16 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Person } from '../../../domain/wire/friends';
 import { EDGE, makeStyles, radius, space } from '../../utils/theme';
 import { PersonSafetyMenu } from '../safety/PersonSafetyMenu';
+import { RecycledList } from '../ui/RecycledList';
 import { Section } from '../ui/Section';
 import { useBottomInset } from '../ui/useBottomInset';
 import { PersonRow } from './PersonRow';
 
 export interface PeopleGroup {
+  /** Unlike a title that counts, it stays the same, and so the rows keep their places. */
+  key: string;
   title: string;
   people: Person[];
   /** For a group that mixes friends and strangers. */
@@ -34,9 +36,9 @@ export function PeopleList({ groups, header, footer }: Props): ReactElement {
   const rows = groups.flatMap(group => group.people.map((person, index): Row => ({ group, person, index })));
   return (
     <>
-      <FlashList
+      <RecycledList
         data={rows}
-        keyExtractor={({ group, person }) => `${group.title} ${person.id}`}
+        keyExtractor={({ group, person }) => `${group.key} ${person.id}`}
         renderItem={({ item: { group, person, index } }) => (
           <>
             {index === 0 && (
@@ -45,7 +47,7 @@ export function PeopleList({ groups, header, footer }: Props): ReactElement {
               </View>
             )}
             <View style={[styles.slice, index === 0 && styles.top, index === group.people.length - 1 && styles.bottom]}>
-              <PersonRow person={person} showStanding={group.showStanding ?? false} onMenu={setMenuFor} />
+              <PersonRow person={person} showStanding={group.showStanding} onMenu={setMenuFor} />
             </View>
           </>
         )}

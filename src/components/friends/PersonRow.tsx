@@ -12,28 +12,32 @@ const STANDING = { none: '', friend: ' · Friends', incoming: '', outgoing: ' ·
 interface Props {
   person: Person;
   /** In search results, where no heading says how the user stands with this person. */
-  showStanding: boolean;
-  onMenu: (person: Person) => void;
+  showStanding?: boolean;
+  onMenu?: (person: Person) => void;
 }
 
 export const PersonRow = observer(function PersonRow({ person, showStanding, onMenu }: Props) {
-  const { displayName, handle, photoPath } = person;
+  const { displayName, handle, photoPath, title } = person;
   const { kind } = friends.relationTo(person);
+  const standing = friends.isUnconfirmed(person) ? ' · Checking…' : showStanding ? STANDING[kind] : '';
   return (
     <NameRow
       picture={<Avatar name={displayName} photoPath={photoPath} size={44} />}
       name={displayName}
-      detail={`@${handle}${showStanding ? STANDING[kind] : ''}`}
+      title={title}
+      detail={`@${handle}${standing}`}
       action={<RelationButtons person={person} small />}
       stacked={kind === 'incoming'}
       menu={
-        <IconButton
-          icon={EllipsisVertical}
-          label={`More for ${displayName}`}
-          plain
-          color="muted"
-          onPress={() => onMenu(person)}
-        />
+        onMenu && (
+          <IconButton
+            icon={EllipsisVertical}
+            label={`More for ${displayName}`}
+            plain
+            color="muted"
+            onPress={() => onMenu(person)}
+          />
+        )
       }
     />
   );

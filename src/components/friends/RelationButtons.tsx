@@ -27,7 +27,7 @@ export const RelationButtons = observer(function RelationButtons({
           small={small}
           busy={busy}
           style={styles.single}
-          onPress={() => friends.request(person)}
+          onPress={() => void friends.request(person)}
         />
       );
     case 'outgoing':
@@ -39,7 +39,7 @@ export const RelationButtons = observer(function RelationButtons({
           small={small}
           busy={busy}
           style={styles.single}
-          onPress={() => friends.cancel(person, relation.requestId)}
+          onPress={() => void friends.cancel(person, relation.requestId)}
         />
       );
     case 'incoming':
@@ -51,7 +51,7 @@ export const RelationButtons = observer(function RelationButtons({
             small={small}
             disabled={busy}
             style={styles.half}
-            onPress={() => friends.accept(person, relation.requestId)}
+            onPress={() => void friends.accept(person, relation.requestId)}
           />
           <Button
             label={`Decline ${name}`}
@@ -60,7 +60,7 @@ export const RelationButtons = observer(function RelationButtons({
             small={small}
             disabled={busy}
             style={styles.half}
-            onPress={() => friends.decline(person, relation.requestId)}
+            onPress={() => void friends.decline(person, relation.requestId)}
           />
         </View>
       );

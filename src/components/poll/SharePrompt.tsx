@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Poll } from '../../../domain/wire/polls';
 import { sharePoll } from '../../utils/stores/shareLinks';
 import { makeStyles, radius, space } from '../../utils/theme';
+import { ShareChoices } from '../friends/ShareChoices';
 import { Button } from '../ui/Button';
 import { Pickle } from '../ui/Pickle';
 import { Text } from '../ui/Text';
@@ -26,7 +27,11 @@ export function SharePrompt({ poll, reason }: { poll: Poll; reason: keyof typeof
           <Text variant="caption">{message}</Text>
         </View>
       </View>
-      <Button label="Share link" icon={Share} onPress={() => void sharePoll(poll)} />
+      {poll.audience === 'friends' ? (
+        <ShareChoices poll={poll} />
+      ) : (
+        <Button label="Share link" icon={Share} onPress={() => void sharePoll(poll)} />
+      )}
     </View>
   );
 }

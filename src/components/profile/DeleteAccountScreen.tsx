@@ -3,9 +3,8 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
 import { observer } from 'mobx-react';
 import { useState } from 'react';
-import { notices } from '../../utils/stores/notices';
+import { hasCode, messageOf } from '../../utils/api/errors';
 import { session } from '../../utils/stores/session';
-import { useAction } from '../../utils/stores/useAction';
 import { ManageSubscriptionButton } from '../subscription/ManageSubscriptionButton';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -18,35 +17,48 @@ import { Text } from '../ui/Text';
 
 const CONFIRMATION = 'DELETE';
 
-async function deleteAccount(): Promise<void> {
-  await session.deleteAccount();
-  notices.show('Your account was deleted.', 'success');
-}
-
 export const DeleteAccountScreen = observer(function DeleteAccountScreen() {
   const [typed, setTyped] = useState('');
-  const { busy, error, run } = useAction();
-  const { me } = session;
+  const [error, setError] = useState<string | null>(null);
+  const [isWaiting, setIsWaiting] = useState(false);
+  const { me, isDeleting } = session;
+  const isChecking = isDeleting && !isWaiting;
+
+  /** Success ends the sign-in, and Sign-in says so. If checking takes long, a notice tells of a failure later. */
+  async function deleteAccount(): Promise<void> {
+    setIsWaiting(true);
+    setError(
+      await session.deleteAccount().then(
+        () => null,
+        failure => (hasCode(failure, 'unconfirmed') ? null : messageOf(failure)),
+      ),
+    );
+    setIsWaiting(false);
+  }
+
   const footer = (
     <>
-      {!!error && <Notice tone="error" message={error} />}
+      {isChecking && <Notice message="No answer yet. We're checking whether your account was deleted." />}
+      {!!error && !isDeleting && <Notice tone="error" message={error} />}
       <Button
         label="Delete my account"
         variant="danger"
-        disabled={typed.trim() !== CONFIRMATION}
-        busy={busy}
-        onPress={() => run(deleteAccount)}
+        disabled={!isDeleting && typed.trim() !== CONFIRMATION}
+        busy={isDeleting}
+        onPress={() => void deleteAccount()}
       />
     </>
   );
   return (
     <FormScreen title="Delete account" back banner={<OfflineBanner />} footer={footer}>
-      <Text>{`This erases @${me?.handle} for good. It can't be undone.`}</Text>
-      <Card flush>
-        <ListRow icon={UserRound} title="Your profile" subtitle="Name, handle, photo and title" />
-        <ListRow icon={ChartBar} title="Your polls and votes" subtitle="With every photo that you posted" />
-        <ListRow icon={Users} title="Your friendships" subtitle="And any waiting requests" />
-      </Card>
+      <Text>{`This erases ${me?.handle ? `@${me.handle}` : 'your account'} for good. It can't be undone.`}</Text>
+      {!!me?.handle && (
+        <Card flush>
+          <ListRow icon={UserRound} title="Your profile" subtitle="Name, handle, photo and title" />
+          <ListRow icon={ChartBar} title="Your polls and votes" subtitle="With every photo that you posted" />
+          <ListRow icon={Users} title="Your friendships" subtitle="And any waiting requests" />
+        </Card>
+      )}
       <Notice message="Deleting your account doesn't cancel a subscription. Cancel it in the App Store or Google Play, or the store will keep charging you.">
         {me?.isPro && me.subscription && <ManageSubscriptionButton platform={me.subscription.platform} />}
       </Notice>

@@ -1,38 +1,36 @@
-import { useEffect, useMemo } from 'react';
-import { cleanHandle } from '../../../domain/handle';
+import { useEffect, useMemo, useState } from 'react';
 import { CONTACTS_PER_LOOKUP } from '../../../domain/limits';
 import type { Person } from '../../../domain/wire/friends';
 import { api } from '../api/client';
-import { readContactEmails } from '../platform/contacts';
 import { Remote } from './Remote';
+import { useCurrent } from './useCurrent';
 
 const TYPING_PAUSE_MS = 250;
 
-/** People whose handle starts with what was typed. Null while that is blank. */
-export function useHandleSearch(typed: string, pauseMs = TYPING_PAUSE_MS): Remote<Person[]> | null {
-  const handle = cleanHandle(typed);
-  const search = useMemo(
-    () => (handle ? new Remote(async () => (await api('GET /users', { query: { handle } })).users) : null),
-    [handle],
-  );
-  useEffect(() => {
-    const timer = setTimeout(() => search?.load(), pauseMs);
-    return () => clearTimeout(timer);
-  }, [search, pauseMs]);
-  return search;
+async function search(handles: string[]): Promise<Person[]> {
+  const spellings = await Promise.all(handles.map(handle => api('GET /users', { query: { handle } })));
+  return spellings.flatMap(({ users }) => users);
 }
 
-export type ContactMatches = { kind: 'matched'; people: Person[] } | { kind: 'denied' | 'failed' };
+/** People whose handle starts with one of these. With none, it finds nobody and asks nothing of the server. */
+export function useHandleSearch(handles: string[], pauseMs = TYPING_PAUSE_MS): Remote<Person[]> {
+  const key = handles.join();
+  const results = useMemo(() => new Remote(() => search(key ? key.split(',') : []), ['blocks']), [key]);
+  const [pausedOn, setPausedOn] = useState<Remote<Person[]> | null>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => setPausedOn(results), pauseMs);
+    return () => clearTimeout(timer);
+  }, [results, pauseMs]);
+  useCurrent(pausedOn);
+  return results;
+}
 
 /** Call only once the user has agreed to the upload. */
-export async function matchContacts(): Promise<ContactMatches> {
-  const contacts = await readContactEmails();
-  if (contacts.kind !== 'granted') return contacts;
-  const emails = contacts.emails.filter(email => email.length <= 320);
+export async function matchContacts(emails: string[]): Promise<Person[]> {
   const people = new Map<string, Person>();
-  while (emails.length > 0) {
-    const { users } = await api('POST /contacts/matches', { body: { emails: emails.splice(0, CONTACTS_PER_LOOKUP) } });
-    for (const user of users) people.set(user.id, user);
+  for (let from = 0; from < emails.length; from += CONTACTS_PER_LOOKUP) {
+    const body = { emails: emails.slice(from, from + CONTACTS_PER_LOOKUP) };
+    for (const user of (await api('POST /contacts/matches', { body })).users) people.set(user.id, user);
   }
-  return { kind: 'matched', people: [...people.values()] };
+  return [...people.values()];
 }

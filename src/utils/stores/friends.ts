@@ -1,76 +1,168 @@
-import { observable, runInAction } from 'mobx';
-import type { Person } from '../../../domain/wire/friends';
+import { computed, observable, runInAction } from 'mobx';
+import { z } from 'zod';
+import type { FriendRequest, Person } from '../../../domain/wire/friends';
 import { api } from '../api/client';
+import { onSignOut } from './lifecycle';
 import { attempt } from './notices';
 import { polls } from './polls';
 import { pushes } from './pushes';
+import { refresher } from './refresher';
 import { Remote } from './Remote';
-import { session } from './session';
+import { Write } from './Write';
 
 export type Relation = { kind: 'none' | 'friend' } | { kind: 'incoming' | 'outgoing'; requestId: string };
 
-class Friends {
-  readonly circle = new Remote(() => api('GET /friends', { query: {} }));
-  private readonly busy = observable.set<string>();
+interface Circle {
+  friends: Person[];
+  incoming: FriendRequest[];
+  outgoing: FriendRequest[];
+}
 
-  relationTo({ id }: Person): Relation {
-    const circle = this.circle.value;
-    if (circle?.friends.some(friend => friend.id === id)) return { kind: 'friend' };
-    for (const kind of ['incoming', 'outgoing'] as const) {
-      const request = circle?.[kind].find(({ user }) => user.id === id);
-      if (request) return { kind, requestId: request.id };
-    }
-    return { kind: 'none' };
-  }
-
-  isBusy({ id }: Person): boolean {
-    return this.busy.has(id);
-  }
-
-  /** The profile holds the counts behind the badge and Home's default feed. */
-  reload = async (): Promise<void> => {
-    await Promise.all([this.circle.load(), session.refresh()]);
-  };
-
-  async request(person: Person): Promise<void> {
-    const sent = await this.change(person, () => api('POST /friend-requests', { body: { userId: person.id } }));
-    if (sent) void pushes.offer();
-  }
-
-  async accept(person: Person, id: string): Promise<void> {
-    const accepted = await this.change(person, () => api('POST /friend-requests/:id/accept', { params: { id } }));
-    if (accepted) void pushes.offer();
-  }
-
-  async decline(person: Person, id: string): Promise<void> {
-    await this.change(person, () => api('POST /friend-requests/:id/decline', { params: { id } }));
-  }
-
-  async cancel(person: Person, id: string): Promise<void> {
-    await this.change(person, () => api('DELETE /friend-requests/:id', { params: { id } }));
-  }
-
-  /** Rejects with the server's reason, for the sheet that asked to show. */
-  async remove({ id, handle }: Person): Promise<void> {
-    await api('DELETE /friends/:id', { params: { id } });
-    polls.forgetFriendsOnlyBy(handle);
-    await this.reload();
-  }
-
-  reset(): void {
-    this.circle.reset();
-    this.busy.clear();
-  }
-
-  /** Reloads after a refusal too: it usually means that the other person acted first. */
-  private async change({ id }: Person, action: () => Promise<unknown>): Promise<boolean> {
-    if (this.busy.has(id)) return false;
-    runInAction(() => this.busy.add(id));
-    const worked = await attempt(action);
-    await this.reload();
-    runInAction(() => this.busy.delete(id));
-    return worked;
+/** Every page, because a search result or a link can name any friend. Nearly everyone has only one. */
+async function readCircle(): Promise<Circle> {
+  // By id, since a friend who changes their handle meanwhile can turn up on two pages.
+  const found = new Map<string, Person>();
+  for (let cursor: string | undefined; ;) {
+    const { friends, incoming, outgoing, nextCursor } = await api('GET /friends', { query: { cursor } });
+    for (const friend of friends) found.set(friend.id, friend);
+    if (!nextCursor) return { friends: [...found.values()], incoming, outgoing };
+    cursor = nextCursor;
   }
 }
 
-export const friends = new Friends();
+function relationsIn(circle: Circle | null): Map<string, Relation> {
+  const relations = new Map<string, Relation>();
+  for (const kind of ['outgoing', 'incoming'] as const) {
+    for (const { id, user } of circle?.[kind] ?? []) relations.set(user.id, { kind, requestId: id });
+  }
+  for (const { id } of circle?.friends ?? []) relations.set(id, { kind: 'friend' });
+  return relations;
+}
+
+const NONE: Relation = { kind: 'none' };
+const circle = new Remote(readCircle, ['friends']);
+const relations = computed(() => relationsIn(circle.value), { keepAlive: true });
+
+/** People whose buttons wait for the lists to show what was just done, so that none offers the same step again. */
+const settling = observable.set<string>();
+
+function settle(personId: string): void {
+  settling.add(personId);
+  void refresher.changed('friends').then(() => runInAction(() => settling.delete(personId)));
+}
+
+/** `targetId` names what the route acts on: the person, or the request. */
+const step = z.object({ personId: z.string(), handle: z.string(), targetId: z.string() });
+type Step = z.output<typeof step>;
+
+interface StepRules {
+  kind: string;
+  send(id: string): Promise<unknown>;
+  /** How the two stand once it has happened. */
+  leadsTo: Relation['kind'][];
+  doneMessage: string;
+  lostMessage: string;
+  onDone?(done: Step): void;
+}
+
+function stepWrite({ kind, send, leadsTo, doneMessage, lostMessage, onDone }: StepRules): Write<Step> {
+  return new Write<Step>({
+    kind,
+    input: step,
+    subject: ({ personId }) => personId,
+    send: ({ targetId }) => send(targetId),
+    check: {
+      resendOnce: true,
+      async read({ personId }) {
+        const relation = relationsIn(await readCircle()).get(personId) ?? NONE;
+        return leadsTo.includes(relation.kind) ? relation : null;
+      },
+      lostMessage,
+    },
+    onDone(done) {
+      onDone?.(done);
+      settle(done.personId);
+    },
+    // A refusal usually means that the other person acted first.
+    onFailed: ({ personId }) => settle(personId),
+    topics: ['profile', 'friendPolls', 'activity'],
+    doneMessage,
+  });
+}
+
+const steps = {
+  request: stepWrite({
+    kind: 'sendRequest',
+    send: userId => api('POST /friend-requests', { body: { userId } }),
+    leadsTo: ['outgoing', 'friend'],
+    doneMessage: 'Friend request sent',
+    lostMessage: "Your request wasn't sent. Try again.",
+  }),
+  accept: stepWrite({
+    kind: 'acceptRequest',
+    send: id => api('POST /friend-requests/:id/accept', { params: { id } }),
+    leadsTo: ['friend'],
+    doneMessage: 'Request accepted',
+    lostMessage: "The request wasn't accepted. Try again.",
+  }),
+  decline: stepWrite({
+    kind: 'declineRequest',
+    send: id => api('POST /friend-requests/:id/decline', { params: { id } }),
+    leadsTo: ['none'],
+    doneMessage: 'Request declined',
+    lostMessage: "The request wasn't declined. Try again.",
+  }),
+  cancel: stepWrite({
+    kind: 'cancelRequest',
+    send: id => api('DELETE /friend-requests/:id', { params: { id } }),
+    leadsTo: ['none'],
+    doneMessage: 'Request cancelled',
+    lostMessage: "Your request wasn't cancelled.",
+  }),
+  remove: stepWrite({
+    kind: 'removeFriend',
+    send: id => api('DELETE /friends/:id', { params: { id } }),
+    leadsTo: ['none', 'incoming', 'outgoing'],
+    doneMessage: 'Friend removed',
+    lostMessage: "Your friend wasn't removed. Try again.",
+    onDone: ({ handle }) => polls.forgetFriendsOnlyBy(handle),
+  }),
+};
+
+function take(write: Write<Step>, { id, handle }: Person, targetId = id): Promise<unknown> {
+  return write.run({ personId: id, handle, targetId });
+}
+
+export const friends = {
+  /** A screen that shows it, or asks how the user stands with someone, keeps it current. */
+  circle,
+
+  relationTo: ({ id }: Pick<Person, 'id'>): Relation => relations.get().get(id) ?? NONE,
+
+  isBusy: ({ id }: Person): boolean => settling.has(id) || Object.values(steps).some(write => write.pending(id)),
+
+  isUnconfirmed: ({ id }: Person): boolean => Object.values(steps).some(write => write.pending(id)?.isUnconfirmed),
+
+  async request(person: Person): Promise<void> {
+    if (await attempt(() => take(steps.request, person))) void pushes.offer();
+  },
+
+  async accept(person: Person, requestId: string): Promise<void> {
+    if (await attempt(() => take(steps.accept, person, requestId))) void pushes.offer();
+  },
+
+  decline: (person: Person, requestId: string): Promise<boolean> =>
+    attempt(() => take(steps.decline, person, requestId)),
+
+  cancel: (person: Person, requestId: string): Promise<boolean> => attempt(() => take(steps.cancel, person, requestId)),
+
+  /** Rejects with the reason, for the sheet that asked to show. */
+  remove: (person: Person): Promise<unknown> => take(steps.remove, person),
+
+  reset(): void {
+    circle.reset();
+    settling.clear();
+  },
+};
+
+onSignOut(friends.reset);

@@ -1,0 +1,124 @@
+import { observer } from 'mobx-react';
+import { useState, type ReactElement } from 'react';
+import { INVITATION_PLACES } from '../../../domain/limits';
+import type { Person } from '../../../domain/wire/friends';
+import type { Poll } from '../../../domain/wire/polls';
+import { formatCount } from '../../utils/format/count';
+import { friends } from '../../utils/stores/friends';
+import { guestListOf, revokeInvitation } from '../../utils/stores/invitations';
+import { notices } from '../../utils/stores/notices';
+import { useAction } from '../../utils/stores/useAction';
+import { useCurrent } from '../../utils/stores/useCurrent';
+import { Avatar } from '../ui/Avatar';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { Section } from '../ui/Section';
+import { NameRow } from './NameRow';
+
+/** An act that is confirmed before it is taken. */
+interface Question {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  done: string;
+  take(): Promise<unknown>;
+}
+
+const revoking = (pollId: string): Question => ({
+  title: 'Revoke the invitation?',
+  message: 'Its link stops working. People who have joined stay your friends.',
+  confirmLabel: 'Revoke',
+  done: 'Invitation revoked',
+  take: () => revokeInvitation(pollId),
+});
+
+const removing = (person: Person): Question => ({
+  title: `Remove @${person.handle}?`,
+  message:
+    "You'll stop seeing each other's friends-only polls, and no invitation will let them back in. They aren't told.",
+  confirmLabel: 'Remove',
+  done: `Removed @${person.handle}`,
+  take: () => friends.remove(person),
+});
+
+/** On an author's friends-only poll: its invitation, and each person who came by it. */
+export const Guests = observer(function Guests({ poll }: { poll: Poll }) {
+  const list = guestListOf(poll.id);
+  useCurrent(list);
+  const [question, setQuestion] = useState<Question | null>(null);
+  const invitation = poll.status === 'open' ? list.value?.invitation : null;
+  const arrivals = list.value?.arrivals ?? [];
+  return (
+    <>
+      {(!!invitation || arrivals.length > 0) && (
+        <Section title="Your invitation">
+          <Card flush aria-live="polite">
+            {invitation && (
+              <NameRow
+                {...standingOf(invitation.placesLeft, poll.underReview)}
+                action={
+                  <Button
+                    label="Revoke invitation"
+                    title="Revoke"
+                    variant="secondary"
+                    small
+                    onPress={() => setQuestion(revoking(poll.id))}
+                  />
+                }
+              />
+            )}
+            {arrivals.map(person => (
+              <NameRow
+                key={person.id}
+                picture={<Avatar name={person.displayName} photoPath={person.photoPath} size={44} />}
+                name={person.displayName}
+                detail={`@${person.handle} joined`}
+                action={
+                  <Button
+                    label={`Remove ${person.displayName}`}
+                    title="Remove"
+                    variant="secondary"
+                    small
+                    busy={friends.isBusy(person)}
+                    onPress={() => setQuestion(removing(person))}
+                  />
+                }
+              />
+            ))}
+          </Card>
+        </Section>
+      )}
+      {question && <Confirmation question={question} onClose={() => setQuestion(null)} />}
+    </>
+  );
+});
+
+function standingOf(placesLeft: number, isHidden: boolean): { name: string; detail: string } {
+  if (isHidden) return { name: 'The link is off', detail: 'It admits nobody while the poll is under review' };
+  if (placesLeft > 0) return { name: 'The link is on', detail: `${formatCount(placesLeft, 'place')} left` };
+  return { name: 'The link is used up', detail: `It brought ${INVITATION_PLACES} people. Sharing makes a new one.` };
+}
+
+function Confirmation({ question, onClose }: { question: Question; onClose: () => void }): ReactElement {
+  const { take, done, ...words } = question;
+  const { busy, error, run } = useAction();
+
+  async function confirm(): Promise<void> {
+    await take();
+    onClose();
+    notices.show(done, 'success');
+  }
+
+  return (
+    <ConfirmDialog
+      {...words}
+      visible
+      danger
+      busy={busy}
+      error={error}
+      onConfirm={() => void run(confirm)}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { observer } from 'mobx-react';
+import { formatCount } from '../../utils/format/count';
+import { friends } from '../../utils/stores/friends';
+import { session } from '../../utils/stores/session';
+import { useCurrent } from '../../utils/stores/useCurrent';
+import { Card } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { Section } from '../ui/Section';
+import { PersonRow } from './PersonRow';
+
+const MOST_SHOWN = 2;
+
+/** On an author's open friends-only poll: the people who cannot vote on it until they are accepted. */
+export const WaitingRequests = observer(function WaitingRequests() {
+  const navigation = useNavigation();
+  const isAnyWaiting = (session.me?.waitingRequests ?? 0) > 0;
+  useCurrent(isAnyWaiting ? friends.circle : null);
+  const incoming = isAnyWaiting ? (friends.circle.value?.incoming ?? []) : [];
+  if (incoming.length === 0) return null;
+  return (
+    <Section title="Accept, and they can vote">
+      <Card flush aria-live="polite">
+        {incoming.slice(0, MOST_SHOWN).map(({ id, user }) => (
+          <PersonRow key={id} person={user} />
+        ))}
+        {incoming.length > MOST_SHOWN && (
+          <ListRow
+            title={`See all ${formatCount(incoming.length, 'request')}`}
+            onPress={() => navigation.navigate('Friends')}
+          />
+        )}
+      </Card>
+    </Section>
+  );
+});
