@@ -12,13 +12,14 @@ const VOTES = 'POST /polls/:id/votes';
 
 async function openDeck(ids: string[], remaining = 30, routes: Record<string, Handler> = {}) {
   const me = aMember();
-  me.quota.quickPickVotes.remaining = remaining;
   const voted = new Set<string>();
+  const votesLeft = () => ({ remaining: remaining - voted.size, resetsAt: inMinutes(600) });
   await launchApp({
     me,
     polls: [],
     routes: {
       'GET /quick-pick': () => ({ polls: ids.filter(id => !voted.has(id)).map(id => aPoll(id)), nextCursor: null }),
+      'GET /me': () => ({ ...me, quota: { ...me.quota, quickPickVotes: votesLeft() } }),
       'GET /polls/:id': ({ params }) => aPoll(params[0]!),
       [VOTES]: ({ body, params }) => ({
         ...{
@@ -29,7 +30,7 @@ async function openDeck(ids: string[], remaining = 30, routes: Record<string, Ha
           votesCast: voted.add(params[0]!).size,
           title: 'Cucumber',
         },
-        quickPickVotes: { remaining: remaining - voted.size, resetsAt: inMinutes(600) },
+        quickPickVotes: votesLeft(),
       }),
       ...routes,
     },
