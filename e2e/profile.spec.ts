@@ -59,6 +59,8 @@ test('a poll moves from Open to Closed, and an edited name shows at once', async
   await expect(app.card(poll)).toBeVisible();
   await server.advance(3600);
   await expect(app.heading('No open polls')).toBeVisible();
+  await expect(app.text('Your latest result')).toBeVisible();
+  await expect(app.card(poll)).toContainText('Tie');
   await app.radio('Closed').tap();
   await expect(app.card(poll)).toContainText('Tie');
 
@@ -66,6 +68,77 @@ test('a poll moves from Open to Closed, and an edited name shows at once', async
   await app.field('Display name').fill('Samira');
   await app.button('Save').tap();
   await expect(app.text('Samira')).toBeVisible();
+});
+
+test('Voted lists each poll with the pick and how it ended, and drops one that may no longer be seen', async ({
+  openApp,
+  people,
+  server,
+}) => {
+  const [ada, sam] = [await people.add('Ada'), await people.add('Sam')];
+  await ada.befriend(sam);
+  const app = await openApp(sam, { path: 'profile' });
+  await app.radio('Voted').tap();
+  await expect(app.heading('No votes yet')).toBeVisible();
+
+  const [open, secret] = [await ada.post(), await ada.post({ audience: 'friends' })];
+  await sam.vote(open, 'B');
+  await sam.vote(secret, 'A');
+  await app.goTo('Home');
+  await app.goTo('Profile');
+  await expect(app.option('A', secret)).toHaveAccessibleName(/your pick/);
+
+  await ada.api('DELETE /friends/:id', { params: { id: sam.id } });
+  await expect(app.card(secret)).toHaveCount(0);
+  await app.card(open).scrollIntoViewIfNeeded();
+  await server.advance(3600);
+  await expect(app.option('B', open)).toHaveAccessibleName(/your pick, winner/);
+});
+
+test('Closed takes in a poll as it closes, also one that sorts below its first page', async ({
+  openApp,
+  people,
+  server,
+}) => {
+  const sam = await people.add('Sam');
+  await sam.subscribe();
+  const slow = await sam.post({ durationMinutes: 360 });
+  for (let turn = 0; turn < 21; turn++) await sam.post({ durationMinutes: 5 });
+  await server.advance(300);
+  const latest = await sam.post({ durationMinutes: 5 });
+  const app = await openApp(sam, { path: 'profile' });
+  await app.radio('Closed').tap();
+  await expect(app.card(latest)).toHaveCount(0);
+  await server.advance(300);
+  await expect(app.card(latest)).toBeVisible();
+
+  const list = app.page.getByTestId('poll-list').last();
+  const scrollToEnd = () => list.evaluate(element => element.scrollTo(0, element.scrollHeight));
+  await scrollToEnd();
+  await server.advance(6 * 3600);
+  await expect(async () => {
+    await scrollToEnd();
+    await expect(app.card(slow)).toBeVisible({ timeout: 500 });
+  }).toPass();
+});
+
+test('a switch whose answer is lost stays where it was put, through a reload', async ({ openApp, people }) => {
+  const sam = await people.add('Sam');
+  const app = await openApp(sam, { path: 'notifications' });
+  const nudges = app.page.getByRole('switch', { name: 'Nudges' });
+  await expect(nudges).toBeChecked();
+  await app.page.route('**/me', route =>
+    route.request().method() === 'PATCH' ? route.fulfill({ status: 502 }) : route.fallback(),
+  );
+  await nudges.tap();
+  await expect(app.text(/^Not saved yet/)).toBeVisible();
+  await app.page.reload();
+  await expect(app.text(/^Not saved yet/)).toBeVisible();
+  await expect(nudges).not.toBeChecked();
+
+  await app.page.unroute('**/me');
+  await expect(app.toast).toContainText('Your notification setting was saved.', { timeout: 30_000 });
+  expect((await sam.api('GET /me')).notifPrefs.nudges).toBe(false);
 });
 
 test('a notification setting that is turned off stops that push', async ({ openApp, people, server }) => {

@@ -27,17 +27,16 @@ export const activityEntry = z
 
 export type ActivityEntry = z.output<typeof activityEntry>;
 
+const unread = z.number().describe(`Among all entries, counted up to ${MOST_UNREAD}.`);
+
 export const activityRoutes = {
   'GET /activity': {
     summary: 'List what happened in the last 30 days, newest first',
     access: 'member',
     query: z.object({ cursor }),
-    answer: z.object({
-      items: z.array(activityEntry),
-      nextCursor,
-      unread: z.number().describe(`Among all pages, counted up to ${MOST_UNREAD}.`),
-    }),
+    answer: z.object({ items: z.array(activityEntry), nextCursor, unread }),
   },
+  'GET /activity/unread': { summary: 'Count your unread entries', access: 'member', answer: z.object({ unread }) },
   'POST /activity/read': {
     summary: 'Mark entries as read',
     access: 'member',

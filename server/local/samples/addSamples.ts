@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import type { Option } from '../../../domain/wire/polls';
+import type { NewOption } from '../../../domain/wire/polls';
 import { signInAs, type TestAccount } from './accounts';
 import { tolerate, type LocalApi } from './localApi';
 import { SAMPLE_ASKER, SAMPLE_FRIENDS, type SamplePerson } from './people';
@@ -26,16 +26,29 @@ async function befriend(one: LocalApi, other: LocalApi): Promise<void> {
   await other('POST /friend-requests', { body: { userId: first.id } }).catch(tolerate('forbidden'));
 }
 
-async function optionFor(author: LocalApi, option: SampleOption): Promise<Option> {
+async function optionFor(author: LocalApi, option: SampleOption): Promise<NewOption> {
   if (typeof option === 'string') return { kind: 'text', text: option };
-  return { kind: 'photo', ...(await author('POST /media', { body: await drawPicture(option.picture) })) };
+  return {
+    kind: 'photo',
+    caption: option.caption,
+    ...(await author('POST /media', { body: await drawPicture(option.picture) })),
+  };
+}
+
+/** Someone who has blocked the author cannot see the poll. */
+async function voteAndFollow(api: LocalApi, id: string): Promise<void> {
+  const body = { choice: 'A', via: 'feed' };
+  if (await api('POST /polls/:id/votes', { id, body }).catch(tolerate('not_found'))) {
+    await api('PUT /polls/:id/follow', { id });
+  }
 }
 
 /** Leaves out a poll that is still open from last time, or for which the week's photo polls are used up. */
 async function post(
-  { options: [a, b], votes, ...poll }: SamplePoll,
+  { options: [a, b], votes, decision, ...poll }: SamplePoll,
   author: LocalApi,
   voters: LocalApi[],
+  testers: LocalApi[],
 ): Promise<boolean> {
   const open = await author('GET /me/polls', { query: { status: 'open' } });
   if (open.polls.some(({ question }) => question === poll.question)) return false;
@@ -45,6 +58,10 @@ async function post(
   if (!posted) return false;
   for (const [turn, choice] of [...votes].entries()) {
     await voters[turn]?.('POST /polls/:id/votes', { id: posted.id, body: { choice, via: 'feed' } });
+  }
+  if (decision) {
+    for (const tester of testers) await voteAndFollow(tester, posted.id);
+    await author('PUT /polls/:id/decision', { id: posted.id, body: { decision } });
   }
   return true;
 }
@@ -57,25 +74,21 @@ export async function addSamples(app: FastifyInstance, accounts: TestAccount[]):
   }
 
   const asker = await arrive(app, SAMPLE_ASKER);
+  const testers: LocalApi[] = [];
   for (const account of accounts) {
     const api = await signInAs(app, account.sub);
+    testers.push(api);
     for (const friend of friends) await befriend(api, friend);
     await asker('POST /friend-requests', { body: { userId: account.id } });
-    await api('POST /auth/sign-out');
   }
 
   let posted = 0;
   for (const [turn, poll] of SAMPLE_POLLS.entries()) {
     const author = friends[turn % friends.length]!;
-    if (
-      await post(
-        poll,
-        author,
-        friends.filter(friend => friend !== author),
-      )
-    )
-      posted += 1;
+    const voters = friends.filter(friend => friend !== author);
+    if (await post(poll, author, voters, testers)) posted += 1;
   }
+  for (const tester of testers) await tester('POST /auth/sign-out');
   return posted;
 }
 

@@ -12,7 +12,7 @@ const DAY = 24 * HOUR;
 
 const entries = async (reader: Client) => (await reader.get('/activity')).items;
 const types = async (reader: Client) => (await entries(reader)).map((entry: any) => entry.notice ?? entry.type);
-const unread = async (reader: Client) => (await reader.get('/activity')).unread;
+const unread = async (reader: Client) => (await reader.get('/activity/unread')).unread;
 const readAll = async (reader: Client) =>
   reader.ok('POST', '/activity/read', { upTo: (await entries(reader))[0].createdAt });
 

@@ -73,7 +73,7 @@ const readPage = statement<Reader & Position, Row>(
     order by created_at desc, id desc limit ${sql.raw(String(PAGE_SIZE + 1))}`,
 );
 
-const countUnread = statement<Reader, { unread: number }>(
+const readUnread = statement<Reader, { unread: number }>(
   'activity_unread',
   sql`select count(*)::int as unread
     from (select from ${activity} where not is_read and ${IS_SHOWN} limit ${sql.raw(String(MOST_UNREAD))}) shown`,
@@ -103,19 +103,25 @@ function shape({ id, kind, createdAt, isRead, requestId, person }: Row, poll: Po
   };
 }
 
+const readerOf = (viewerId: string, now: Date): Reader => ({ viewerId, since: after(now, -KEPT_FOR) });
+
+export async function countUnread(db: Db, viewerId: string, now: Date): Promise<number> {
+  const [count] = await readUnread(db, readerOf(viewerId, now));
+  return count!.unread;
+}
+
 export async function readActivity(
   db: Db,
   viewerId: string,
   cursor: string | undefined,
   now: Date,
 ): Promise<Answer<'GET /activity'>> {
-  const reader = { viewerId, since: after(now, -KEPT_FOR) };
   const from = cursor ? readCursor(cursor, cursorParts) : NEWEST_FIRST.start;
-  const found = await readPage(db, { ...reader, ...from });
+  const found = await readPage(db, { ...readerOf(viewerId, now), ...from });
   const rows = found.slice(0, PAGE_SIZE);
-  const [seen, [count]] = await Promise.all([
+  const [seen, unread] = await Promise.all([
     pollsById(db, { viewerId, ids: rows.flatMap(row => row.pollId ?? []) }),
-    countUnread(db, reader),
+    countUnread(db, viewerId, now),
   ]);
 
   const last = found.length > PAGE_SIZE ? rows.at(-1) : undefined;
@@ -126,6 +132,6 @@ export async function readActivity(
       return row.pollId && !poll ? [] : shape(row, poll);
     }),
     nextCursor: last ? writeCursor([last.createdAt, last.id]) : null,
-    unread: count!.unread,
+    unread,
   };
 }

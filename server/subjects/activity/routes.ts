@@ -1,10 +1,10 @@
 import { and, eq, lte, not } from 'drizzle-orm';
 import type { Clock } from '../../core/clock';
 import { noteChange } from '../../db/changes';
-import type { Db } from '../../db/database';
+import type { Db, ListsDb } from '../../db/database';
 import type { Route } from '../../http/api';
 import { activity } from '../../schema/activity';
-import { readActivity } from './readActivity';
+import { countUnread, readActivity } from './readActivity';
 
 async function markRead(tx: Db, userId: string, upTo: Date): Promise<void> {
   const marked = await tx
@@ -15,8 +15,10 @@ async function markRead(tx: Db, userId: string, upTo: Date): Promise<void> {
   if (marked.length > 0) await noteChange(tx, [userId], ['activity']);
 }
 
-export function activityRoutes(route: Route, { db, lists, clock }: { db: Db; lists: Db; clock: Clock }): void {
+export function activityRoutes(route: Route, { db, lists, clock }: { db: Db; lists: ListsDb; clock: Clock }): void {
   route('GET /activity', ({ viewer, query }) => readActivity(lists, viewer.id, query.cursor, clock.now()));
+
+  route('GET /activity/unread', async ({ viewer }) => ({ unread: await countUnread(lists, viewer.id, clock.now()) }));
 
   route('POST /activity/read', async ({ viewer, body }) => {
     await db.transaction(tx => markRead(tx, viewer.id, new Date(body.upTo)));

@@ -6,9 +6,8 @@ import Sun from 'lucide-react-native/icons/sun';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { observer } from 'mobx-react';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import type { NotifPrefs } from '../../../domain/pushes';
-import { NotificationPrefs } from '../../utils/stores/NotificationPrefs';
 import { pushes } from '../../utils/stores/pushes';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -27,9 +26,18 @@ const SETTINGS: { name: keyof NotifPrefs; icon: LucideIcon; title: string; subti
 ];
 
 export const NotificationSettingsScreen = observer(function NotificationSettingsScreen() {
-  const [prefs] = useState(() => new NotificationPrefs());
   useEffect(() => void pushes.checkPermission(), []);
   const { permission } = pushes;
+  if (!pushes.areSent) {
+    return (
+      <ScrollScreen title="Notifications" back>
+        <Notice
+          icon={BellOff}
+          message="Quick Poll doesn't send notifications yet. Your news is in Activity, on Home."
+        />
+      </ScrollScreen>
+    );
+  }
   return (
     <ScrollScreen title="Notifications" back banner={<OfflineBanner />}>
       {permission === 'denied' && (
@@ -45,12 +53,18 @@ export const NotificationSettingsScreen = observer(function NotificationSettings
       {permission === 'unsupported' && (
         <Notice
           icon={BellOff}
-          message="Notifications don't arrive here. These settings apply to the app on your phone."
+          message="Notifications don't arrive here. These settings apply to the app on your phone, and your news is always in Activity."
         />
       )}
       <Card flush>
-        {SETTINGS.map(({ name, ...row }) => (
-          <SwitchRow key={name} {...row} value={prefs.isOn(name)} onChange={isOn => void prefs.set(name, isOn)} />
+        {SETTINGS.map(({ name, subtitle, ...row }) => (
+          <SwitchRow
+            key={name}
+            {...row}
+            subtitle={pushes.isUnconfirmed(name) ? 'Not saved yet. Still trying…' : subtitle}
+            value={pushes.isOn(name)}
+            onChange={isOn => void pushes.turn(name, isOn)}
+          />
         ))}
       </Card>
     </ScrollScreen>

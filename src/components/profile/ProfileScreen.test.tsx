@@ -1,9 +1,13 @@
 import { launchApp, press, wait } from '../../../jest/app/launchApp';
 
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { network } from '../../../jest/app/network';
-import { aMember, aPoll } from '../../../jest/app/samples';
+import { runInAction } from 'mobx';
+import type { Poll } from '../../../domain/wire/polls';
+import { badGateway, CONFIG, network } from '../../../jest/app/network';
+import { aMember, aPoll, inMinutes } from '../../../jest/app/samples';
 import { push } from '../../utils/platform/push';
+import { appConfig } from '../../utils/stores/appConfig';
+import { session } from '../../utils/stores/session';
 
 /** iOS runs a menu's action once the menu has gone. */
 async function openSetting(name: string) {
@@ -39,7 +43,7 @@ test('Notifications says when the system has them off, and a failed change moves
 
   let refuse = () => {};
   network.routes['PATCH /me'] = () =>
-    new Promise(resolve => (refuse = () => resolve({ error: 'unavailable', message: 'Too busy.' })));
+    new Promise(resolve => (refuse = () => resolve({ error: 'rate_limited', message: 'Too busy.' })));
   await fireEvent(screen.getByRole('switch', { name: 'Nudges' }), 'valueChange', false);
   await wait();
   expect(screen.getByRole('switch', { name: 'Nudges' })).not.toBeChecked();
@@ -47,6 +51,50 @@ test('Notifications says when the system has them off, and a failed change moves
   await wait();
   expect(screen.getByRole('switch', { name: 'Nudges' })).toBeChecked();
   expect(screen.getByText('Too busy.')).toBeOnTheScreen();
+});
+
+test('a switch whose answer is lost says that it is not saved yet, and is sent again until it is', async () => {
+  await launchApp();
+  await openSetting('Notifications');
+  const save = network.routes['PATCH /me']!;
+  network.routes['PATCH /me'] = badGateway;
+  await fireEvent(screen.getByRole('switch', { name: 'Nudges' }), 'valueChange', false);
+  await wait(5000);
+  expect(screen.getByRole('switch', { name: 'Nudges' })).not.toBeChecked();
+  expect(screen.getByText(/^Not saved yet/)).toBeOnTheScreen();
+
+  network.routes['PATCH /me'] = save;
+  await wait(30_000);
+  expect(screen.queryByText(/^Not saved yet/)).toBeNull();
+  expect(session.me?.notifPrefs).toMatchObject({ nudges: false, results: true });
+  expect(screen.getByRole('switch', { name: 'Nudges' })).not.toBeChecked();
+});
+
+test('with no open poll, Profile shows the one that closed last', async () => {
+  const closed = (id: string, minutesAgo: number) =>
+    aPoll(id, { isMine: true, status: 'closed', winner: 'tie', closesAt: inMinutes(-minutesAgo) });
+  const lists: Record<string, Poll[]> = { open: [], closed: [closed('short', 90), closed('long', 1)] };
+  await launchApp({
+    routes: { 'GET /me/polls': ({ query }) => ({ polls: lists[query.get('status')!], nextCursor: null }) },
+  });
+  await press('Profile', 'tab');
+  await wait();
+  for (const words of ['Your latest result', 'Tacos long', 'No open polls']) {
+    expect(screen.getByText(words)).toBeOnTheScreen();
+  }
+  expect(screen.queryByText('Tacos short')).toBeNull();
+});
+
+test('Profile offers neither Pro nor notifications where the server has no store and sends no pushes', async () => {
+  await launchApp();
+  await act(() =>
+    runInAction(() => (appConfig.value = { ...CONFIG, pushes: false, stores: { ios: false, android: false } })),
+  );
+  await press('Profile', 'tab');
+  await press('Settings');
+  const offers = screen.queryAllByRole('button', { name: /^(Get Pro|Subscription|Notifications|Blocked)$/ });
+  await act(() => runInAction(() => (appConfig.value = CONFIG)));
+  expect(offers).toEqual([screen.getByRole('button', { name: 'Blocked' })]);
 });
 
 test('deletion needs DELETE typed, mentions the store, and stays signed in if it fails', async () => {
@@ -57,7 +105,8 @@ test('deletion needs DELETE typed, mentions the store, and stays signed in if it
   expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
   await fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), 'DELETE');
   await press('Delete my account');
-  expect(screen.getByText('Too busy.')).toBeOnTheScreen();
+  await wait(3000);
+  expect(screen.getByText("Your account wasn't deleted. Try again.")).toBeOnTheScreen();
 
   network.routes['DELETE /me'] = () => ({});
   await press('Delete my account');

@@ -4,6 +4,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { observer } from 'mobx-react';
 import { StyleSheet, View } from 'react-native';
 import { session } from '../../utils/stores/session';
+import { subscription } from '../../utils/stores/subscription';
 import { space, useLargeText } from '../../utils/theme';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
@@ -35,14 +36,16 @@ export const ProfileSummary = observer(function ProfileSummary() {
           style={styles.button}
           onPress={() => navigation.navigate('EditProfile')}
         />
-        <Button
-          label={me.isPro ? 'Pro member' : 'Get Pro'}
-          icon={Sparkles}
-          variant="secondary"
-          small
-          style={styles.button}
-          onPress={() => navigation.navigate('Subscription')}
-        />
+        {(subscription.isOnSale || me.isPro) && (
+          <Button
+            label={me.isPro ? 'Pro member' : 'Get Pro'}
+            icon={Sparkles}
+            variant="secondary"
+            small
+            style={styles.button}
+            onPress={() => navigation.navigate('Subscription')}
+          />
+        )}
       </View>
       <TitleCard me={me} />
     </>

@@ -8,14 +8,17 @@ import Settings from 'lucide-react-native/icons/settings';
 import Shield from 'lucide-react-native/icons/shield';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import { observer } from 'mobx-react';
+import { useState } from 'react';
+import { pushes } from '../../utils/stores/pushes';
 import { session } from '../../utils/stores/session';
+import { subscription } from '../../utils/stores/subscription';
 import { ActionMenu } from '../ui/ActionMenu';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { IconButton } from '../ui/IconButton';
 
 /** Behind a button, since the list of polls under the profile has no end to put it at. */
-export function SettingsMenu(): ReactElement {
+export const SettingsMenu = observer(function SettingsMenu() {
   const { navigate } = useNavigation();
   const [shown, setShown] = useState<'menu' | 'signOut' | null>(null);
   const close = (): void => setShown(null);
@@ -27,8 +30,12 @@ export function SettingsMenu(): ReactElement {
         visible={shown === 'menu'}
         onClose={close}
         actions={[
-          { label: 'Subscription', icon: Sparkles, onPress: () => navigate('Subscription') },
-          { label: 'Notifications', icon: Bell, onPress: () => navigate('NotificationSettings') },
+          ...(subscription.isOnSale || session.isPro
+            ? [{ label: 'Subscription', icon: Sparkles, onPress: () => navigate('Subscription') }]
+            : []),
+          ...(pushes.areSent
+            ? [{ label: 'Notifications', icon: Bell, onPress: () => navigate('NotificationSettings') }]
+            : []),
           { label: 'Blocked', icon: Ban, onPress: () => navigate('Blocked') },
           { label: 'Support', icon: LifeBuoy, onPress: () => navigate('Legal', { page: 'support' }) },
           { label: 'Terms', icon: FileText, onPress: () => navigate('Legal', { page: 'terms' }) },
@@ -47,4 +54,4 @@ export function SettingsMenu(): ReactElement {
       />
     </>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { launchStores, pass } from '../../../jest/app/launchStores';
 
-import { network } from '../../../jest/app/network';
+import { CONFIG, network } from '../../../jest/app/network';
 import { aPoll } from '../../../jest/app/samples';
 import { emitNativeEvent } from '../../../jest/phone';
 
@@ -18,9 +18,9 @@ const MOMENTS: Record<string, (stores: any) => Promise<unknown>> = {
   'a friend request sent': ({ friends }) => friends.request(ada),
   'a friend request accepted': ({ friends }) => friends.accept(ada, 'request'),
   'a follow': ({ polls }) => polls.follow('one'),
-  'a post': ({ draft }) => {
+  'a post': ({ draft, posting }) => {
     for (const side of 'AB') draft.editOption(side, { text: side });
-    return draft.post();
+    return posting.post();
   },
 };
 
@@ -36,6 +36,17 @@ test.each(Object.keys(MOMENTS))('permission is asked for at %s, and not at launc
 test('a user who said no is not asked again', async () => {
   const { polls, phone } = await launchStores({ hasFirebase: true, polls: [aPoll('one')], routes });
   phone.NotifeeApiModule.getNotificationSettings.mockResolvedValue({ authorizationStatus: 0 });
+  await polls.follow('one');
+  await pass();
+  expect(phone.NotifeeApiModule.requestPermission).not.toHaveBeenCalled();
+});
+
+test('nobody is asked where the server sends no pushes', async () => {
+  const { polls, phone } = await launchStores({
+    hasFirebase: true,
+    polls: [aPoll('one')],
+    routes: { ...routes, 'GET /config': () => ({ ...CONFIG, pushes: false }) },
+  });
   await polls.follow('one');
   await pass();
   expect(phone.NotifeeApiModule.requestPermission).not.toHaveBeenCalled();

@@ -1,7 +1,27 @@
 import { makeAutoObservable, runInAction } from 'mobx';
+import { z } from 'zod';
+import { PUSH_SETTING, type NotifPrefs } from '../../../domain/pushes';
 import { api } from '../api/client';
 import { push } from '../platform/push';
 import type { PushPermission } from '../platform/push/types';
+import { appConfig } from './appConfig';
+import { onSignOut, whileMember } from './lifecycle';
+import { attempt } from './notices';
+import { keepCurrent } from './refresher';
+import { session } from './session';
+import { Write } from './Write';
+
+type Setting = keyof NotifPrefs;
+
+const switching = new Write({
+  kind: 'notificationSetting',
+  input: z.object({ name: z.enum(PUSH_SETTING), isOn: z.boolean() }),
+  subject: ({ name }) => name,
+  send: ({ name, isOn }) => api('PATCH /me', { body: { notifPrefs: { [name]: isOn } } }),
+  onDone: (_, me) => session.acceptWrite(me),
+  topics: ['profile'],
+  doneMessage: 'Your notification setting was saved.',
+});
 
 class Pushes {
   /** Null until the system has been asked. */
@@ -12,6 +32,24 @@ class Pushes {
     makeAutoObservable(this, {}, { autoBind: true });
   }
 
+  /** False when the server has no way to send them. */
+  get areSent(): boolean {
+    return appConfig.value?.pushes ?? true;
+  }
+
+  isOn(name: Setting): boolean {
+    return switching.pending(name)?.input.isOn ?? session.me?.notifPrefs[name] ?? false;
+  }
+
+  isUnconfirmed(name: Setting): boolean {
+    return switching.pending(name)?.isUnconfirmed ?? false;
+  }
+
+  /** A switch moves at once, and moves back with the reason if its change is refused. */
+  async turn(name: Setting, isOn: boolean): Promise<void> {
+    await attempt(() => switching.run({ name, isOn }));
+  }
+
   async checkPermission(): Promise<void> {
     const permission = await push.permission();
     runInAction(() => (this.permission = permission));
@@ -19,8 +57,8 @@ class Pushes {
 
   /** Call at a moment that a push would follow from: a friend request, a post, a follow. Asks only once. */
   async offer(): Promise<void> {
-    await this.checkPermission();
-    if (this.permission !== 'undecided') return;
+    await Promise.all([this.checkPermission(), appConfig.load()]);
+    if (this.permission !== 'undecided' || !this.areSent) return;
     const permission = await push.requestPermission();
     runInAction(() => (this.permission = permission));
     await this.register();
@@ -44,3 +82,12 @@ class Pushes {
 }
 
 export const pushes = new Pushes();
+
+onSignOut(pushes.reset);
+whileMember(() => push.onTokenRefresh(pushes.register));
+keepCurrent({
+  topics: [],
+  async readAgain() {
+    await Promise.all([pushes.register(), pushes.checkPermission()]);
+  },
+});

@@ -1,0 +1,102 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import type { FlashListRef, ViewToken } from '@shopify/flash-list';
+import { observer } from 'mobx-react';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { RefreshControl, StyleSheet } from 'react-native';
+import type { ActivityEntry } from '../../../domain/wire/activity';
+import { activity } from '../../utils/stores/activity';
+import { connection } from '../../utils/stores/connection';
+import { useCurrent } from '../../utils/stores/useCurrent';
+import { space, useColors } from '../../utils/theme';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { ErrorState } from '../ui/ErrorState';
+import { ListFooter } from '../ui/ListFooter';
+import { OfflineBanner } from '../ui/OfflineBanner';
+import { RecycledList } from '../ui/RecycledList';
+import { Screen } from '../ui/Screen';
+import { RowsSkeleton } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
+import { useBottomInset } from '../ui/useBottomInset';
+import { ActivityRow } from './ActivityRow';
+
+const renderRow = ({ item }: { item: ActivityEntry }): ReactElement => <ActivityRow entry={item} />;
+
+function setInView({ viewableItems }: { viewableItems: ViewToken<ActivityEntry>[] }): void {
+  activity.list.setInView(viewableItems.map(({ item }) => item));
+}
+
+export const ActivityScreen = observer(function ActivityScreen() {
+  const { accent, surface } = useColors();
+  const { list } = activity;
+  const { items } = list;
+  useCurrent(list);
+  useFocusEffect(activity.markAsShown);
+  useEffect(() => activity.endVisit, []);
+
+  const scroller = useRef<FlashListRef<ActivityEntry>>(null);
+  const entries = useMemo(() => {
+    // FlashList keeps the reader's place, which at the top would hide new entries. This skips that for one render.
+    if (scroller.current?.getAbsoluteLastScrollOffset() === 0) scroller.current.prepareForLayoutAnimationRender();
+    return items;
+  }, [items]);
+
+  return (
+    <Screen title="Activity" back banner={<OfflineBanner />}>
+      <RecycledList
+        ref={scroller}
+        testID="activity-list"
+        data={entries}
+        keyExtractor={entry => entry.id}
+        renderItem={renderRow}
+        onViewableItemsChanged={setInView}
+        onEndReached={list.loadMore}
+        onEndReachedThreshold={1}
+        refreshControl={
+          <RefreshControl
+            refreshing={list.isRefreshing}
+            onRefresh={list.refresh}
+            tintColor={accent}
+            colors={[accent]}
+            progressBackgroundColor={surface}
+          />
+        }
+        ListFooterComponent={entries.length > 0 ? <End /> : <NoEntries />}
+        contentContainerStyle={{ paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: useBottomInset() }}
+      />
+    </Screen>
+  );
+});
+
+const End = observer(function End() {
+  const { list } = activity;
+  return (
+    <>
+      {!list.hasMore && (
+        <Text variant="caption" color="muted" center style={styles.end}>
+          Activity is kept for 30 days.
+        </Text>
+      )}
+      <ListFooter list={list} />
+    </>
+  );
+});
+
+const NoEntries = observer(function NoEntries() {
+  const { navigate } = useNavigation();
+  const { list } = activity;
+  if (!list.isKnown && connection.offline) {
+    return (
+      <EmptyState mood="sleepy" title="Waiting for a connection" message="Your news appears once you're back online." />
+    );
+  }
+  if (list.error && !connection.offline) return <ErrorState message={list.error} onRetry={list.refresh} />;
+  if (list.isLoading) return <RowsSkeleton rows={6} />;
+  return (
+    <EmptyState mood="sleepy" title="All quiet" message="Friends' polls, your results and friend requests land here.">
+      <Button label="Add friends" onPress={() => navigate('Friends')} />
+    </EmptyState>
+  );
+});
+
+const styles = StyleSheet.create({ end: { paddingTop: space.md } });
