@@ -69,6 +69,7 @@ const TABLE: Record<string, Case | Case[]> = {
   'PUT /me/push-token': { statuses: members(200), body: () => ({ token: randomUUID() }) },
   'GET /me/polls': { statuses: members(200), query: 'status=open', readers: ['author'] },
   'GET /activity': { statuses: members(200), readers: ['friend'] },
+  'GET /activity/unread': { statuses: members(200) },
   'POST /activity/read': { statuses: members(200), body: () => ({ upTo: new Date().toISOString() }) },
   'GET /me/votes': { statuses: members(200) },
   'GET /me/post': { statuses: members(200), query: 'key=unknown' },
