@@ -2,7 +2,6 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { watchPoll } from '../../utils/stores/live';
 import { polls } from '../../utils/stores/polls';
-import type { Source } from '../../utils/stores/refresher';
 import { useCurrent } from '../../utils/stores/useCurrent';
 
 /** Keeps a poll's counts and state live while its screen has the focus. */
@@ -13,7 +12,5 @@ export function useWatch(id: string | undefined): void {
 /** For a screen that shows one poll alone, and so has no list to read the rest of it. */
 export function useLivePoll(id: string): void {
   useWatch(id);
-  useCurrent(
-    useMemo((): Source => ({ topics: ['ownPolls', 'votes', 'blocks'], readAgain: () => polls.load(id) }), [id]),
-  );
+  useCurrent(useMemo(() => polls.sourceOf(id), [id]));
 }

@@ -4,6 +4,7 @@ import type { Poll, PollPage } from '../../../domain/wire/polls';
 import { api } from '../api/client';
 import { hasCode, isTransient, messageOf } from '../api/errors';
 import { asRemoved, withCounts, withProgressOf, type Counts } from './pollMerging';
+import type { Source } from './refresher';
 import type { Page } from './stretches';
 
 export const MAX_POLLS = 1000;
@@ -124,6 +125,11 @@ export class KnownPolls {
       if (!hasCode(error, 'not_found')) this.setLoadError(id, messageOf(error));
       return !isTransient(error);
     }
+  }
+
+  /** For a screen that shows one poll alone. Its watch tells of the rest. */
+  sourceOf(id: string): Source {
+    return { topics: ['ownPolls', 'votes', 'blocks'], readAgain: () => this.load(id) };
   }
 
   /** From now on, the socket's counts outrank any that were known before it connected. */

@@ -22,7 +22,6 @@ import { pushes } from './pushes';
 import { keepCurrent, refresher } from './refresher';
 import { session } from './session';
 import { resumeSignOuts } from './signOuts';
-import { subscription } from './subscription';
 // Each store registers with the lifecycle as it loads. Metro would put that off until a screen first used it.
 import './earnedTitle';
 import './feeds';
@@ -33,11 +32,10 @@ import './polls';
 import './posting';
 import './quickPick';
 import './safety';
+import './subscription';
 
 onSignOut(() => friends.reset());
-onSignOut(subscription.reset);
 onSignOut(pushes.reset);
-whileMember(subscription.start);
 whileMember(() => push.onTokenRefresh(pushes.register));
 
 /** Tells the server about this device. Each step does nothing once it has worked. */
