@@ -171,6 +171,7 @@ export function usualRoutes(me: any, polls: { id: string }[]): Record<string, Ha
     'GET /me': () => profile ?? refusal('unauthorized'),
     'PATCH /me': ({ body }) =>
       (profile = { ...profile, ...body, notifPrefs: { ...profile.notifPrefs, ...body.notifPrefs } }),
+    'GET /activity/unread': () => ({ unread: 0 }),
     'GET /feed': () => feedPage(polls),
     'GET /polls/:id': ({ params }) => polls.find(({ id }) => id === params[0]) ?? refusal('not_found'),
   };

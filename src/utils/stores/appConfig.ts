@@ -2,6 +2,7 @@ import { makeAutoObservable, observableRef, runInAction } from 'mobx';
 import type { AppConfig } from '../../../domain/wire/service';
 import { api } from '../api/client';
 import { errorReports } from '../platform/errorReports';
+import { keepCurrent } from './refresher';
 
 class AppConfigStore {
   value: AppConfig | null = null;
@@ -25,3 +26,5 @@ class AppConfigStore {
 }
 
 export const appConfig = new AppConfigStore();
+
+keepCurrent({ topics: [], readAgain: appConfig.load });

@@ -73,11 +73,7 @@ describe("after the server's restart", () => {
     await pass(4900);
     expect(routesAsked()).toEqual([]);
     await pass(200);
-    expect(
-      routesAsked()
-        .filter(route => route !== 'GET /activity')
-        .sort(),
-    ).toEqual([FEED, 'GET /me']);
+    expect(routesAsked().sort()).toEqual(['GET /activity/unread', FEED, 'GET /me']);
   });
 
   test('a first read gets through 502s and waits out Retry-After, with no error shown', async () => {

@@ -7,10 +7,7 @@ import { BANNED_MESSAGE } from '../../../domain/wire/safety';
 import { api, client } from '../api/client';
 import { clock } from '../api/clock';
 import { isTransient } from '../api/errors';
-import { uploadPhoto } from '../api/uploadPhoto';
 import { reportError } from '../platform/errorReports';
-import { photos } from '../platform/photos';
-import type { PickedPhoto } from '../platform/photos/types';
 import { sessionVault } from '../platform/sessionVault';
 import { whileMember, type Ending } from './lifecycle';
 import { keepCurrent, OneAtATime, refresher } from './refresher';
@@ -95,17 +92,6 @@ class Session {
 
   async update(change: ProfileChange): Promise<void> {
     this.acceptWrite(await api('PATCH /me', { body: change }));
-  }
-
-  /** `photo` is a new photo, null to remove the present one, or undefined to keep it. */
-  async saveProfile(
-    change: ProfileChange,
-    photo?: PickedPhoto | null,
-    onProgress?: (fraction: number) => void,
-  ): Promise<void> {
-    const photoPath = photo && (await uploadPhoto(photo, onProgress));
-    await this.update({ ...change, photoPath });
-    if (photo) void photos.discard(photo);
   }
 
   /** Takes the profile that a write answered with. Reads that were already under way are older. */

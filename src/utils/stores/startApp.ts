@@ -11,42 +11,30 @@ import { photos } from '../platform/photos';
 import { push } from '../platform/push';
 import { serverPhotos } from '../platform/serverPhotos';
 import { sessionVault } from '../platform/sessionVault';
-import { deviceTimeZone } from '../platform/timeZone';
 import { appConfig } from './appConfig';
 import { connection } from './connection';
 import { destinations } from './destinations';
 import { keepOnDevice, keepSaving, readDeviceCopy, readSaved, wipeDeviceCopy } from './deviceCopy';
-import { friends } from './friends';
-import { lifecycle, onSignOut, whileMember, type Ending, type Stop } from './lifecycle';
-import { pushes } from './pushes';
-import { keepCurrent, refresher } from './refresher';
+import { lifecycle, type Ending, type Stop } from './lifecycle';
+import { refresher } from './refresher';
 import { session } from './session';
 import { resumeSignOuts } from './signOuts';
 // Each store registers with the lifecycle as it loads. Metro would put that off until a screen first used it.
+import './activity';
 import './earnedTitle';
 import './feeds';
+import './friends';
+import './invitations';
 import './linkPick';
 import './live';
 import './myPolls';
 import './polls';
 import './posting';
+import './profile';
+import './pushes';
 import './quickPick';
 import './safety';
 import './subscription';
-
-onSignOut(() => friends.reset());
-onSignOut(pushes.reset);
-whileMember(() => push.onTokenRefresh(pushes.register));
-
-/** Tells the server about this device. Each step does nothing once it has worked. */
-keepCurrent({
-  topics: [],
-  async readAgain() {
-    const timeZone = deviceTimeZone();
-    if (timeZone !== session.me?.timeZone) session.update({ timeZone }).catch(() => {});
-    await Promise.all([pushes.register(), pushes.checkPermission(), appConfig.load()]);
-  },
-});
 
 const account = {
   key: 'account',
