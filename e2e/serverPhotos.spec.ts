@@ -17,7 +17,7 @@ test('a photo that failed once loads again by itself, with the app online throug
 test("a friend's photo is fetched at the avatar size only", async ({ openApp, people }) => {
   const [ada, ben] = [await people.add('Ada'), await people.add('Ben')];
   const { photoPath } = await ada.upload();
-  await ada.call('PATCH', '/me', { photoPath });
+  await ada.api('PATCH /me', { body: { photoPath } });
   await ada.befriend(ben);
   const poll = await ada.post({ audience: 'friends' });
   const sizes = new Set<string | null>();

@@ -1,9 +1,7 @@
-import { execFile } from 'node:child_process';
-import { readFileSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
-import { promisify } from 'node:util';
+import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { createDatabase } from '../server/testing/testServer';
+import { runDocumented } from './support/commands';
 import { expectNothingLost } from './support/invariants';
 import { Ledger } from './support/Ledger';
 import { addPeople, at, makeDue } from './support/people';
@@ -13,14 +11,6 @@ import { connectTo, useSite } from './support/site';
 import { FOLLOWERS, productionStage, startTraffic } from './support/traffic';
 
 const site = useSite();
-
-/** Runs the shell block under a heading of the operations page, as it is written there. */
-function runDocumented(heading: string, settings: { DATABASE_URL: string; PHOTO_DIR: string }) {
-  const section = readFileSync('docs/operations.md', 'utf8').split(`# ${heading}\n`)[1]!;
-  const commands = section.split('```sh\n')[1]!.split('```')[0]!;
-  const PATH = site.postgres.program('') + delimiter + process.env.PATH;
-  return promisify(execFile)('sh', ['-ec', commands], { cwd: site.folder, env: { PATH, ...settings } });
-}
 
 test('a backup taken under load restores to a working server, with the documented commands', async () => {
   const server = await site.serve();
@@ -32,14 +22,14 @@ test('a backup taken under load restores to a working server, with the documente
 
   const ledger = new Ledger();
   ledger.acknowledged.push(...site.ledger.acknowledged);
-  await runDocumented('Back up', site.env);
+  await runDocumented(site, 'Back up', site.env);
   expect(await traffic.stop()).toEqual([]);
   await server.kill('SIGTERM');
 
   const restored = connectTo((await createDatabase(site.postgres.url)).url);
   onTestFinished(restored.disconnect);
   const settings = { DATABASE_URL: restored.databaseUrl, PHOTO_DIR: join(site.folder, 'restored') };
-  await runDocumented('Restore', settings);
+  await runDocumented(site, 'Restore', settings);
   // A result that was still to be sent when the backup was taken is sent again, as the page warns.
   const unsent = await restored.sql(
     "select id from polls where status = 'open' union select poll_id from outbox union select poll_id from deliveries",

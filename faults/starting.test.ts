@@ -1,18 +1,13 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { runCommand, type Environment, type Running } from '../server/testing/productionCommand';
+import { runCommand, type Environment } from '../server/testing/productionCommand';
+import { refusalOf } from './support/commands';
 import { localFolder } from './support/local';
 import { useSite } from './support/site';
 
 const site = useSite();
 
-/** What a command that refused to start printed. */
-async function refusalOf(running: Running) {
-  expect(await Promise.race([running.exited, running.listening()])).toBe(1);
-  expect(running.output()).not.toMatch(/^\s+at /m);
-  return running.output();
-}
 const serveRefuses = (changes?: Environment) => refusalOf(site.run(['serve'], changes));
 const localRefuses = () => refusalOf(localFolder().run({ DATABASE_URL: site.databaseUrl }));
 
@@ -22,9 +17,18 @@ function databaseUrlWith(changes: Partial<URL>) {
 
 test('every missing setting is listed at once, and no secret has a default', async () => {
   const listed = (await refusalOf(runCommand(['serve'], {}))).match(/\w+(?= is missing)/g);
-  expect(listed).toEqual(
-    expect.arrayContaining(['DATABASE_URL', 'PHOTO_DIR', 'SECRET', 'APPLE_KEY_FILE', 'FCM_ACCOUNT_FILE']),
-  );
+  expect(listed).toEqual([
+    'DATABASE_URL',
+    'SECRET',
+    'PUBLIC_URL',
+    'OPERATOR_NAME',
+    'OPERATOR_EMAIL',
+    'APPLE_SERVICES_ID',
+    'APPLE_TEAM_ID',
+    'APPLE_KEY_ID',
+    'PHOTO_DIR',
+    'APPLE_KEY_FILE',
+  ]);
   // Those are all: with just them, the only complaint is the one made here.
   const onlyListed = Object.fromEntries(Object.entries(site.env).filter(([name]) => listed!.includes(name)));
   const complaints = await refusalOf(runCommand(['serve'], { ...onlyListed, PORT: 'none' }));

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { chownSync, existsSync, mkdtempSync, readdirSync, realpathSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { delimiter, join } from 'node:path';
+import { delimiter, dirname, join } from 'node:path';
 import getPort from 'get-port';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
@@ -23,11 +23,12 @@ function programFolder(): string {
     : [];
   const folder = [...(process.env.PATH ?? '').split(delimiter), ...debian].find(dir => existsSync(join(dir, 'initdb')));
   if (!folder) throw new Error('PostgreSQL is not installed: initdb is not on the PATH.');
-  return folder;
+  // The PATH may hold links to only some of the programs.
+  return dirname(realpathSync(join(folder, 'initdb')));
 }
 
 /** PostgreSQL refuses to run as root. */
-function owner(): { uid: number; gid: number } | undefined {
+export function postgresUser(): { uid: number; gid: number } | undefined {
   if (process.getuid?.() !== 0) return undefined;
   const id = (flag: string): number => Number(execFileSync('id', [flag, 'postgres'], { encoding: 'utf8' }));
   return { uid: id('-u'), gid: id('-g') };
@@ -35,7 +36,7 @@ function owner(): { uid: number; gid: number } | undefined {
 
 export async function startPostgres(settings: Record<string, string> = {}): Promise<Postgres> {
   const folder = programFolder();
-  const user = owner();
+  const user = postgresUser();
   const dir = mkdtempSync(join(tmpdir(), 'quick-poll-postgres-'));
   if (user) chownSync(dir, user.uid, user.gid);
   const port = await getPort({ host: '127.0.0.1' });

@@ -14,7 +14,6 @@ export interface Store {
   db: Db;
   clock: Clock;
   keys: Keys;
-  photoDir: string;
   /** Where the operator finds a photo: a file's path, or an s3:// address. */
   photoLocation(path: string): string;
 }
@@ -56,7 +55,6 @@ export async function withStore<T>({ local }: { local?: boolean }, work: (store:
       db: database.db,
       clock,
       keys: await readKeys(database.db, secret),
-      photoDir: addressOf(photos),
       photoLocation: path => addressOf(photos, photoKey(path, 'full')),
     });
   } finally {

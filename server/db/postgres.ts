@@ -90,7 +90,7 @@ export async function openPostgres(url: string, mode: Mode, options: Options = {
   await prepare(url, mode, options);
   const pools = {
     general: connectionPool(url, 10, {}),
-    urgent: connectionPool(url, 5, BY_KEY_ONLY),
+    urgent: connectionPool(url, 4, BY_KEY_ONLY),
     lists: connectionPool(url, 6, BY_KEY_ONLY),
   };
   const { onWait } = options;

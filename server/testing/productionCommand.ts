@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { packageFile } from '../core/packageFiles';
 
-const BUILT_ENTRY = process.env.QUICK_POLL_ENTRY ?? packageFile('dist/server/cli.js');
+export const BUILT_ENTRY = process.env.QUICK_POLL_ENTRY ?? packageFile('dist/server/cli.js');
 const ADDRESS = /(?:listening at|Open) (http:\/\/127\.0\.0\.1:\d+)/;
 
 export type Environment = Record<string, string | undefined>;

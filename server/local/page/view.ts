@@ -21,7 +21,8 @@ export interface LocalState {
 const SAMPLES = html`<section>
   <h2>Samples</h2>
   <p class="quiet">
-    Five sample people befriend every test account, and post text and photo polls. A sixth sends a request.
+    Five sample people befriend every test account, and post text and photo polls. A sixth sends a request. Each test
+    account votes on and follows two of the polls, which fills its Voted list and its Activity.
   </p>
   <form method="post" class="keys">
     <button class="button" formaction="/local/page/samples">Add sample friends and polls</button>

@@ -22,7 +22,7 @@ async function measure(store: PhotoStore, path: string): Promise<{ width: number
 
 /** Release 1.0.0 stored photos upright, but without their size. A restart goes on with those that are left. */
 export function measuringJob(db: Db, store: PhotoStore): Job {
-  // Going by path steps past a photo that cannot be measured. The next round tries it again.
+  // Going by path steps past a photo that cannot be measured. The next start tries it again.
   let reached = '';
   return {
     name: 'measure older photos',
@@ -40,7 +40,6 @@ export function measuringJob(db: Db, store: PhotoStore): Job {
         if (size) await db.update(photos).set(size).where(eq(photos.path, path));
         reached = path;
       }
-      if (unmeasured.length === 0) reached = '';
       return unmeasured.length > 0;
     },
   };

@@ -1,12 +1,15 @@
 import { randomBytes } from 'node:crypto';
-import { eq } from 'drizzle-orm';
+import { rmSync, writeFileSync } from 'node:fs';
+import { eq, inArray } from 'drizzle-orm';
 import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
 import { users } from '../../schema/accounts';
+import { photos } from '../../schema/media';
 import { A_POLL, photo, type Client } from '../../testing/client';
 import { aJpeg, picture } from '../../testing/pictures';
 import { photoFiles } from '../../testing/stored';
 import { useServer } from '../../testing/testServer';
+import { photoFile } from './photoStore';
 
 const server = useServer();
 let user: Client;
@@ -138,3 +141,63 @@ test('a burst of 120 uploads waits its turn, and none is refused', async () => {
   const paths = await Promise.all(Array.from({ length: 120 }, () => owner.upload(jpeg)));
   expect(new Set(paths).size).toBe(120);
 });
+
+test("an option's size is that of its upright photo", async () => {
+  const sideways = await picture(4000, 3000).withMetadata({ orientation: 6 }).jpeg().toBuffer();
+  const owner = await server.signUp();
+  const poll = await owner.post({ optionA: photo(await owner.upload(sideways)) });
+  expect(poll.optionA).toMatchObject({ width: 1200, height: 1600 });
+});
+
+test('photos without a size are measured, past one whose file is lost and one that is damaged', async () => {
+  const owner = await server.signUp();
+  const paths = await Promise.all(Array.from({ length: 25 }, async () => owner.upload(await aJpeg())));
+  const [lost, damaged] = paths.sort();
+  rmSync(photoFile(server.photoDir, lost, 'full'));
+  writeFileSync(photoFile(server.photoDir, damaged, 'full'), 'no picture');
+  await server.db.update(photos).set({ width: null, height: null }).where(inArray(photos.path, paths));
+
+  await server.restart();
+  await server.advance();
+
+  const measured = await server.db.select().from(photos).where(inArray(photos.path, paths)).orderBy(photos.path);
+  expect(measured.map(({ width, height }) => [width, height])).toEqual([
+    ...Array(2).fill([null, null]),
+    ...Array(23).fill([64, 48]),
+  ]);
+});
+
+test('an avatar is a small square, and goes with its photo although it was cut already', async () => {
+  const owner = await server.signUp();
+  const grain = { type: 'gaussian', mean: 128, sigma: 30 } as const;
+  const grainy = sharp({ create: { width: 900, height: 1200, channels: 3, background: '#888', noise: grain } });
+  const photoPath = await owner.upload(await grainy.jpeg().toBuffer());
+  await owner.ok('PATCH', '/me', { photoPath });
+
+  const avatar = await user.get(`/media/${photoPath}?size=avatar`);
+  expect(await sharp(avatar).metadata()).toMatchObject({ width: 144, height: 144 });
+  expect(avatar.length).toBeLessThan(6000);
+  await owner.ok('PATCH', '/me', { photoPath: null });
+  expect((await user.send('GET', `/media/${photoPath}?size=avatar`)).status).toBe(404);
+});
+
+test.each(['avatar', 'card', 'full'])(
+  'a held %s photo is confirmed only to someone who may still see it',
+  async size => {
+    const [owner, friend] = await server.signUpMany(2);
+    await owner.befriend(friend);
+    const path = await owner.upload(await aJpeg());
+    await owner.post({ audience: 'friends', optionA: photo(path) });
+    const etag = (await friend.send('GET', `/media/${path}?size=${size}`)).headers.get('etag')!;
+    const askAgain = (who: Client, held = etag) =>
+      who.send('GET', `/media/${path}?size=${size}`, undefined, { 'if-none-match': held });
+
+    expect(await askAgain(friend)).toMatchObject({ status: 304, body: '' });
+    expect((await askAgain(friend, '"another"')).status).toBe(200);
+    await owner.ok('DELETE', `/friends/${friend.id}`);
+    for (const outsider of [friend, server.visitor]) {
+      const { status, headers } = await askAgain(outsider);
+      expect([status, headers.get('cache-control')]).toEqual([404, 'no-store']);
+    }
+  },
+);
