@@ -1,7 +1,9 @@
 import { observer } from 'mobx-react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { feeds } from '../../utils/stores/feeds';
 import { space, useLargeText } from '../../utils/theme';
+import { ActivityButton } from '../activity/ActivityButton';
 import { FriendsButton } from '../friends/FriendsButton';
 import { AUDIENCE_SEGMENTS } from '../poll/icons';
 import { OfflineBanner } from '../ui/OfflineBanner';
@@ -13,34 +15,65 @@ import { EmptyFeed } from './EmptyFeed';
 import { FirstVoteNotice } from './FirstVoteNotice';
 import { PollList } from './PollList';
 
-export const HomeScreen = observer(function HomeScreen() {
-  const { scope, openOnly, current, dailyId } = feeds;
-  const hasRoomForMascot = !useLargeText();
+/** The window widths from which the header has room for each ornament. */
+const ROOM_FOR = { mascot: 350, icons: 390 };
+const PLAIN_SEGMENTS = AUDIENCE_SEGMENTS.map(({ value, label }) => ({ value, label }));
+
+export function HomeScreen(): ReactElement {
+  const { width } = useWindowDimensions();
+  const isLargeText = useLargeText();
   const heading = (
     <>
-      {hasRoomForMascot && (
+      {width >= ROOM_FOR.mascot && (
         <View accessible role="heading" aria-label="Home" style={styles.mascot}>
           <Pickle size={46} />
         </View>
       )}
-      <View style={styles.scopes}>
-        <Segmented label="Feed" segments={AUDIENCE_SEGMENTS} value={scope} onChange={feeds.setScope} />
+      <View style={styles.inHeader}>
+        <FeedSwitch hasIcons={width >= ROOM_FOR.icons} />
       </View>
     </>
   );
+  const actions = (
+    <>
+      <ActivityButton />
+      <FriendsButton />
+    </>
+  );
   return (
-    <Screen title="Home" heading={heading} actions={<FriendsButton />} banner={<OfflineBanner />}>
+    <Screen title="Home" heading={isLargeText ? undefined : heading} actions={actions} banner={<OfflineBanner />}>
+      {isLargeText && (
+        <View style={styles.ownRow}>
+          <FeedSwitch hasIcons={false} />
+        </View>
+      )}
       <CategoryChips />
-      {/* Another feed or order starts from its top. */}
-      <PollList
-        key={feeds.key}
-        list={current}
-        pinnedId={dailyId}
-        header={<FirstVoteNotice />}
-        empty={<EmptyFeed scope={scope} openOnly={openOnly} />}
-      />
+      <Feed />
     </Screen>
+  );
+}
+
+const FeedSwitch = observer(function FeedSwitch({ hasIcons }: { hasIcons: boolean }) {
+  const segments = hasIcons ? AUDIENCE_SEGMENTS : PLAIN_SEGMENTS;
+  return <Segmented label="Feed" segments={segments} value={feeds.scope} onChange={feeds.setScope} />;
+});
+
+const Feed = observer(function Feed() {
+  const { scope, openOnly, current, dailyId } = feeds;
+  // Another feed or order starts from its top.
+  return (
+    <PollList
+      key={feeds.key}
+      list={current}
+      pinnedId={dailyId}
+      header={<FirstVoteNotice />}
+      empty={<EmptyFeed scope={scope} openOnly={openOnly} />}
+    />
   );
 });
 
-const styles = StyleSheet.create({ mascot: { marginHorizontal: -space.sm + 2 }, scopes: { flex: 1 } });
+const styles = StyleSheet.create({
+  mascot: { marginHorizontal: -space.sm + 2 },
+  inHeader: { flex: 1 },
+  ownRow: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+});

@@ -1,7 +1,9 @@
 import { NavigationContainer, useNavigationContainerRef, type Theme } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { ActivityScreen } from '../activity/ActivityScreen';
 import { LegalScreen } from '../auth/LegalScreen';
 import { FriendsScreen } from '../friends/FriendsScreen';
+import { InvitationScreen } from '../friends/InvitationScreen';
 import { InviteScreen } from '../friends/InviteScreen';
 import { PollDetailScreen } from '../poll/PollDetailScreen';
 import { DeleteAccountScreen } from '../profile/DeleteAccountScreen';
@@ -40,8 +42,10 @@ function MemberStack(): ReactElement {
     <Stack.Navigator {...useStackProps()}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="PollDetail" component={PollDetailScreen} getId={({ params }) => params.id} />
+      <Stack.Screen name="Activity" component={ActivityScreen} />
       <Stack.Screen name="Friends" component={FriendsScreen} />
       <Stack.Screen name="Invite" component={InviteScreen} getId={({ params }) => params.handle} />
+      <Stack.Screen name="Invitation" component={InvitationScreen} getId={({ params }) => params.token} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
       <Stack.Screen name="Subscription" component={SubscriptionScreen} />

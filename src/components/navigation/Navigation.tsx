@@ -6,6 +6,7 @@ import { useColors, useIsDark } from '../../utils/theme';
 import { LegalScreen } from '../auth/LegalScreen';
 import { ProfileSetupScreen } from '../auth/ProfileSetupScreen';
 import { SignInScreen } from '../auth/SignInScreen';
+import { DeleteAccountScreen } from '../profile/DeleteAccountScreen';
 import { Backdrop } from '../ui/Backdrop';
 import { Pickle } from '../ui/Pickle';
 import { MemberNavigation } from './MemberNavigation';
@@ -38,7 +39,10 @@ function WelcomeStack({ isSignedIn }: { isSignedIn: boolean }): ReactElement {
   return (
     <Stack.Navigator {...useStackProps()}>
       {isSignedIn ? (
-        <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+        <>
+          <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        </>
       ) : (
         <>
           <Stack.Screen name="SignIn" component={SignInScreen} />

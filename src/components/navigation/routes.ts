@@ -17,6 +17,7 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** `from` is the handle in an author's link to a friends-only poll. `prompt` says why sharing is offered. */
   PollDetail: { id: string; from?: string; prompt?: 'posted' | 'nudge' };
+  Activity: undefined;
   Friends: undefined;
   Invite: { handle: string };
   Invitation: { token: string };

@@ -11,6 +11,8 @@ const ADDRESSES: LinkingOptions<Routes> = {
       Tabs: { screens: { Home: 'home', QuickPick: 'quick-pick', Create: 'create', Profile: 'profile' } },
       PollDetail: 'p/:id',
       Invite: 'u/:handle',
+      Activity: 'activity',
+      Invitation: 'i/:token',
       Friends: 'friends',
       EditProfile: 'edit-profile',
       NotificationSettings: 'notifications',

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
-import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import type { Poll } from '../../../domain/wire/polls';
-import { sharePoll } from '../../utils/stores/shareLinks';
+import { ShareButton } from '../friends/ShareButton';
 import { PollSafetyMenu } from '../safety/PollSafetyMenu';
 import { IconButton } from '../ui/IconButton';
 import { DeletePollButton } from './DeletePollButton';
@@ -14,7 +13,7 @@ export function PollActions({ poll }: { poll: Poll }): ReactElement {
   const [isReporting, setIsReporting] = useState(false);
   return (
     <>
-      {!poll.underReview && <IconButton icon={Share} label="Share" onPress={() => void sharePoll(poll)} />}
+      {!poll.underReview && <ShareButton poll={poll} />}
       {poll.isMine ? (
         <DeletePollButton pollId={poll.id} />
       ) : (

@@ -4,6 +4,8 @@ import type { Poll } from '../../../domain/wire/polls';
 import { session } from '../../utils/stores/session';
 import { subscription } from '../../utils/stores/subscription';
 import { space } from '../../utils/theme';
+import { Guests } from '../friends/Guests';
+import { WaitingRequests } from '../friends/WaitingRequests';
 import type { Routes } from '../navigation/routes';
 import { Section } from '../ui/Section';
 import { useBottomInset } from '../ui/useBottomInset';
@@ -26,19 +28,23 @@ export const PollDetail = observer(function PollDetail({ poll, prompt }: Props) 
   const paddingBottom = useBottomInset() + space.lg;
   const showsVoters = poll.isMine && session.isPro;
   const isOpen = poll.status === 'open';
+  const isHost = poll.isMine && poll.audience === 'friends';
+  const wantsVotes = isOpen && poll.isMine && !poll.underReview;
   const body = (
     <View style={styles.body}>
       {poll.underReview && <UnderReviewNotice />}
       {poll.winner !== null && <WinnerBanner poll={poll} />}
       {poll.isMine && !isOpen && <OwnDecision poll={poll} />}
+      {wantsVotes && isHost && <WaitingRequests />}
+      {wantsVotes && prompt && <SharePrompt poll={poll} reason={prompt} />}
       <PollSummary poll={poll} />
+      {isHost && <Guests poll={poll} />}
       {poll.isMine && isOpen && <OwnDecision poll={poll} />}
       {/* Below the options, which must not move under a voter's finger when it arrives. */}
       {!poll.isMine && <DecisionBanner poll={poll} />}
       {!poll.isMine && <VoterNotice />}
       {/* A follower also hears of the decision, which can come after the close. */}
       {(poll.isFollowing || (isOpen && poll.myVote !== null)) && <FollowButton poll={poll} />}
-      {isOpen && poll.isMine && !poll.underReview && prompt && <SharePrompt poll={poll} reason={prompt} />}
       {poll.isMine && (showsVoters || subscription.isOnSale) && (
         <Section title="Voters">{!showsVoters && <LockedVoters />}</Section>
       )}
