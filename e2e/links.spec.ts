@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from './support/test';
 
 test("a poll's link survives sign-in and Profile Setup, and Back leads Home", async ({ openApp, people }) => {
@@ -50,4 +51,65 @@ test("the browser's Back button leaves a poll for the feed", async ({ openApp, p
   await expect(app.page).toHaveURL(`/app/p/${poll.id}`);
   await app.page.goBack();
   await expect(app.card(poll)).toBeVisible();
+});
+
+test('a link with a slash and punctuation stuck to it opens its poll', async ({ openApp, people }) => {
+  const poll = await (await people.add('Ada')).post();
+  const app = await openApp(await people.add('Ben'), { path: `p/${poll.id}/).` });
+  await expect(app.option('A')).toContainText('Tacos');
+});
+
+test("a friend's link to a poll that is out of sight promises nothing", async ({ openApp, people }) => {
+  const [ada, ben] = [await people.add('Ada'), await people.add('Ben')];
+  await ada.befriend(ben);
+  for (const viewer of [ada, ben]) {
+    const app = await openApp(viewer, { path: `p/${randomUUID()}?from=ada` });
+    await expect(app.heading("This pickle isn't available")).toBeVisible();
+  }
+});
+
+test('an invite survives a restart during setup, and opens once', async ({ openApp, people }) => {
+  await people.add('Ada');
+  const app = await openApp(null, { path: 'u/ada' });
+  await app.signInAs('Sam');
+  await expect(app.field('Handle')).toBeVisible();
+
+  await app.page.goto('/app/');
+  await app.finishSetup('sam');
+
+  await expect(app.heading('Ada')).toBeVisible();
+  await app.page.goto('/app/');
+  await expect(app.text('Daily Poll')).toBeVisible();
+});
+
+for (const path of ['delete-account', 'u/ada']) {
+  test(`a link to ${path} that waits when its user signs out does not open for the next`, async ({
+    openApp,
+    people,
+  }) => {
+    await people.add('Ben');
+    const app = await openApp(null, { path });
+    await app.signInAs('Sam');
+    await app.button('Sign out').tap();
+
+    await app.signInAs('Ben');
+
+    await expect(app.text('Daily Poll')).toBeVisible();
+    await app.page.reload();
+    await expect(app.text('Daily Poll')).toBeVisible();
+  });
+}
+
+test('a link that finds the sign-in expired opens after the next one', async ({ openApp, people }) => {
+  const [poll, ben] = [await (await people.add('Ada')).post(), await people.add('Ben')];
+  const app = await openApp(ben);
+  await expect(app.card(poll)).toBeVisible();
+  await app.page.goto('/terms');
+  await ben.api('POST /auth/sign-out');
+
+  await app.page.goto(`/app/p/${poll.id}`);
+  await expect(app.text(/Your sign-in expired/)).toBeVisible();
+  await app.signInAs('Ben');
+
+  await expect(app.totalVotes).toBeVisible();
 });

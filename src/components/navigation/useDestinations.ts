@@ -2,6 +2,7 @@ import type { NavigationContainerRef } from '@react-navigation/native';
 import { reaction } from 'mobx';
 import { useEffect } from 'react';
 import { destinations, type Destination } from '../../utils/stores/destinations';
+import { session } from '../../utils/stores/session';
 import type { Routes } from './routes';
 
 type Navigation = NavigationContainerRef<Routes>;
@@ -35,7 +36,8 @@ export function useDestinations(navigation: Navigation, isReady: boolean): void 
   useEffect(() => {
     if (!isReady) return;
     const open = (): void => {
-      const destination = destinations.take();
+      // The navigator outlasts a sign-in by a moment, and must leave a link for the next one.
+      const destination = session.status === 'ready' && destinations.take();
       if (destination) go(navigation, destination);
     };
     return reaction(() => destinations.pending, open, { fireImmediately: true });
