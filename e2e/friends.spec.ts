@@ -86,3 +86,69 @@ test('an invite link survives sign-in and setup, and leads to a friendship', asy
   await inviter.button('Accept Sam').tap();
   await expect(newcomer.text("You're friends.")).toBeVisible();
 });
+
+test('an open Friends screen sees requests arrive, get cancelled and get accepted', async ({ openApp, people }) => {
+  const [ada, sam] = [await people.add('Ada'), await people.add('Sam')];
+  const app = await openApp(sam, { path: 'friends' });
+  await expect(app.heading('No friends yet')).toBeVisible();
+  const theirs = await ada.api('POST /friend-requests', { body: { userId: sam.id } });
+  await expect(app.button('Accept Ada')).toBeVisible();
+  await ada.api('DELETE /friend-requests/:id', { params: { id: theirs.id } });
+  await expect(app.heading('No friends yet')).toBeVisible();
+
+  const mine = await sam.api('POST /friend-requests', { body: { userId: ada.id } });
+  await expect(app.button('Cancel request to Ada')).toBeVisible();
+  await ada.api('POST /friend-requests/:id/accept', { params: { id: mine.id } });
+  await expect(app.heading('1 friend')).toBeVisible();
+  await expect(app.text('Cucumber')).toBeVisible();
+  await ada.api('PATCH /me', { body: { displayName: 'Ada Byron' } });
+  await expect(app.text('Ada Byron')).toBeVisible();
+});
+
+test('Add and Remove friend end as the server has it when their answers are lost', async ({ openApp, people }) => {
+  const [ada, ben, sam] = [await people.add('Ada'), await people.add('Ben'), await people.add('Sam')];
+  await ben.befriend(sam);
+  const app = await openApp(sam, { path: 'friends' });
+  await app.page.route(/\/friends\/|\/friend-requests$/, route =>
+    route.fetch().then(() => route.fulfill({ status: 502 })),
+  );
+  await app.button('More for Ben').tap();
+  await app.button('Remove friend').tap();
+  await app.button('Remove').tap();
+  await expect(app.toast).toHaveText(/^Removed @ben|^Friend removed/);
+  await expect(app.heading('No friends yet')).toBeVisible();
+
+  await app.field('Search by handle').fill('ada');
+  await app.page.route('**/friend-requests', route => route.abort(), { times: 2 });
+  await app.button('Add Ada').tap();
+  await expect(app.toast).toHaveText("Your request wasn't sent. Try again.");
+  await app.button('Add Ada').tap();
+  await expect(app.button('Cancel request to Ada')).toBeEnabled();
+  expect((await ada.api('GET /friends')).incoming).toHaveLength(1);
+});
+
+test('search takes a name or a pasted link, and says when it is you or someone you blocked', async ({
+  openApp,
+  people,
+  server,
+}) => {
+  await people.add('Lee', { displayName: 'Sam Lee', handle: 'samlee' });
+  const [pest, ada] = [await people.add('Pest'), await people.add('Ada')];
+  await ada.api('POST /users/:id/block', { params: { id: pest.id } });
+  const app = await openApp(ada, { path: 'friends' });
+  for (const [typed, shown] of [
+    ['sam lee', app.button('Add Sam Lee')],
+    ['@Ada', app.heading("That's your own handle")],
+    [`Be my friend on Quick Poll and help me decide things: ${server.url}/u/samlee`, app.button('Add Sam Lee')],
+    ['pest', app.heading('You blocked @pest')],
+  ] as const) {
+    await app.field('Search by handle').fill(typed);
+    await expect(shown).toBeVisible();
+  }
+
+  await app.page.goto('/app/u/pest');
+  await app.button('See who you blocked').tap();
+  await app.button(/^Unblock/).tap();
+  await app.button('Back').tap();
+  await expect(app.button('Add friend')).toBeVisible();
+});

@@ -1,17 +1,24 @@
 import { launchApp, press, wait } from '../../../jest/app/launchApp';
 
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import { network } from '../../../jest/app/network';
 import { aMember } from '../../../jest/app/samples';
 import { phone } from '../../../jest/phone';
 
 const ada = { id: 'ada-id', handle: 'ada', displayName: 'Ada', photoPath: null };
-const nobody = { friends: [], incoming: [], outgoing: [] };
+const nobody = { friends: [], incoming: [], outgoing: [], nextCursor: null };
 const MATCHES = 'POST /contacts/matches';
 
 async function openFriends(routes = {}) {
-  await launchApp({ routes: { 'GET /friends': () => nobody, [MATCHES]: () => ({ users: [ada] }), ...routes } });
+  await launchApp({
+    routes: {
+      'GET /friends': () => nobody,
+      'GET /blocks': () => ({ blocks: [] }),
+      [MATCHES]: () => ({ users: [ada] }),
+      ...routes,
+    },
+  });
   await press('Friends');
 }
 
@@ -37,34 +44,76 @@ test('a search for " @Ada " looks for ada, once typing has paused', async () => 
   expect(search).toHaveBeenCalledTimes(1);
 });
 
-test('contacts are read only after consent, and only e-mail addresses leave the phone', async () => {
-  const contact = {
-    givenName: 'Ada',
-    phoneNumbers: [{ number: '555' }],
-    emailAddresses: [{ email: 'Ada@example.com' }],
-  };
-  phone().Contacts.getAllWithoutPhotos.mockResolvedValueOnce([contact as any]);
-  await openFriends();
-  await press('Find from contacts');
-  await press('Not now');
-  expect(phone().Contacts.requestPermission).not.toHaveBeenCalled();
+describe('finding friends in contacts', () => {
+  const CONSENT = 'Find friends in your contacts';
 
-  await press('Find from contacts');
-  await press('Continue');
-  expect(network.bodiesSentTo(MATCHES)).toEqual([{ emails: ['ada@example.com'] }]);
-  expect(screen.getByRole('button', { name: 'Add Ada' })).toBeOnTheScreen();
-});
+  /** Returns the system's permission prompt. */
+  async function tapFind(os: 'ios' | 'android', isGranted: boolean, routes = {}) {
+    const contact = {
+      givenName: 'Ada',
+      phoneNumbers: [{ number: '555' }],
+      emailAddresses: [{ email: 'Ada@example.com' }],
+    };
+    phone().Contacts.getAllWithoutPhotos.mockResolvedValue([contact as any]);
+    const prompts = {
+      ios: phone().Contacts.requestPermission.mockResolvedValue(isGranted ? 'authorized' : 'denied'),
+      android: jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue(isGranted ? 'granted' : 'denied'),
+    };
+    await openFriends(routes);
+    Platform.OS = os;
+    await press('Find from contacts');
+    return prompts[os];
+  }
 
-test('denied contacts say to search instead, with a link to Settings', async () => {
-  phone().Contacts.requestPermission.mockResolvedValueOnce('denied');
-  jest.mocked(Linking.openSettings).mockResolvedValue();
-  await openFriends();
-  await press('Find from contacts');
-  await press('Continue');
-  expect(screen.getByText('Contacts off — search by handle instead')).toBeOnTheScreen();
-  await press('Open Settings');
-  expect(Linking.openSettings).toHaveBeenCalled();
-  expect(network.bodiesSentTo(MATCHES)).toEqual([]);
+  afterEach(() => {
+    Platform.OS = 'ios';
+  });
+
+  test.each([
+    ['ios', 1],
+    ['android', 0],
+  ] as const)(
+    'on %s the system has asked %i times before consent, and only then do addresses leave',
+    async (os, asked) => {
+      const prompt = await tapFind(os, true);
+      expect(prompt).toHaveBeenCalledTimes(asked);
+      await press('Not now');
+      expect(prompt).toHaveBeenCalledTimes(asked);
+      expect(network.bodiesSentTo(MATCHES)).toEqual([]);
+
+      await press('Find from contacts');
+      await press('Continue');
+      expect(network.bodiesSentTo(MATCHES)).toEqual([{ emails: ['ada@example.com'] }]);
+      expect(screen.getByRole('button', { name: 'Add Ada' })).toBeOnTheScreen();
+    },
+  );
+
+  test.each(['ios', 'android'] as const)(
+    'denied on %s, it says to search instead, with a link to Settings',
+    async os => {
+      jest.mocked(Linking.openSettings).mockResolvedValue();
+      await tapFind(os, false);
+      if (os === 'android') await press('Continue');
+      expect(screen.queryByText(CONSENT)).toBeNull();
+      expect(screen.getByText('Contacts off — search by handle instead')).toBeOnTheScreen();
+      await press('Open Settings');
+      expect(Linking.openSettings).toHaveBeenCalled();
+      expect(network.bodiesSentTo(MATCHES)).toEqual([]);
+    },
+  );
+
+  test('a match leaves the list once they are blocked', async () => {
+    const blocks: unknown[] = [];
+    await tapFind('ios', true, {
+      'GET /blocks': () => ({ blocks }),
+      'POST /users/:id/block': () => (blocks.push({ id: 'block', user: ada, createdAt: new Date().toISOString() }), {}),
+    });
+    await press('Continue');
+    await press('More for Ada');
+    await press('Block user');
+    await press('Block');
+    expect(screen.queryByRole('button', { name: 'Add Ada' })).toBeNull();
+  });
 });
 
 test('a report that fails says why and keeps its words', async () => {

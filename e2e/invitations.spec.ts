@@ -1,0 +1,139 @@
+import type { Poll } from '../domain/wire/polls';
+import type { Person } from './support/Person';
+import { drawPhoto } from './support/photos';
+import { shareSheet, tapCounter } from './support/sharing';
+import { expect, test } from './support/test';
+
+const ACCEPT = 'Become friends and vote';
+
+async function invitation(author: Person): Promise<{ poll: Poll; path: string; url: string }> {
+  const poll = await author.post({ audience: 'friends', question: 'Lunch?' });
+  const { token, url } = await author.api('POST /polls/:id/invitation', { params: { id: poll.id } });
+  return { poll, path: `i/${token}`, url };
+}
+
+test('a new author shares a two-photo invitation within 10 taps, and a newcomer votes within 5', async ({
+  openApp,
+  people,
+}) => {
+  const [sheet, authors, guests] = [shareSheet(), tapCounter(), tapCounter()];
+  const author = await openApp(null, { before: page => Promise.all([sheet.install(page), authors.install(page)]) });
+  await author.signInAs('Ada');
+  await expect(author.field('Handle')).toHaveValue('ada');
+  await author.button('Save').tap();
+  await author.goTo('Create');
+  await author.field('Question (optional)').tap();
+  await author.page.keyboard.type('Which jacket?');
+  const choosing = author.page.waitForEvent('filechooser');
+  await author.button('Pick two photos').tap();
+  const files = ['red', 'blue'].map(async name => ({ name, mimeType: 'image/jpeg', buffer: await drawPhoto(name) }));
+  await (await choosing).setFiles(await Promise.all(files));
+  await expect(author.field('Caption B')).toBeVisible();
+  await author.radio('Friends').tap();
+  await author.button('Post to friends').tap();
+  await expect(author.text(/Anyone holding the link will see your earlier friends-only polls too\.$/)).toBeInViewport();
+  await author.button('Share an invitation').tap();
+  await expect.poll(() => sheet.links).toEqual([expect.stringMatching(/\/i\/[0-9a-f]{32}$/)]);
+  expect(authors.taps).toBe(8);
+
+  const guest = await openApp(null, { before: guests.install });
+  await guest.page.goto(sheet.links[0]!);
+  expect(await guest.page.content()).not.toMatch(/jacket|\bAda\b/);
+  await guest.page.getByRole('link', { name: 'Open the invitation' }).tap();
+  await guest.signInAs('Sam');
+  await guest.button('Save').tap();
+  await expect(guest.heading('Ada')).toBeVisible();
+  await guest.button(ACCEPT).tap();
+  await guest.option('B').tap();
+  await expect(author.totalVotes).toHaveText(/^1 vote/);
+  await expect(author.button('Remove Sam')).toBeVisible();
+  expect(guests.taps).toBe(5);
+  const { polls } = await (await people.signIn('Sam')).api('GET /me/votes');
+  expect(polls).toMatchObject([
+    { question: 'Which jacket?', myVote: 'B', optionA: { kind: 'photo' }, optionB: { kind: 'photo' } },
+  ]);
+});
+
+test('the author removes an arrival, who cannot come back, and revokes the link', async ({ openApp, people }) => {
+  const [ada, ben, cyd] = [await people.add('Ada'), await people.add('Ben'), await people.add('Cyd')];
+  const { poll, path } = await invitation(ada);
+  const author = await openApp(ada, { path: `p/${poll.id}` });
+  await expect(author.text('20 places left')).toBeVisible();
+  const guest = await openApp(ben, { path });
+  await guest.button(ACCEPT).tap();
+  await expect(guest.text('Lunch?')).toBeVisible();
+  await expect(author.text('19 places left')).toBeVisible();
+
+  await author.button('Remove Ben').tap();
+  await author.button('Remove').tap();
+  await expect(author.button('Remove Ben')).toBeHidden();
+  await expect(guest.text('Lunch?')).toBeHidden();
+  await guest.page.goto(`/app/${path}`);
+  await expect(guest.heading("This invitation can't be used")).toBeVisible();
+
+  const latecomer = await openApp(cyd, { path });
+  await expect(latecomer.button(ACCEPT)).toBeVisible();
+  await author.button('Revoke invitation').tap();
+  await author.button('Revoke').tap();
+  await expect(author.heading('Your invitation')).toBeHidden();
+  await latecomer.button(ACCEPT).tap();
+  await expect(latecomer.heading("This invitation can't be used")).toBeVisible();
+});
+
+test('an invitation takes its author and their friends straight to the poll, and Back leads Home', async ({
+  openApp,
+  people,
+}) => {
+  const [ada, ben] = [await people.add('Ada'), await people.add('Ben')];
+  await ada.befriend(ben);
+  const { poll, path } = await invitation(ada);
+  for (const person of [ada, ben]) {
+    const app = await openApp(person, { path });
+    await expect(app.totalVotes).toBeVisible();
+    await app.button('Back').tap();
+    await expect(app.card(poll)).toBeVisible();
+  }
+});
+
+test('an acceptance whose answers are lost still ends at the poll', async ({ openApp, people }) => {
+  const [ada, ben] = [await people.add('Ada'), await people.add('Ben')];
+  const { poll, path } = await invitation(ada);
+  const app = await openApp(ben, { path });
+  await app.page.route('**/invitations/*/accept', route => route.fetch().then(() => route.abort()));
+  await app.button(ACCEPT).tap();
+  await app.option('A').tap();
+  await expect.poll(async () => (await ada.read(poll)).votesA).toBe(1);
+});
+
+test("with a plain link, the author's poll shows the request, and Accept opens it for the asker", async ({
+  openApp,
+  people,
+}) => {
+  const [ada, ben] = [await people.add('Ada'), await people.add('Ben')];
+  const poll = await ada.post({ audience: 'friends', question: 'Lunch?' });
+  const sheet = shareSheet();
+  const author = await openApp(ada, { path: `p/${poll.id}`, before: sheet.install });
+  await author.button('Share').tap();
+  await author.button('Share with friends').tap();
+  await expect.poll(() => sheet.links).toEqual([expect.stringContaining(`/p/${poll.id}?from=ada`)]);
+  expect((await ada.api('GET /polls/:id/invitation', { params: { id: poll.id } })).invitation).toBeNull();
+
+  const asker = await openApp(ben, { path: `p/${poll.id}?from=ada` });
+  await asker.button('Add friend').tap();
+  await expect(author.button('Accept Ben')).toBeInViewport();
+  await author.button('Accept Ben').tap();
+  await expect(asker.text('Lunch?')).toBeVisible();
+  await expect(author.button('Accept Ben')).toBeHidden();
+});
+
+test("a friend who shares the poll is told that only the author's friends can open it", async ({ openApp, people }) => {
+  const [ada, ben] = [await people.add('Ada'), await people.add('Ben')];
+  await ada.befriend(ben);
+  const poll = await ada.post({ audience: 'friends' });
+  const sheet = shareSheet();
+  const app = await openApp(ben, { path: `p/${poll.id}`, before: sheet.install });
+  await app.button('Share').tap();
+  await expect(app.text("Only Ada's friends can open this link.")).toBeVisible();
+  await app.button('Share link').tap();
+  await expect.poll(() => sheet.links).toEqual([expect.stringMatching(new RegExp(`/p/${poll.id}$`))]);
+});

@@ -1,0 +1,97 @@
+import { launchApp, press } from '../../../jest/app/launchApp';
+
+import { screen } from '@testing-library/react-native';
+import { Platform, Share } from 'react-native';
+import { network, refusal } from '../../../jest/app/network';
+import { aPoll } from '../../../jest/app/samples';
+import { push } from '../../utils/platform/push';
+
+const link = { token: 'a'.repeat(32), url: `https://quickpoll.example/i/${'a'.repeat(32)}` };
+const poll = aPoll('one', {
+  audience: 'friends',
+  isMine: true,
+  author: { handle: 'sam', displayName: 'Sam', photoPath: null },
+});
+const INVITE = 'POST /polls/:id/invitation';
+
+function watchPhone(action: 'sharedAction' | 'dismissedAction' = 'sharedAction') {
+  jest.spyOn(push, 'permission').mockResolvedValue('undecided');
+  return {
+    sheet: jest.spyOn(Share, 'share').mockResolvedValue({ action, activityType: undefined }),
+    asksForPushes: jest.spyOn(push, 'requestPermission').mockResolvedValue('denied'),
+  };
+}
+
+async function openShareSheet(routes = {}) {
+  const guests = () => ({ invitation: null, arrivals: [] });
+  await launchApp({ polls: [poll], routes: { 'GET /polls/:id/invitation': guests, [INVITE]: () => link, ...routes } });
+  await press(/^Open poll/);
+  await press('Share');
+}
+
+afterEach(() => {
+  Platform.OS = 'ios';
+});
+
+test.each([
+  ['ios', { message: expect.any(String), url: 'https://quickpoll.example/u/sam' }],
+  ['android', { message: expect.stringMatching(/ https:\/\/quickpoll\.example\/u\/sam$/) }],
+] as const)("on %s, the invite link goes to the system's sheet, and then pushes are offered", async (os, content) => {
+  const { sheet, asksForPushes } = watchPhone();
+  await launchApp({
+    routes: { 'GET /friends': () => ({ friends: [], incoming: [], outgoing: [], nextCursor: null }) },
+  });
+  await press('Friends');
+  Platform.OS = os;
+  expect(asksForPushes).not.toHaveBeenCalled();
+  await press('Share your invite link');
+  expect(sheet).toHaveBeenCalledWith(content);
+  expect(asksForPushes).toHaveBeenCalledTimes(1);
+});
+
+test('an invitation is made only when it is chosen, and sharing it offers pushes', async () => {
+  const { sheet, asksForPushes } = watchPhone();
+  await openShareSheet();
+  expect(network.bodiesSentTo(INVITE)).toEqual([]);
+  await press('Share an invitation');
+  expect(sheet).toHaveBeenCalledWith(expect.objectContaining({ url: link.url }));
+  expect(asksForPushes).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Share your pickle')).toBeNull();
+});
+
+test("closing the system's sheet leaves the choice open, and asks for nothing", async () => {
+  const { asksForPushes } = watchPhone('dismissedAction');
+  await openShareSheet();
+  await press('Share with friends');
+  expect(asksForPushes).not.toHaveBeenCalled();
+  expect(screen.getByText('Share your pickle')).toBeOnTheScreen();
+});
+
+test('a refusal shows in the sheet, and nothing is shared', async () => {
+  const { sheet } = watchPhone();
+  await openShareSheet({ [INVITE]: () => refusal('closed') });
+  await press('Share an invitation');
+  expect(screen.getByText('Refused: closed.')).toBeOnTheScreen();
+  expect(sheet).not.toHaveBeenCalled();
+});
+
+test('if the sheet fails to open, the next tap has the link in hand', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const { sheet } = watchPhone();
+  sheet.mockRejectedValueOnce(new Error('Too long after the tap'));
+  await openShareSheet();
+  await press('Share an invitation');
+  await press('Share an invitation');
+  expect([sheet.mock.calls.length, network.bodiesSentTo(INVITE).length]).toEqual([2, 1]);
+});
+
+test('an invitation that is used up is replaced before it is shared', async () => {
+  watchPhone();
+  await openShareSheet({
+    'GET /polls/:id/invitation': () => ({ invitation: { ...link, placesLeft: 0 }, arrivals: [] }),
+    'DELETE /polls/:id/invitation': () => ({}),
+  });
+  await press('Share an invitation');
+  const writes = network.requests.map(sent => sent.route).filter(route => /^(POST|DELETE) .*invitation$/.test(route));
+  expect(writes).toEqual(['DELETE /polls/:id/invitation', INVITE]);
+});
