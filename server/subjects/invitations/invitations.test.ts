@@ -1,6 +1,11 @@
+import { readFileSync } from 'node:fs';
+import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
+import { packageFile } from '../../core/packageFiles';
+import { rebuffs } from '../../schema/friends';
 import type { Client } from '../../testing/client';
 import { everyRow } from '../../testing/stored';
+import { takeErrors } from '../../testing/takeErrors';
 import { useServer } from '../../testing/testServer';
 
 const server = useServer();
@@ -153,6 +158,15 @@ test.each<[string, (author: Client, guest: Client) => Promise<unknown>]>([
       await ask(guest, author);
     },
   ],
+  [
+    'who was declined before the upgrade',
+    async (author, guest) => {
+      const { id } = await ask(guest, author);
+      await author.ok('POST', `/friend-requests/${id}/decline`);
+      await server.db.delete(rebuffs);
+      await server.db.execute(readFileSync(packageFile('server/db/migrations/0005_earlier_declines.sql'), 'utf8'));
+    },
+  ],
 ])('it never works for someone %s', async (_, fallOut) => {
   const [author, guest] = await server.signUpMany(2);
   await fallOut(author, guest);
@@ -199,4 +213,15 @@ test('the token reaches no log, and nothing of an invitation outlives either acc
     await server.advance();
     expect(JSON.stringify(await everyRow(server.db))).not.toMatch(new RegExp(traces.join('|')));
   }
+});
+
+test('a fault while accepting is logged without the token', async () => {
+  const [author, guest] = await server.signUpMany(2);
+  const { token, accept } = await hostPoll(author);
+  await server.db.execute(sql`alter table invitations rename column brought to misplaced`);
+  const { status } = await accept(guest);
+  await server.db.execute(sql`alter table invitations rename column misplaced to brought`);
+  const faults = takeErrors(server.logs);
+  expect([status, faults.length]).toEqual([500, 1]);
+  expect(JSON.stringify([faults, server.logs])).not.toContain(token);
 });

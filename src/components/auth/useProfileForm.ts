@@ -100,7 +100,7 @@ export function useProfileForm(): ProfileFormState {
         {
           displayName: isSetup || 'displayName' in edits ? name.value : undefined,
           handle: isSetup || 'handle' in edits ? handle : undefined,
-          findableByContacts: edits.findableByContacts,
+          findableByContacts: isSetup ? values.findableByContacts : edits.findableByContacts,
         },
         edits.photo,
       );

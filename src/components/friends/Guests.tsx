@@ -73,6 +73,7 @@ export const Guests = observer(function Guests({ poll }: { poll: Poll }) {
                 key={person.id}
                 picture={<Avatar name={person.displayName} photoPath={person.photoPath} size={44} />}
                 name={person.displayName}
+                title={person.title}
                 detail={`@${person.handle} joined`}
                 action={
                   <Button

@@ -17,14 +17,15 @@ interface Props {
 }
 
 export const PersonRow = observer(function PersonRow({ person, showStanding, onMenu }: Props) {
-  const { displayName, handle, photoPath, title } = person;
-  const { kind } = friends.relationTo(person);
+  const { displayName, handle, photoPath } = person;
+  const relation = friends.relationTo(person);
+  const { kind } = relation;
   const standing = friends.isUnconfirmed(person) ? ' · Checking…' : showStanding ? STANDING[kind] : '';
   return (
     <NameRow
       picture={<Avatar name={displayName} photoPath={photoPath} size={44} />}
       name={displayName}
-      title={title}
+      title={relation.kind === 'friend' ? relation.title : undefined}
       detail={`@${handle}${standing}`}
       action={<RelationButtons person={person} small />}
       stacked={kind === 'incoming'}

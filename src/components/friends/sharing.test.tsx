@@ -10,7 +10,7 @@ const link = { token: 'a'.repeat(32), url: `https://quickpoll.example/i/${'a'.re
 const poll = aPoll('one', {
   audience: 'friends',
   isMine: true,
-  author: { handle: 'sam', displayName: 'Sam', photoPath: null },
+  author: { handle: 'sam', displayName: 'Sam', photoPath: null, title: 'Cucumber' },
 });
 const INVITE = 'POST /polls/:id/invitation';
 

@@ -10,7 +10,8 @@ import { refresher } from './refresher';
 import { Remote } from './Remote';
 import { Write } from './Write';
 
-export type Relation = { kind: 'none' | 'friend' } | { kind: 'incoming' | 'outgoing'; requestId: string };
+export type Relation =
+  { kind: 'none' } | { kind: 'friend'; title: Person['title'] } | { kind: 'incoming' | 'outgoing'; requestId: string };
 
 interface Circle {
   friends: Person[];
@@ -35,7 +36,7 @@ function relationsIn(circle: Circle | null): Map<string, Relation> {
   for (const kind of ['outgoing', 'incoming'] as const) {
     for (const { id, user } of circle?.[kind] ?? []) relations.set(user.id, { kind, requestId: id });
   }
-  for (const { id } of circle?.friends ?? []) relations.set(id, { kind: 'friend' });
+  for (const { id, title } of circle?.friends ?? []) relations.set(id, { kind: 'friend', title });
   return relations;
 }
 
@@ -158,11 +159,9 @@ export const friends = {
 
   /** Rejects with the reason, for the sheet that asked to show. */
   remove: (person: Person): Promise<unknown> => take(steps.remove, person),
-
-  reset(): void {
-    circle.reset();
-    settling.clear();
-  },
 };
 
-onSignOut(friends.reset);
+onSignOut(() => {
+  circle.reset();
+  runInAction(() => settling.clear());
+});
