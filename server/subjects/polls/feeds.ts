@@ -5,6 +5,7 @@ import type { Answer } from '../../../domain/wire/routes';
 import type { Db } from '../../db/database';
 import { friends } from '../../schema/friends';
 import { isWelcome } from '../visibility/feedConditions';
+import { aroundWithheldStreaks } from '../visibility/streaks';
 import { NEWEST_FIRST, PAGE_LIMIT, PAGE_SIZE, pageThrough, type Position } from './paging';
 import { pollsQuery, VIEWER, visible, type PollQuery } from './readPolls';
 import { IN_FEED, OPEN_IN_FEED, polls } from '../../schema/polls';
@@ -39,6 +40,12 @@ function amongNewestOfCircle(listed: SQL | undefined, wanted: SQL | undefined): 
     order by page.created_at desc, page.id desc ${PAGE_LIMIT}))`;
 }
 
+function publicPage(which: SQL | undefined): SQL {
+  // IS TRUE keeps the cursor from the index, which must start where the stretch does.
+  const read = (inStretch: SQL): SQL => visible(and(inStretch, sql`(${isPast}) is true`, which), PAGE);
+  return aroundWithheldStreaks(VIEWER, sql.placeholder('time'), read, PAGE_LIMIT);
+}
+
 const STANDS = ne(polls.status, 'deleted');
 
 /** The latest Daily Poll and the one before, or neither if the latest is not for this viewer. */
@@ -51,10 +58,13 @@ type FeedStretch = PollQuery<Position & { category: Category | undefined }>;
 function feed(scope: Audience, status: 'any' | 'open'): Record<'whole' | 'chosen' | 'others', FeedStretch> {
   // An index finds the `listed` polls in order. `wanted` has to be checked poll by poll.
   const stretch = (name: string, only: { listed?: SQL; wanted?: SQL }): FeedStretch => {
-    const listed = and((status === 'open' ? OPEN_IN_FEED : IN_FEED)[scope], only.listed, isPast);
+    const listed = and((status === 'open' ? OPEN_IN_FEED : IN_FEED)[scope], only.listed);
     const wanted = and(only.wanted, isWelcome(VIEWER));
-    const which = scope === 'public' ? and(listed, wanted) : amongNewestOfCircle(listed, wanted);
-    return pollsQuery(`${scope}_${status}_${name}`, [DAILIES, visible(which, PAGE)], orderBy);
+    const page =
+      scope === 'public'
+        ? publicPage(and(listed, wanted))
+        : visible(amongNewestOfCircle(and(listed, isPast), wanted), PAGE);
+    return pollsQuery(`${scope}_${status}_${name}`, [DAILIES, page], orderBy);
   };
   const category = sql.placeholder('category');
   return {
