@@ -32,5 +32,5 @@ a { color: var(--accent); }
 .button.second { border: 2px solid var(--line); background: var(--surface); color: var(--ink); box-shadow: 0 3px var(--line); }
 .button:active { translate: 0 3px; box-shadow: none; }
 footer { display: flex; flex-wrap: wrap; justify-content: center; margin-top: 16px; font-size: .875rem; }
-footer a { padding: 12px; color: var(--muted); }
+footer a { padding: 12px 8px; color: var(--muted); }
 `;

@@ -32,8 +32,12 @@ div.option { box-shadow: none; }
   color: ${SLICE_INK}; font: 600 17px var(--display); pointer-events: none; }
 .or > * { grid-area: 1 / 1; }
 .or svg { width: 100%; }
-.photos { grid-template-columns: 1fr 0 1fr; gap: 5px; }
-.photos .label { gap: 4px 8px; padding: 10px; font-size: 1.0625rem; }
+.photos { grid-template-columns: 1fr 0 1fr; gap: 0 5px; }
+.photos .option { display: grid; grid-row: 1 / 3; grid-template: subgrid / 100%; }
+.photos .or { grid-area: 1 / 2; }
+.photos img { align-self: center; }
+.photos .words { order: 1; flex-basis: 100%; }
+.photos .label { align-content: start; gap: 4px 8px; padding: 10px; font-size: 1.0625rem; }
 .result { margin: 0 0 16px; font: 600 1.25rem/1.2 var(--display); text-align: center; }
 .welcome { margin-bottom: 12px; text-align: center; }
 .welcome svg { width: 168px; margin: 0 auto 16px; }

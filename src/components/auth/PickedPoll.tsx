@@ -84,6 +84,13 @@ const useStyles = makeStyles(() => ({
   option: { overflow: 'hidden', borderWidth: EDGE, borderRadius: radius.md },
   // Low enough to keep the sign-in button in sight.
   photo: { width: '100%', maxHeight: 140 },
-  label: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm, padding: space.sm },
+  label: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+    rowGap: space.sm,
+    padding: space.sm,
+  },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
 }));

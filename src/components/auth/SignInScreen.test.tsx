@@ -19,6 +19,7 @@ test('a refused sign-in can be retried, and leads through Profile Setup to Home'
   expect(screen.getByRole('alert')).toHaveTextContent('Apple did not vouch for this sign-in.');
   await press('Retry');
 
+  await fireEvent.changeText(screen.getByLabelText('Handle'), 's');
   await press('Save');
   expect(screen.getByText('Your handle needs 3 to 20 characters.')).toBeOnTheScreen();
   network.routes['GET /me'] = network.routes['PATCH /me'] = () => aMember();

@@ -10,6 +10,7 @@ import { InviteCard } from '../friends/InviteCard';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
+import { Text } from '../ui/Text';
 import { PollSkeleton } from './PollSkeleton';
 
 interface Props {
@@ -43,10 +44,15 @@ export const AbsentPoll = observer(function AbsentPoll({ pollId, from }: Props) 
   }
   if (from === session.me?.handle || isFriend(from)) return <Unavailable pollId={pollId} />;
   return (
-    <View>
-      <EmptyState title="This pickle is for friends only" message={`Only friends of @${from} can open it.`} />
+    <>
+      <View>
+        <Text variant="heading" role="heading" aria-level={2} center>
+          This pickle is for friends only
+        </Text>
+        <Text color="muted" center>{`Only friends of @${from} can open it.`}</Text>
+      </View>
       <InviteCard handle={from} />
-    </View>
+    </>
   );
 });
 
