@@ -94,7 +94,7 @@ test("Bugsnag's endpoints reach the browser only when set, and the pages may cal
     site.serve({ BUGSNAG_API_KEY, BUGSNAG_NOTIFY_URL: site.standIns.google.url }),
   ]);
   const policyOf = async ({ visitor }: typeof own) =>
-    (await visitor.send('GET', '/terms')).headers.get('content-security-policy');
+    (await visitor.send('GET', '/app/')).headers.get('content-security-policy');
 
   expect((await own.visitor.get('/config')).bugsnag).toEqual({ apiKey: BUGSNAG_API_KEY });
   expect(await policyOf(own)).toContain('https://notify.bugsnag.smartbear.com');

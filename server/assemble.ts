@@ -64,6 +64,7 @@ import { configOf, type Settings } from './settings';
 import { sharePages } from './subjects/share/routes';
 import { listenFailure } from './core/startupError';
 import { voteRoutes } from './subjects/votes/routes';
+import { streaksJob } from './subjects/visibility/streaks';
 import { settlingJob } from './subjects/votes/settling';
 
 interface Parts {
@@ -173,6 +174,7 @@ export async function assemble({
       ...closingJobs(db, clock),
       daily,
       settlingJob(db),
+      streaksJob(db, clock),
       erasingJob(db, clock, onFault),
       activityExpiryJob(parts),
       ...photoJobs(db, clock, photoStore),

@@ -4,11 +4,19 @@ import { once } from 'node:events';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { CreateBucketCommand, paginateListObjectsV2, PutObjectCommand, S3Client } from '@aws-sdk/client-s3';
+import {
+  CreateBucketCommand,
+  DeleteObjectCommand,
+  ListBucketsCommand,
+  paginateListObjectsV2,
+  PutObjectCommand,
+  S3Client,
+} from '@aws-sdk/client-s3';
 import getPort from 'get-port';
 import { beforeAll, vi } from 'vitest';
 
 const credentials = { accessKeyId: 'quickpoll', secretAccessKey: randomUUID() };
+const PATIENTLY = { timeout: 100_000, interval: 250 };
 const PORTS = ['master', 'volume', 'filer', 's3'].flatMap(part => [`${part}.port`, `${part}.port.grpc`]);
 
 /** Anyone may read the bucket of this name. */
@@ -54,6 +62,16 @@ export function useS3() {
   let endpoint: string;
   let client: S3Client;
 
+  /** SeaweedFS makes a bucket's volumes at its first write, which can take longer than a server waits. */
+  async function create(Bucket: string) {
+    await client.send(new CreateBucketCommand({ Bucket }));
+    await vi.waitFor(
+      () => client.send(new PutObjectCommand({ Bucket, Key: 'first', Body: Buffer.alloc(9000) })),
+      PATIENTLY,
+    );
+    await client.send(new DeleteObjectCommand({ Bucket, Key: 'first' }));
+  }
+
   beforeAll(async () => {
     const dir = mkdtempSync(join(tmpdir(), 'quick-poll-s3-'));
     ({ child, endpoint } = await startSeaweed(dir));
@@ -66,12 +84,8 @@ export function useS3() {
       defaultsMode: 'standard',
       forcePathStyle: true,
     });
-    const patiently = { timeout: 100_000, interval: 250 };
-    await vi.waitFor(() => client.send(new CreateBucketCommand({ Bucket: PUBLIC_BUCKET })), patiently);
-    await vi.waitFor(
-      () => client.send(new PutObjectCommand({ Bucket: PUBLIC_BUCKET, Key: 'up', Body: Buffer.alloc(9000) })),
-      patiently,
-    );
+    await vi.waitFor(() => client.send(new ListBucketsCommand()), PATIENTLY);
+    await create(PUBLIC_BUCKET);
     return async () => {
       kill();
       await once(child, 'exit');
@@ -92,7 +106,7 @@ export function useS3() {
     settingsFor,
     async newBucket() {
       const Bucket = `photos-${randomUUID()}`;
-      await client.send(new CreateBucketCommand({ Bucket }));
+      await create(Bucket);
       async function keys() {
         const found: string[] = [];
         for await (const page of paginateListObjectsV2({ client }, { Bucket })) {

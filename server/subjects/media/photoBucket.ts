@@ -10,6 +10,9 @@ import {
 import { SECOND } from '../../core/clock';
 import { MARKER, type BucketSettings, type Storage } from './storage';
 
+// On Node 20 the client warns about its future versions, in lines that would break the JSON log. This one is pinned.
+process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
+
 const AT_ONCE = 32;
 const GIVE_UP_MS = 20 * SECOND;
 
