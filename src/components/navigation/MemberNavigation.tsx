@@ -14,7 +14,7 @@ import { BlockedScreen } from '../safety/BlockedScreen';
 import { PaywallScreen } from '../subscription/PaywallScreen';
 import { SubscriptionScreen } from '../subscription/SubscriptionScreen';
 import type { Routes } from './routes';
-import { AS_SHEET, Stack, useStackProps } from './stack';
+import { Stack, useStackProps } from './stack';
 import { Tabs } from './Tabs';
 import { useBrowserHistory } from './useBrowserHistory';
 import { useDestinations } from './useDestinations';
@@ -51,8 +51,8 @@ function MemberStack(): ReactElement {
       <Stack.Screen name="Subscription" component={SubscriptionScreen} />
       <Stack.Screen name="Blocked" component={BlockedScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-      <Stack.Screen name="Paywall" component={PaywallScreen} options={AS_SHEET} />
-      <Stack.Screen name="Legal" component={LegalScreen} options={AS_SHEET} />
+      <Stack.Screen name="Paywall" component={PaywallScreen} />
+      <Stack.Screen name="Legal" component={LegalScreen} />
     </Stack.Navigator>
   );
 }

@@ -10,7 +10,7 @@ import { DeleteAccountScreen } from '../profile/DeleteAccountScreen';
 import { Backdrop } from '../ui/Backdrop';
 import { Pickle } from '../ui/Pickle';
 import { MemberNavigation } from './MemberNavigation';
-import { AS_SHEET, Stack, useStackProps } from './stack';
+import { Stack, useStackProps } from './stack';
 
 export const Navigation = observer(function Navigation() {
   const theme = useNavigationTheme();
@@ -46,7 +46,7 @@ function WelcomeStack({ isSignedIn }: { isSignedIn: boolean }): ReactElement {
       ) : (
         <>
           <Stack.Screen name="SignIn" component={SignInScreen} />
-          <Stack.Screen name="Legal" component={LegalScreen} options={AS_SHEET} />
+          <Stack.Screen name="Legal" component={LegalScreen} />
         </>
       )}
     </Stack.Navigator>

@@ -30,6 +30,11 @@ export type Routes = {
   Legal: { page: LegalPage };
 };
 
+/** These rise over the screen below, which stays in sight. */
+export function isSheet({ name }: { name: string }): boolean {
+  return name === 'Paywall' || name === 'Legal';
+}
+
 export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;
 
 declare global {

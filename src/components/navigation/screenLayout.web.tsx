@@ -1,5 +1,6 @@
 import { useNavigationState } from '@react-navigation/native';
 import { useEffect, useRef, type CSSProperties, type FocusEvent, type ReactElement } from 'react';
+import { isSheet } from './routes';
 
 interface Props {
   route: { key: string };
@@ -16,7 +17,11 @@ export function screenLayout({ route, children }: Props): ReactElement {
 }
 
 function Coverable({ route, children }: Props): ReactElement {
-  const isCovered = useNavigationState(({ routes, index }) => routes[index]?.key !== route.key);
+  const place = useNavigationState(({ type, routes, index }) => {
+    const own = routes.findIndex(({ key }) => key === route.key);
+    if (own === index) return 'top';
+    return type === 'stack' && routes.slice(own + 1).every(isSheet) ? 'underSheet' : 'away';
+  });
   const isTab = useNavigationState(({ type }) => type === 'tab');
 
   // Coming back, a keyboard carries on from the button that led away.
@@ -25,15 +30,15 @@ function Coverable({ route, children }: Props): ReactElement {
     lastButton.current = target.matches('button:focus-visible') ? target : null;
   };
   useEffect(() => {
-    if (!isCovered && !isTab) lastButton.current?.focus({ preventScroll: true });
-  }, [isCovered, isTab]);
+    if (place === 'top' && !isTab) lastButton.current?.focus({ preventScroll: true });
+  }, [place, isTab]);
 
   return (
     <div
-      data-covered={isCovered || undefined}
-      inert={isCovered && !isTab}
+      data-covered={place !== 'top' || undefined}
+      inert={place === 'underSheet'}
       onFocus={remember}
-      style={isCovered && isTab ? PUT_AWAY : FILL}
+      style={place === 'away' ? PUT_AWAY : FILL}
     >
       {children}
     </div>

@@ -2,13 +2,13 @@ import { createStackNavigator, type StackNavigationOptions } from '@react-naviga
 import type { ComponentProps } from 'react';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import type { Routes } from './routes';
+import { isSheet, type Routes } from './routes';
 import { screenLayout } from './screenLayout';
 
 export const Stack = createStackNavigator<Routes>();
 
 /** The route's own `SheetScreen` draws the scrim and the rise. */
-export const AS_SHEET: StackNavigationOptions = {
+const AS_SHEET: StackNavigationOptions = {
   presentation: 'transparentModal',
   animation: 'none',
   gestureEnabled: false,
@@ -24,9 +24,15 @@ type StackProps = Pick<
 >;
 
 export function useStackProps(): StackProps {
+  const still = useReducedMotion();
   return {
     screenLayout,
-    screenOptions: { headerShown: false, cardStyle: CARD, ...(useReducedMotion() && { animation: 'none' }) },
+    screenOptions: ({ route }) => ({
+      headerShown: false,
+      cardStyle: CARD,
+      ...(still && { animation: 'none' }),
+      ...(isSheet(route) && AS_SHEET),
+    }),
     // A browser detaches with `display: none`, which would lose a list's place.
     detachInactiveScreens: Platform.OS !== 'web',
   };

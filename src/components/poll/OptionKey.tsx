@@ -61,7 +61,7 @@ export function OptionKey({ view, look, frame, isHalf, canVote, onPress }: Props
         aria-label={speakOption(view, canVote)}
         // `disabled` would drop the focus of a keyboard that has just voted.
         aria-disabled={!onPress}
-        disabled={look === 'preview'}
+        disabled={look === 'preview' || undefined}
         onPress={onPress}
         style={({ pressed }) => [
           styles.key,
