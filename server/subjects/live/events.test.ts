@@ -254,7 +254,7 @@ test('the table of changes holds no id, and forgets after a few minutes', async 
   expect(await stored()).toEqual([]);
 });
 
-test('a small crowd is asked to spread its reads over next to no time', async () => {
+test('a lone app is asked to spread its reads over next to no time', async () => {
   const socket = await listen(await server.signUp());
   expect(await socket.emitWithAck('crowd:spread')).toBeLessThan(100);
 });

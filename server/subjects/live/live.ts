@@ -1,5 +1,5 @@
 import type { IncomingMessage, Server as HttpServer } from 'node:http';
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Server } from 'socket.io';
 import { z } from 'zod';
 import { id } from '../../../domain/wire/common';
@@ -12,11 +12,12 @@ import { followChanges } from './changeLog';
 import { createMembers } from './members';
 import { createRelay } from './relay';
 import type { LiveServer, LiveSocket } from './sockets';
+import { spreadOfCrowd } from './spread';
 import { createWatches } from './watches';
 
 const ROUND_EVERY_MS = 100;
-/** A hundred apps a second can catch up unnoticed, and nobody waits long however large the crowd. */
-const SPREAD = { msPerSocket: 10, longestMs: 10 * SECOND };
+/** In a rush, handshakes and watches that come this close together share their queries. */
+const GATHER_MS = 20;
 const pollRef = z.object({ pollId: id });
 
 interface LiveOptions {
@@ -61,6 +62,7 @@ export function serveLive(server: HttpServer, { db, clock, sessions, onFault, al
   const members = createMembers(io, { db, clock, sessions, onArrival: hurry });
   const watches = createWatches(io, db, clock);
   const relay = createRelay(io, members, watches, clock);
+  const nextSpread = spreadOfCrowd();
 
   /** Handshakes and new watches do not wait for the next round. */
   function hurry(): void {
@@ -78,8 +80,7 @@ export function serveLive(server: HttpServer, { db, clock, sessions, onFault, al
       });
     }
     socket.on('crowd:spread', (answer: unknown) => {
-      if (typeof answer === 'function')
-        answer(Math.min(SPREAD.longestMs, SPREAD.msPerSocket * io.sockets.sockets.size));
+      if (typeof answer === 'function') answer(nextSpread(io.sockets.sockets.size));
     });
     socket.on('disconnect', () => watches.ofSocket(socket).forEach(({ pollId }) => watches.unwatch(socket, pollId)));
   });
@@ -114,6 +115,7 @@ export function serveLive(server: HttpServer, { db, clock, sessions, onFault, al
 
   async function run(): Promise<void> {
     while (!closed) {
+      const began = performance.now();
       try {
         await step();
         failing = false;
@@ -123,8 +125,8 @@ export function serveLive(server: HttpServer, { db, clock, sessions, onFault, al
         roundDueAt = performance.now() + ROUND_EVERY_MS;
       }
       await rest();
-      // Gathers all that arrived in this turn, and lets Socket.IO finish connecting those that were admitted.
-      await nextTurn();
+      // Even at its shortest, this lets Socket.IO finish connecting those that were admitted.
+      await sleep(Math.max(0, Math.min(began + GATHER_MS, roundDueAt) - performance.now()));
     }
   }
 
