@@ -141,7 +141,7 @@ test('an account files 10 poll reports a day; past that a block still works, and
   });
   const [filed, unfiled] = [200, 429].map(status => polls[answers.findIndex(one => one.status === status)]);
   expect((await report(reporter, filed)).status).toBe(200);
-  for (const _twice of [1, 2]) {
+  for (let tries = 0; tries < 2; tries++) {
     expect(await reporter.ok('POST', `/polls/${blocked.id}/block-author`)).toEqual({ unreported: true });
   }
   expect(await operator.waitingOn(blocked)).toEqual([]);

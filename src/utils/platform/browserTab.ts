@@ -1,7 +1,7 @@
 import type { LinkPick } from '../../../domain/linkPick';
 
 /** What a link leaves behind in a browser's tab. */
-export interface BrowserTab {
+interface BrowserTab {
   /** The option that was tapped on a poll's page, before the app loaded. */
   readPick(): LinkPick | null;
   forgetPick(): void;

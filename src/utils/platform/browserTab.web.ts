@@ -1,14 +1,13 @@
-import { LINK_PICK_KEY, linkPick } from '../../../domain/linkPick';
-import type { BrowserTab } from './browserTab';
+import { LINK_PICK_KEY, linkPick, type LinkPick } from '../../../domain/linkPick';
 
-export const browserTab: BrowserTab = {
-  readPick() {
+export const browserTab = {
+  readPick(): LinkPick | null {
     try {
       return linkPick.parse(JSON.parse(sessionStorage.getItem(LINK_PICK_KEY) ?? ''));
     } catch {
       return null;
     }
   },
-  forgetPick: () => sessionStorage.removeItem(LINK_PICK_KEY),
-  forgetAddress: () => history.replaceState(null, '', '/app/'),
+  forgetPick: (): void => sessionStorage.removeItem(LINK_PICK_KEY),
+  forgetAddress: (): void => history.replaceState(null, '', '/app/'),
 };
