@@ -1,4 +1,5 @@
 import type { Poll } from '../domain/wire/polls';
+import { expectAccessible } from './support/axe';
 import type { Person } from './support/Person';
 import { drawPhoto } from './support/photos';
 import { shareSheet, tapCounter } from './support/sharing';
@@ -63,6 +64,7 @@ test('the author removes an arrival, who cannot come back, and revokes the link'
   await guest.button(ACCEPT).tap();
   await expect(guest.text('Lunch?')).toBeVisible();
   await expect(author.text('19 places left')).toBeVisible();
+  await expectAccessible(author.page);
 
   await author.button('Remove Ben').tap();
   await author.button('Remove').tap();
@@ -73,6 +75,7 @@ test('the author removes an arrival, who cannot come back, and revokes the link'
 
   const latecomer = await openApp(cyd, { path });
   await expect(latecomer.button(ACCEPT)).toBeVisible();
+  await expectAccessible(latecomer.page);
   await author.button('Revoke invitation').tap();
   await author.button('Revoke').tap();
   await expect(author.heading('Your invitation')).toBeHidden();
@@ -114,7 +117,8 @@ test("with a plain link, the author's poll shows the request, and Accept opens i
   const sheet = shareSheet();
   const author = await openApp(ada, { path: `p/${poll.id}`, before: sheet.install });
   await author.button('Share').tap();
-  await author.button('Share with friends').tap();
+  await expectAccessible(author.page);
+  await author.button('Link for existing friends').tap();
   await expect.poll(() => sheet.links).toEqual([expect.stringContaining(`/p/${poll.id}?from=ada`)]);
   expect((await ada.api('GET /polls/:id/invitation', { params: { id: poll.id } })).invitation).toBeNull();
 

@@ -1,6 +1,6 @@
 import { launchApp, press, wait } from '../../../jest/app/launchApp';
 
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import { network } from '../../../jest/app/network';
 import { aMember } from '../../../jest/app/samples';
@@ -20,6 +20,7 @@ async function openFriends(routes = {}) {
     },
   });
   await press('Friends');
+  await wait();
 }
 
 test('the button counts waiting requests, and accepting one makes a friend', async () => {
@@ -30,6 +31,7 @@ test('the button counts waiting requests, and accepting one makes a friend', asy
   };
   await launchApp({ me: aMember({ waitingRequests: 1 }), routes });
   await press('Friends, 1 request waiting');
+  await wait();
   await press('Accept Ada');
   expect(screen.getByRole('heading', { name: '1 friend' })).toBeOnTheScreen();
 });
@@ -42,6 +44,20 @@ test('a search for " @Ada " looks for ada, once typing has paused', async () => 
   await wait();
   expect(screen.getByRole('button', { name: 'Add Ada' })).toBeOnTheScreen();
   expect(search).toHaveBeenCalledTimes(1);
+});
+
+test('a request that has just arrived under the finger does not take the tap', async () => {
+  const ACCEPT = 'POST /friend-requests/:id/accept';
+  const incoming = [{ id: 'first', user: ada }];
+  await openFriends({ 'GET /friends': () => ({ ...nobody, incoming }), [ACCEPT]: () => ({}) });
+  incoming.unshift({ id: 'second', user: { ...ada, id: 'ben-id', handle: 'ben', displayName: 'Ben' } });
+  network.socket.receive('me:changed', { topics: ['friends'] });
+  await wait(50);
+  await userEvent.press(screen.getByRole('button', { name: 'Accept Ben' }));
+  await wait();
+  expect(network.bodiesSentTo(ACCEPT)).toHaveLength(0);
+  await press('Accept Ben');
+  expect(network.bodiesSentTo(ACCEPT)).toHaveLength(1);
 });
 
 describe('finding friends in contacts', () => {

@@ -49,7 +49,7 @@ export const InvitationScreen = observer(function InvitationScreen({ route, navi
   }
 
   return (
-    <ScrollScreen title="You're invited" back banner={<OfflineBanner />}>
+    <ScrollScreen title={value?.kind === 'ended' ? 'Invitation' : "You're invited"} back banner={<OfflineBanner />}>
       {content()}
     </ScrollScreen>
   );

@@ -39,7 +39,7 @@ export function PeopleList({ groups, header, footer }: Props): ReactElement {
       <RecycledList
         data={rows}
         keyExtractor={({ group, person }) => `${group.key} ${person.id}`}
-        renderItem={({ item: { group, person, index } }) => (
+        renderItem={({ item: { group, person, index }, index: place }) => (
           <>
             {index === 0 && (
               <View style={styles.heading}>
@@ -47,7 +47,7 @@ export function PeopleList({ groups, header, footer }: Props): ReactElement {
               </View>
             )}
             <View style={[styles.slice, index === 0 && styles.top, index === group.people.length - 1 && styles.bottom]}>
-              <PersonRow person={person} showStanding={group.showStanding} onMenu={setMenuFor} />
+              <PersonRow person={person} index={place} showStanding={group.showStanding} onMenu={setMenuFor} />
             </View>
           </>
         )}

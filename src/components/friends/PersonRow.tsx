@@ -6,17 +6,20 @@ import { Avatar } from '../ui/Avatar';
 import { IconButton } from '../ui/IconButton';
 import { NameRow } from './NameRow';
 import { RelationButtons } from './RelationButtons';
+import { Settled } from './Settled';
 
 const STANDING = { none: '', friend: ' · Friends', incoming: '', outgoing: ' · Requested' };
 
 interface Props {
   person: Person;
+  /** Its place in the whole list. */
+  index: number;
   /** In search results, where no heading says how the user stands with this person. */
   showStanding?: boolean;
   onMenu?: (person: Person) => void;
 }
 
-export const PersonRow = observer(function PersonRow({ person, showStanding, onMenu }: Props) {
+export const PersonRow = observer(function PersonRow({ person, index, showStanding, onMenu }: Props) {
   const { displayName, handle, photoPath } = person;
   const relation = friends.relationTo(person);
   const { kind } = relation;
@@ -27,7 +30,13 @@ export const PersonRow = observer(function PersonRow({ person, showStanding, onM
       name={displayName}
       title={relation.kind === 'friend' ? relation.title : undefined}
       detail={`@${handle}${standing}`}
-      action={<RelationButtons person={person} small />}
+      action={
+        kind !== 'friend' && (
+          <Settled place={`${index} ${person.id} ${kind}`}>
+            <RelationButtons person={person} small />
+          </Settled>
+        )
+      }
       stacked={kind === 'incoming'}
       menu={
         onMenu && (

@@ -42,13 +42,13 @@ export function ShareChoices({ poll, onShared }: { poll: Poll; onShared?: () => 
       </View>
       <View style={styles.choice}>
         <Button
-          label="Share with friends"
+          label="Link for existing friends"
           icon={Link}
           variant="secondary"
           onPress={() => void sharePoll(poll).then(finish)}
         />
         <Text variant="caption" style={styles.note}>
-          A link that only your friends can open.
+          Only people who are your friends can open it.
         </Text>
       </View>
     </View>

@@ -21,8 +21,8 @@ export const WaitingRequests = observer(function WaitingRequests() {
   return (
     <Section title="Accept, and they can vote">
       <Card flush aria-live="polite">
-        {incoming.slice(0, MOST_SHOWN).map(({ id, user }) => (
-          <PersonRow key={id} person={user} />
+        {incoming.slice(0, MOST_SHOWN).map(({ id, user }, index) => (
+          <PersonRow key={id} person={user} index={index} />
         ))}
         {incoming.length > MOST_SHOWN && (
           <ListRow

@@ -62,7 +62,7 @@ test('an invitation is made only when it is chosen, and sharing it offers pushes
 test("closing the system's sheet leaves the choice open, and asks for nothing", async () => {
   const { asksForPushes } = watchPhone('dismissedAction');
   await openShareSheet();
-  await press('Share with friends');
+  await press('Link for existing friends');
   expect(asksForPushes).not.toHaveBeenCalled();
   expect(screen.getByText('Share your pickle')).toBeOnTheScreen();
 });
