@@ -73,7 +73,6 @@ export class WebKit {
     return this.send('POST', '/execute/sync', { script: 'return document.body.innerText', args: [] });
   }
 
-  // eslint-disable-next-line @typescript-eslint/no-explicit-any -- Each command has an answer of its own.
   private async send(method: string, path: string, body?: object): Promise<any> {
     const response = await fetch(this.origin + this.session + path, { method, body: JSON.stringify(body) });
     const { value } = await response.json();
