@@ -6,7 +6,7 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { text } from '../server/testing/client';
 import { outputOf, refusalOf } from './support/commands';
-import { dueWork, errorsLogged } from './support/invariants';
+import { errorsLogged } from './support/invariants';
 import { makeDue } from './support/people';
 import { useSite } from './support/site';
 
@@ -30,7 +30,7 @@ test("with only the example file's settings the main job works, and the log and 
   await makeDue(site, poll);
 
   await expect.poll(() => author.get('/activity')).toMatchObject({ items: [{ type: 'result', pollId: poll.id }] });
-  await expect.poll(() => dueWork(site.sql)).toEqual([]);
+  expect(await site.sql('select from deliveries')).toEqual([]);
   expect(await server.visitor.get('/config')).toMatchObject({
     stores: { ios: false, android: false },
     pushes: false,
