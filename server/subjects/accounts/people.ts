@@ -13,6 +13,9 @@ export const person = {
   photoPath: users.photoPath,
 };
 
+/** A row of `person`. */
+export type Named = Omit<Person, 'title'>;
+
 /** A friend also sees the title that these totals earn. Pass each row through `withTitle`. */
 export const friend = {
   ...person,
@@ -21,7 +24,7 @@ export const friend = {
   majorityVotes: users.majorityVotes,
 };
 
-export function withTitle(row: Person & VotingRecord): Person {
+export function withTitle(row: Named & VotingRecord): Person {
   const { id, handle, displayName, photoPath } = row;
   return { id, handle, displayName, photoPath, title: titleFor(row) };
 }

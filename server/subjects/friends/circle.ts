@@ -3,14 +3,14 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import { HANDLE_CHARACTERS } from '../../../domain/handle';
 import type { VotingRecord } from '../../../domain/titles';
-import type { FriendRequest, Person } from '../../../domain/wire/friends';
+import type { FriendRequest } from '../../../domain/wire/friends';
 import type { Answer } from '../../../domain/wire/routes';
 import { readCursor, writeCursor } from '../../core/cursor';
 import type { Db } from '../../db/database';
 import { statement, type Statement } from '../../db/statement';
 import { users } from '../../schema/accounts';
 import { friendRequests, friends, UNANSWERED } from '../../schema/friends';
-import { isMember, withTitle } from '../accounts/people';
+import { isMember, withTitle, type Named } from '../accounts/people';
 import { MAX_WAITING } from './requests';
 
 const FRIENDS_PER_PAGE = 500;
@@ -19,7 +19,6 @@ const VIEWER = sql`${sql.placeholder('viewerId')}::uuid`;
 const PERSON = sql`${users.id}, handle, display_name as "displayName", photo_path as "photoPath"`;
 const afterHandle = z.tuple([z.string().regex(HANDLE_CHARACTERS)]);
 
-type Named = Omit<Person, 'title'>;
 type RequestRow = Named & { requestId: string };
 
 // OFFSET 0 starts from the viewer's friends. Without it PostgreSQL may walk every user in order of handle.

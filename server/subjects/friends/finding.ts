@@ -2,7 +2,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import { handlesMeant } from '../../../domain/handle';
 import { CONTACTS_PER_LOOKUP } from '../../../domain/limits';
 import type { Person } from '../../../domain/wire/friends';
-import { isMember } from '../accounts/people';
+import { isMember, type Named } from '../accounts/people';
 import { users } from '../../schema/accounts';
 import type { Db } from '../../db/database';
 import { statement, type Statement } from '../../db/statement';
@@ -12,9 +12,7 @@ const SEARCH_RESULTS = 20;
 const { placeholder } = sql;
 const viewer = sql`${placeholder('viewerId')}::uuid`;
 
-type Stranger = Omit<Person, 'title'>;
-
-function others<Values>(name: string, which: SQL, limit: number): Statement<Values & { viewerId: string }, Stranger> {
+function others<Values>(name: string, which: SQL, limit: number): Statement<Values & { viewerId: string }, Named> {
   return statement(
     name,
     sql`select id, handle, display_name as "displayName", photo_path as "photoPath" from ${users}
