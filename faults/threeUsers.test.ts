@@ -1,0 +1,239 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import { describe, expect, test, vi } from 'vitest';
+import type { Client } from '../server/testing/client';
+import { useServer } from '../server/testing/testServer';
+import { Device, type Exchange, type Mishap } from './support/Device';
+import { PLACES, Screen, type Place } from './support/Screen';
+import { seeded, type Dice } from './support/seeded';
+
+/** The seed fixes the acts and the mishaps. How they interleave is left to the machine. */
+const SEED = Number(process.env.SEED ?? 10);
+const ROUNDS = 10;
+const ACTS_PER_ROUND = 18;
+const MISHAPS: Mishap[] = ['requestLost', 'answerLost', 'badGatewayBefore', 'badGatewayAfter', 'slowAnswer'];
+
+type Server = ReturnType<typeof useServer>;
+
+/** Someone using the app, with a record of what it told them and of what the server really did. */
+class Player {
+  readonly device: Device;
+  screen!: Screen;
+  isCalm = true;
+  /** When the screen was opened, by the server's clock. */
+  lookingSince = '';
+  /** Every question that they wrote, with the polls that the server made of it. */
+  readonly asked = new Map<string, Set<string>>();
+  readonly storedVotes = new Map<string, string>();
+  /** What the app said of their last act on each field of a poll, unless it was cut off before it could. */
+  readonly told = new Map<string, { id: string; field: string; value: unknown }>();
+  private readonly latestActs = new Map<string, object>();
+
+  constructor(
+    private readonly server: Server,
+    readonly user: Client,
+    dice: Dice,
+    deafTo?: string,
+  ) {
+    const mishap = () => (!this.isCalm && dice.chance(0.3) ? dice.pick(MISHAPS) : undefined);
+    this.device = new Device(user, { mishap, deafTo, onExchange: exchange => this.record(exchange) });
+  }
+
+  get app() {
+    return this.device.app;
+  }
+
+  async restart(place = this.screen.place) {
+    await this.device.launch();
+    await expect.poll(() => this.app.session.status).toBe('ready');
+    this.open(place);
+  }
+
+  open(place: Place) {
+    this.screen?.leave();
+    this.lookingSince = this.server.clock.now().toISOString();
+    this.screen = new Screen(this.app, place);
+  }
+
+  /** `outcome` gives the field's value by the app's word, or undefined if it did not say. */
+  expectOf(id: string, field: string, outcome: Promise<unknown>) {
+    const [key, act] = [`${id} ${field}`, {}];
+    this.told.delete(key);
+    this.latestActs.set(key, act);
+    void outcome.then(value => {
+      if (value !== undefined && this.latestActs.get(key) === act) this.told.set(key, { id, field, value });
+    });
+  }
+
+  private record({ route, body, status, answer }: Exchange) {
+    if (status >= 300) return;
+    if (/^POST .*\/polls$/.test(route)) this.asked.get(body.question)?.add(answer.id);
+    const [, votedOn] = /^POST .*\/polls\/(.+)\/votes$/.exec(route) ?? [];
+    if (votedOn) this.storedVotes.set(votedOn, answer.myVote);
+  }
+}
+
+function actsOf(player: Player, others: Player[], dice: Dice): Record<string, () => unknown> {
+  const { app, screen, device } = player;
+  const inView = screen.pollsInView.flatMap(id => app.polls.get(id) ?? []).filter(poll => poll.status !== 'deleted');
+  const own = dice.pick(inView.filter(poll => poll.isMine));
+  const theirs = dice.pick(inView.filter(poll => !poll.isMine && poll.status === 'open'));
+  const other = dice.pick(others)!.user;
+  const choice = dice.pick(['A', 'B']);
+
+  const vote = () => {
+    if (!theirs || theirs.myVote) return;
+    const voting = app.castVote(theirs.id, choice, dice.pick(['feed', 'quickpick']));
+    player.expectOf(
+      theirs.id,
+      'myVote',
+      voting.then((counted: boolean) => (counted ? choice : null)),
+    );
+  };
+  const post = () => {
+    const { draft, posting } = app;
+    if (!draft.question) {
+      const question = `Question ${player.asked.size} of ${player.user.handle}`;
+      player.asked.set(question, new Set());
+      draft.edit({ question, audience: dice.pick(['friends', 'friends', 'public']) });
+      for (const side of ['A', 'B']) draft.editOption(side, { text: side });
+    } else draft.edit({ category: dice.pick(['Fun', 'Work']) });
+    void posting.post();
+  };
+  const befriend = () => {
+    if (screen.place !== 'friends') return player.open('friends');
+    const relation = app.friends.relationTo(other);
+    if (app.friends.isBusy(other)) return;
+    if (relation.kind === 'none') void app.friends.request(other);
+    if (relation.kind === 'outgoing' && dice.chance(0.3)) void app.friends.cancel(other, relation.requestId);
+    if (relation.kind === 'incoming')
+      void app.friends[dice.chance(0.8) ? 'accept' : 'decline'](other, relation.requestId);
+    if (relation.kind === 'friend') app.friends.remove(other).catch(() => {});
+  };
+  const set = (poll: any, field: string, value: unknown, write: Promise<boolean>) =>
+    player.expectOf(
+      poll.id,
+      field,
+      write.then(worked => (worked ? value : undefined)),
+    );
+
+  return {
+    vote,
+    voteAgain: vote,
+    post,
+    postAgain: post,
+    befriend,
+    befriendAgain: befriend,
+    follow: () =>
+      theirs &&
+      set(theirs, 'isFollowing', !theirs.isFollowing, app.polls[theirs.isFollowing ? 'unfollow' : 'follow'](theirs.id)),
+    decide: () => own && set(own, 'decision', choice, app.polls.decide(own.id, choice)),
+    delete: () => own && set(own, 'status', 'deleted', app.polls.remove(own.id)),
+    go: () => player.open(dice.pick([...PLACES, 'friendsFeed', 'friendsFeed', 'publicFeed', 'publicFeed'])!),
+    openPoll: () => (theirs ?? own) && player.open({ pollId: (theirs ?? own).id }),
+    scroll: () => screen.scrollTo(dice.pick([0, 4, 12, 18])!),
+    reconnect: () => dice.pick([() => device.dropSocket(), () => device.setOnline(false), () => player.restart()])!(),
+  };
+}
+
+/** Once everything is quiet, the screen must show what the same screen shows on a new device. */
+async function expectAsOnFreshStart(player: Player, timeout: number) {
+  const fresh = new Device(player.user);
+  await fresh.launch();
+  try {
+    await expect.poll(() => fresh.app.session.status).toBe('ready');
+    const screens = [player.screen, new Screen(fresh.app, player.screen.place)] as const;
+    for (const screen of screens) screen.scrollTo(0, Infinity);
+    await expect.poll(() => fresh.isQuiet && !screens[1].draw().isLoading).toBe(true);
+    // Nothing announces other people's public polls.
+    const isAnnounced = (poll: any) =>
+      poll.audience === 'friends' || poll.isMine || poll.createdAt < player.lookingSince;
+    const drawn = (screen: Screen) => ({ ...screen.draw(), polls: screen.draw().polls.filter(isAnnounced) });
+    const name = `${player.user.handle}'s screen, ${JSON.stringify(player.screen.place)},`;
+    await vi.waitFor(() => expect(drawn(screens[0]), name).toEqual(drawn(screens[1])), { timeout, interval: 25 });
+    player.screen.scrollTo(0);
+  } finally {
+    await fresh.stop();
+  }
+}
+
+async function expectNothingLostOrDoubled({ user, app, asked, storedVotes, told }: Player) {
+  for (const [question, made] of asked) expect(made.size, question).toBe(app.draft.question === question ? 0 : 1);
+  expect((await user.get('/me')).votesCast).toBe(storedVotes.size);
+  for (const { id, field, value } of told.values()) {
+    const { status, body } = await user.send('GET', `/polls/${id}`);
+    if (status === 200 && (body.status !== 'deleted' || field === 'status')) expect(body[field], field).toBe(value);
+  }
+  told.clear();
+}
+
+async function play(server: Server, { deafTo, timeout }: { deafTo?: string; timeout: number }) {
+  const dice = seeded(SEED);
+  const [users, reporters, [writer]] = await Promise.all([3, 5, 1].map(count => server.signUpMany(count)));
+  for (const user of [writer!, users![0]!, users![1]!]) await user.subscribe();
+  // Enough for both feeds to run past their first page.
+  for (const user of users!) await writer!.befriend(user);
+  for (let count = 0; count < 48; count++) {
+    await writer!.post({ audience: count % 2 ? 'friends' : 'public', durationMinutes: dice.pick([60, 360, 1440]) });
+  }
+  await users![0]!.befriend(users![1]!);
+  const players = users!.map((user, index) => new Player(server, user, seeded(SEED + index + 1), deafTo));
+
+  /** A public poll that someone is looking at is hidden, which no list is told of. */
+  async function hideAPoll() {
+    const inView = players.flatMap(({ app, screen }) => screen.pollsInView.flatMap(id => app.polls.get(id) ?? []));
+    const poll = dice.pick(inView.filter(({ audience, status }) => audience === 'public' && status !== 'deleted'));
+    if (poll)
+      await Promise.all(reporters!.map(one => one.send('POST', `/polls/${poll.id}/reports`, { reason: 'Spam' })));
+  }
+
+  try {
+    for (const [index, player] of players.entries()) await player.restart(index === 2 ? 'publicFeed' : 'friendsFeed');
+    for (let round = 0; round < ROUNDS; round++) {
+      for (const player of players) player.isCalm = false;
+      for (let count = 0; count < ACTS_PER_ROUND; count++) {
+        const player = dice.pick(players)!;
+        if (dice.chance(0.5)) player.device.setOnline(true);
+        const others = players.filter(other => other !== player);
+        await dice.pick(Object.values(actsOf(player, others, seeded(dice.int()))))!();
+        await pause(dice.pick([0, 10, 40]));
+      }
+      if (dice.chance(0.5)) dice.pick(players)!.open('publicFeed');
+      for (const player of players) {
+        player.isCalm = true;
+        player.device.setOnline(true);
+      }
+      const quiet = () =>
+        expect.poll(() => players.every(({ device, app }) => device.isQuiet && !app.posting.isBusy)).toBe(true);
+      await quiet();
+      await pause(300);
+      await hideAPoll();
+      await server.advance(dice.pick([0, 0, 3600]));
+      await quiet();
+      await Promise.all(players.map(player => expectAsOnFreshStart(player, timeout)));
+      await Promise.all(players.map(expectNothingLostOrDoubled));
+    }
+    return players;
+  } finally {
+    await Promise.all(players.map(player => player.device.stop()));
+  }
+}
+
+describe('three people on bad networks', () => {
+  const server = useServer();
+
+  test('each end up with what a fresh start shows, and no act is lost or doubled', async () => {
+    const players = await play(server, { timeout: 20_000 });
+    const total = (count: (player: Player) => number) => players.reduce((sum, player) => sum + count(player), 0);
+    console.log('STATS', total(p => p.storedVotes.size), total(p => p.asked.size));
+    expect(total(player => player.storedVotes.size)).toBeGreaterThan(2);
+    expect(total(player => player.asked.size)).toBeGreaterThan(2);
+  });
+});
+
+describe.each(['poll:gone', 'me:changed'])('the same people without %s', deafTo => {
+  const server = useServer();
+
+  test('are left with a screen that is out of date', async () => {
+    await expect(play(server, { deafTo, timeout: 3000 })).rejects.toThrow(/'s screen/);
+  });
+});
