@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/test';
 
+const UNCONFIRMED = /not confirmed/i;
+
 /** Keeps the app from hearing of a close, as a slow network would. */
 function loseCloseEvents(page: Page): Promise<void> {
   return page.routeWebSocket(/socket\.io/, socket => {
@@ -28,7 +30,7 @@ test('a vote shows at once, and rolls back when the poll has just closed', async
 
   await expect(app.toast).toHaveText('This pickle just closed');
   await expect(app.option('A', poll)).toHaveAccessibleName('A: Tacos');
-  await expect(app.card(poll)).toContainText('Tie · 0 votes');
+  await expect(app.card(poll)).toContainText('Tie · No votes');
   expect(await ben.read(poll)).toMatchObject({ votesA: 0, myVote: null });
 });
 
@@ -85,4 +87,33 @@ test('live counts resume after the server restarts', async ({ openApp, people, s
   await expect(app.text('Offline')).toHaveCount(0);
   await people.voteOn(poll, 'B');
   await expect(app.totalVotes).toHaveText('3 votes');
+});
+
+test('a vote that is stored behind a 502 stays, with no error', async ({ openApp, people }) => {
+  const poll = await (await people.add('Ada')).post();
+  const app = await openApp(await people.add('Ben'));
+  await app.page.route('**/votes', async route => {
+    await route.fetch();
+    await route.fulfill({ status: 502, body: 'Bad Gateway' });
+  });
+  const checked = app.page.waitForResponse(`**/polls/${poll.id}`);
+  await app.option('A', poll).tap();
+  await checked;
+  await expect(app.option('A', poll)).toHaveAccessibleName('A: Tacos, 100%, 1 vote, your pick');
+  await expect(app.text(UNCONFIRMED)).toHaveCount(0);
+  await expect(app.toast.getByText(/./)).toHaveCount(0);
+});
+
+test('a vote on a hung link is marked unconfirmed, and its fate is told after a restart', async ({
+  openApp,
+  people,
+}) => {
+  const poll = await (await people.add('Ada')).post();
+  const app = await openApp(await people.add('Ben'));
+  await app.page.route('**/votes', () => {});
+  await app.option('A', poll).tap();
+  await expect(app.text(UNCONFIRMED)).toBeVisible();
+  await app.page.reload();
+  await expect(app.toast).toHaveText("Your vote didn't go through. Try again.");
+  await expect(app.option('A', poll)).toHaveAccessibleName('Vote A: Tacos');
 });

@@ -75,6 +75,9 @@ async function callOnce(route: string, request: Call, token: string | null): Pro
   return bodyOf(answer);
 }
 
+/** Routes that the server asked the app to stay away from, for longer than a read will wait. */
+const turnedAway = new Map<string, { until: number; refusal: ApiError }>();
+
 /** Null to give up. A read that timed out has used up the reader's patience by itself. */
 function retryReadInMs(error: unknown, retries: number, waitedMs: number): number | null {
   if (!hasCode(error, 'network', 'unavailable', 'rate_limited') || !client.hasNetwork()) return null;
@@ -91,6 +94,9 @@ function retryReadInMs(error: unknown, retries: number, waitedMs: number): numbe
 export async function call(route: string, request: Call = {}): Promise<unknown> {
   const own = request.token ? null : client.token;
   const isOutlived = (): boolean => own !== null && own !== client.token;
+  const isRead = route.startsWith('GET ');
+  const away = turnedAway.get(route);
+  if (away && Date.now() < away.until) throw away.refusal;
   for (let retries = 0, waitedMs = 0; !isOutlived(); retries++) {
     try {
       const answer = await callOnce(route, request, request.token ?? own);
@@ -98,8 +104,14 @@ export async function call(route: string, request: Call = {}): Promise<unknown> 
     } catch (error) {
       if (own && !isOutlived() && hasCode(error, 'unauthorized')) client.onSignInEnded(error);
       if (isOutlived()) break;
-      const waitMs = route.startsWith('GET ') ? retryReadInMs(error, retries, waitedMs) : null;
-      if (waitMs === null) throw error;
+      if (!isRead || !(error instanceof ApiError)) throw error;
+      const waitMs = retryReadInMs(error, retries, waitedMs);
+      if (waitMs === null) {
+        if (error.retryAfterMs > READ_PATIENCE_MS) {
+          turnedAway.set(route, { until: Date.now() + error.retryAfterMs, refusal: error });
+        }
+        throw error;
+      }
       waitedMs += waitMs;
       await sleep(waitMs);
     }

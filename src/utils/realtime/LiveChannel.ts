@@ -12,6 +12,8 @@ export interface LiveListener {
 }
 
 const RETRY_REFUSAL_MS = 3000;
+/** Some networks swallow a WebSocket without refusing it, and Socket.IO gives up only after its time-out. */
+const SLOW_TO_CONNECT_MS = 3000;
 const ACK_TIMEOUT_MS = 2000;
 /** The spread for a server too busy to name one. */
 const WIDEST_SPREAD_MS = 10_000;
@@ -20,6 +22,7 @@ const WIDEST_SPREAD_MS = 10_000;
 export class LiveChannel {
   private socket: Socket<ServerEvents, ClientEvents> | null = null;
   private retry: ReturnType<typeof setTimeout> | undefined;
+  private slow: ReturnType<typeof setTimeout> | undefined;
   private readonly watchers = new Map<string, number>();
 
   get watched(): string[] {
@@ -38,6 +41,7 @@ export class LiveChannel {
       reconnectionDelay: 500,
       reconnectionDelayMax: 3000,
     });
+    this.slow = setTimeout(() => socket.connected || listener.onFailedToConnect(), SLOW_TO_CONNECT_MS);
     const lost = (tell: () => void) => (): void => {
       tell();
       // Socket.IO retries a broken connection by itself, but not one that the server refused or ended.
@@ -58,6 +62,7 @@ export class LiveChannel {
 
   close(): void {
     clearTimeout(this.retry);
+    clearTimeout(this.slow);
     this.socket?.off().disconnect();
     this.socket = null;
   }

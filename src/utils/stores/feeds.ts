@@ -163,6 +163,7 @@ function followDailyPoll(): () => void {
         await sleep(backoffMs(reads));
       }
     },
+    { fireImmediately: true },
   );
   return () => {
     latest = {};

@@ -2,7 +2,7 @@ import { reaction } from 'mobx';
 import { AppState } from 'react-native';
 import type { ServerEvents } from '../../../domain/wire/events';
 import { isServerReady } from '../api/client';
-import { sleep } from '../api/clock';
+import { clock, sleep } from '../api/clock';
 import { LiveChannel } from '../realtime/LiveChannel';
 import { connection } from './connection';
 import { onSignOut, whileMember, type Stop } from './lifecycle';
@@ -120,6 +120,21 @@ function stayLive(): Stop[] {
   ];
 }
 
+/** Allowances and subscriptions end at times that the profile names, and no event marks them. */
+function passedDeadlines(): string {
+  const { me } = session;
+  const deadlines = me ? [me.proExpiresAt, ...Object.values(me.quota).map(quota => quota.resetsAt)] : [];
+  return deadlines.filter(time => time && clock.hasPassed(time)).join();
+}
+
+/** Midnight comes to everyone in a zone at once. */
+async function readAfterDeadline(passed: string): Promise<void> {
+  if (!passed) return;
+  await awaitTurn();
+  await refresher.changed('profile');
+}
+
 polls.keep(() => channel.watched);
 whileMember(stayLive);
+whileMember(() => reaction(passedDeadlines, readAfterDeadline));
 onSignOut(() => connection.setLink('live'));

@@ -33,6 +33,22 @@ test('a read that an event asked for is made again if it fails', async () => {
   expect(feeds.current.ids).toEqual([]);
 });
 
+test('a long Retry-After is told, and nothing asks again before it is over', async () => {
+  const { feeds } = await launchStores({ routes: { [FEED]: () => refusal('rate_limited', { retryAfter: 60 }) } });
+  network.routes[FEED] = () => feedPage([aPoll('one')]);
+  await pass(59_000);
+  expect([feeds.current.error, network.bodiesSentTo(FEED).length]).toEqual(['Refused: rate_limited.', 1]);
+  await pass(25_000);
+  expect([feeds.current.error, feeds.current.ids]).toEqual([null, ['one']]);
+});
+
+test('a socket that neither connects nor fails counts as blocked', async () => {
+  const { connection } = await launchStores({ routes: READY });
+  network.socket.connected = false;
+  await pass(3000);
+  expect(connection.isHttpOnly).toBe(true);
+});
+
 test('an answer that crosses with poll:gone does not bring the poll back, but its counts do', async () => {
   const feed = held();
   const { feeds, watchPoll } = await launchStores({ polls: [aPoll('one')] });

@@ -1,16 +1,15 @@
-import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
+import { makeAutoObservable, observableRef, runInAction } from 'mobx';
 import { z } from 'zod';
 import type { QuotaKind } from '../../../domain/plans';
 import type { Me, ProfileChange, Quota } from '../../../domain/wire/accounts';
 import type { VoteReceipt } from '../../../domain/wire/polls';
 import { BANNED_MESSAGE } from '../../../domain/wire/safety';
 import { api, client } from '../api/client';
-import { clock } from '../api/clock';
 import { isTransient } from '../api/errors';
 import { reportError } from '../platform/errorReports';
 import { sessionVault } from '../platform/sessionVault';
-import { whileMember, type Ending } from './lifecycle';
-import { keepCurrent, OneAtATime, refresher } from './refresher';
+import type { Ending } from './lifecycle';
+import { keepCurrent, OneAtATime } from './refresher';
 import { tellServerOfSignOut } from './signOuts';
 import { Write } from './Write';
 
@@ -160,16 +159,4 @@ export function quotaOf(kind: QuotaKind): Quota | null {
   return session.me?.quota[kind] ?? null;
 }
 
-/** Allowances and subscriptions end at times that the profile names, and no event marks them. */
-function passedDeadlines(): string {
-  const { me } = session;
-  const deadlines = me ? [me.proExpiresAt, ...Object.values(me.quota).map(quota => quota.resetsAt)] : [];
-  return deadlines.filter(time => time && clock.hasPassed(time)).join();
-}
-
-whileMember(() =>
-  reaction(passedDeadlines, async passed => {
-    if (passed) await refresher.changed('profile');
-  }),
-);
 keepCurrent({ topics: ['profile'], readAgain: session.refresh });
