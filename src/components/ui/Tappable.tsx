@@ -2,6 +2,7 @@ import { observable, runInAction } from 'mobx';
 import { observer } from 'mobx-react';
 import { useId, useState, type ReactElement } from 'react';
 import {
+  Dimensions,
   Pressable,
   StyleSheet,
   useWindowDimensions,
@@ -20,7 +21,7 @@ const REACH = 28;
 interface Tap {
   control: string;
   /** Null for a key or a screen reader, which press a control and no spot. */
-  spot: { x: number; y: number } | null;
+  spot: { x: number; y: number; reach: number } | null;
 }
 
 const lastTap = observable.box<Tap | null>(null, { deep: false });
@@ -29,13 +30,19 @@ let revival: ReturnType<typeof setTimeout> | undefined;
 function repeatsLastTap({ control, spot }: Tap): boolean {
   const last = lastTap.get();
   if (!spot || !last?.spot) return control === last?.control;
-  return Math.abs(spot.x - last.spot.x) < REACH && Math.abs(spot.y - last.spot.y) < REACH;
+  return Math.max(Math.abs(spot.x - last.spot.x), Math.abs(spot.y - last.spot.y)) < last.spot.reach;
 }
 
 function remember(tap: Tap): void {
   clearTimeout(revival);
   runInAction(() => lastTap.set(tap));
   revival = setTimeout(() => runInAction(() => lastTap.set(null)), DEAD_MS);
+}
+
+/** For when rows move by themselves: a finger that is already on its way down is aimed at what was there. */
+export function ignoreTapsBriefly(): void {
+  const { width, height } = Dimensions.get('window');
+  remember({ control: '', spot: { x: width / 2, y: height / 2, reach: Math.max(width, height) / 2 } });
 }
 
 interface Props extends Omit<PressableProps, 'onPress'> {
@@ -49,7 +56,7 @@ export function Tappable({ onPress, repeatable, ...pressable }: Props): ReactEle
   const control = useId();
 
   function press({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
-    const tap = { control, spot: pageX || pageY ? { x: pageX, y: pageY } : null };
+    const tap = { control, spot: pageX || pageY ? { x: pageX, y: pageY, reach: REACH } : null };
     // A busy phone aims the second touch before it has drawn the shield.
     if (repeatsLastTap(tap)) return;
     if (!repeatable) remember(tap);
@@ -71,7 +78,10 @@ export const TapShield = observer(function TapShield() {
   return (
     <View style={styles.host} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
       {spot && width > 0 && (
-        <View collapsable={false} style={[styles.shield, { left: spot.x - margin - REACH, top: spot.y - REACH }]} />
+        <View
+          collapsable={false}
+          style={[styles.shield, { left: spot.x - margin - spot.reach, top: spot.y - spot.reach, padding: spot.reach }]}
+        />
       )}
     </View>
   );
@@ -79,5 +89,5 @@ export const TapShield = observer(function TapShield() {
 
 const styles = StyleSheet.create({
   host: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
-  shield: { position: 'absolute', width: 2 * REACH, height: 2 * REACH },
+  shield: { position: 'absolute' },
 });
