@@ -181,3 +181,22 @@ test('a tap aimed at a card that has just gone out of sight does not vote on the
   await app.option('B', below).tap();
   await expect.poll(async () => (await ben.read(below)).myVote).toBe('B');
 });
+
+test('at 200% text on a narrow phone, Voters breaks no name mid-word', async ({ openApp, people }) => {
+  const ada = await people.add('Ada');
+  await ada.subscribe();
+  const poll = await ada.post();
+  await (await people.add('Ben', { displayName: 'Featherstone' })).vote(poll, 'A');
+  const app = await openApp(ada, {
+    path: `p/${poll.id}`,
+    viewport: { width: 320, height: 1400 },
+    before: page =>
+      page.addInitScript(() => {
+        const enlarge = () => document.documentElement?.style.setProperty('font-size', '32px');
+        new MutationObserver(enlarge).observe(document, { childList: true });
+      }),
+  });
+  const name = app.text('Featherstone');
+  await expect(name).toHaveCSS('font-size', '32px');
+  await expect(name).toHaveCSS('height', '44px');
+});

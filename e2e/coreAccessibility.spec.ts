@@ -14,6 +14,7 @@ test('axe: Sign-in, its sheets and Profile Setup', async ({ openApp, people }) =
 
   people.enrol('Sam');
   await app.button('Sam').tap();
+  await app.field('Handle').fill('x');
   await app.button('Save').tap();
   await expect(app.page.getByRole('alert')).toBeVisible();
   await expectAccessible(app.page);

@@ -54,6 +54,7 @@ test('the whole journey, from signing up to deleting the account', async ({ open
 
   await test.step('share', async () => {
     await sam.button('Share').tap();
+    await sam.page.getByRole('dialog').getByRole('button', { name: 'Link for existing friends' }).tap();
     await expect(sam.toast).toHaveText('Link copied');
     link = new URL(await sam.page.evaluate(() => navigator.clipboard.readText()));
     expect(link.search).toBe('?from=sam_1');
