@@ -31,8 +31,6 @@ const option = z.discriminatedUnion('kind', [
 
 export type Option = z.output<typeof option>;
 
-const named = person.pick({ handle: true, displayName: true, photoPath: true });
-
 const counts = { votesA: z.number(), votesB: z.number(), version: z.number() };
 
 export const poll = z
@@ -93,8 +91,7 @@ const voteReceipt = z.object({
   quickPickVotes: quota.optional().describe("What is left after a free user's new Quick Pick vote."),
 });
 
-const voter = named.extend({
-  id: z.string(),
+const voter = person.omit({ title: true }).extend({
   choice: z.enum(CHOICES),
   isBlocked: z.boolean().describe('You have blocked this person by name.'),
 });
