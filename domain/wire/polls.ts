@@ -57,10 +57,7 @@ export const poll = z
       .enum(Object.keys(REMOVAL_REASONS) as RemovalReason[])
       .nullable()
       .describe('Why an operator removed the poll. Only its author ever sees a reason.'),
-    author: named
-      .extend({ title: z.enum(TITLES) })
-      .nullable()
-      .describe('Null on every public poll.'),
+    author: person.omit({ id: true }).nullable().describe('Null on every public poll.'),
   })
   .meta({ id: 'Poll' });
 
