@@ -67,7 +67,7 @@ test('a long list pages to its end, and a new entry does not move the reader', a
   const app = await openApp(sam, { path: 'activity' });
   const list = app.page.getByTestId('activity-list');
   await expect(async () => {
-    await list.evaluate(element => element.scrollTo(0, element.scrollHeight));
+    await list.evaluate(element => (element.scrollTop = element.scrollHeight));
     await expect(app.text('Activity is kept for 30 days.')).toBeInViewport({ timeout: 500 });
   }).toPass();
 

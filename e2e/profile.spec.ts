@@ -113,7 +113,7 @@ test('Closed takes in a poll as it closes, also one that sorts below its first p
   await expect(app.card(latest)).toBeVisible();
 
   const list = app.page.getByTestId('poll-list').last();
-  const scrollToEnd = () => list.evaluate(element => element.scrollTo(0, element.scrollHeight));
+  const scrollToEnd = () => list.evaluate(element => (element.scrollTop = element.scrollHeight));
   await scrollToEnd();
   await server.advance(6 * 3600);
   await expect(async () => {

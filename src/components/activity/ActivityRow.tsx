@@ -46,7 +46,7 @@ export const ActivityRow = observer(function ActivityRow({ entry }: { entry: Act
     >
       {!isLargeText && <EntryMark entry={entry} />}
       <View style={styles.words}>
-        <Text variant="strong" numberOfLines={3} style={styles.line}>
+        <Text variant="button" style={styles.line}>
           {headline}
         </Text>
         <Text variant="caption" numberOfLines={2} style={styles.line}>
