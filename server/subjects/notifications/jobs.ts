@@ -1,4 +1,5 @@
 import { eq, sql, type SQL } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import { MINUTE } from '../../core/clock';
 import type { Db } from '../../db/database';
 import { statement } from '../../db/statement';
@@ -33,6 +34,7 @@ async function oldestIn(db: Db, lane: Lane): Promise<Date | null> {
 /** A lane sends before it fans out, so few deliveries wait however large the crowd. */
 function laneJob(sending: Sending, lane: Lane): Job {
   const { db, clock } = sending;
+  const inTurn = pLimit(1);
   let fanningOut: Promise<boolean> | undefined;
   return {
     name: `send ${lane} pushes`,
@@ -40,7 +42,7 @@ function laneJob(sending: Sending, lane: Lane): Job {
     oldestDue: () => oldestIn(db, lane),
     async run() {
       const [due] = await findDue(db, { lane, now: clock.now() });
-      if (due?.toSend && (await sendBatch(sending, lane))) return true;
+      if (due?.toSend && (await sendBatch(sending, lane, inTurn))) return true;
       if (!due?.toFanOut) return false;
       // One step feeds all of the lane's loops.
       fanningOut ??= db.transaction(tx => fanOut(tx, lane, clock.now())).finally(() => (fanningOut = undefined));

@@ -1,5 +1,6 @@
-import { setImmediate as giveWay } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { inArray, sql } from 'drizzle-orm';
+import type { LimitFunction } from 'p-limit';
 import type { BaseLogger } from 'pino';
 import type { Clock } from '../../core/clock';
 import type { Db } from '../../db/database';
@@ -12,8 +13,8 @@ import { claimBatch, type Claim } from './claim';
 import { composePush } from './compose';
 import { retryAt } from './timing';
 
-/** Votes share the process, and get a turn after this many sends. */
-const SENDS_IN_A_ROW = 5;
+/** Votes share the process. Sends that left in bursts would also be answered in bursts, and hold votes up twice. */
+const SENDS_PER_MS = 5;
 
 export interface Sending {
   db: Db;
@@ -47,22 +48,25 @@ async function recordAttempts(tx: Db, attempts: Attempt[], now: Date): Promise<v
   await tx.delete(deliveries).where(sql`claimed and id = any(${sql.param(attempts.map(({ id }) => id))})`);
 }
 
-async function sendAll(fcm: Fcm, claims: Claim[], now: Date): Promise<Attempt[]> {
+async function sendAll(fcm: Fcm, claims: Claim[], now: Date, inTurn: LimitFunction): Promise<Attempt[]> {
   const attempts: Promise<Attempt>[] = [];
   for (const claim of claims) {
     attempts.push(fcm.send({ token: claim.token, ...composePush(claim, now) }).then(end => ({ ...claim, ...end })));
-    if (attempts.length % SENDS_IN_A_ROW === 0) await giveWay();
+    if (attempts.length % SENDS_PER_MS === 0) await inTurn(() => sleep(1));
   }
   return Promise.all(attempts);
 }
 
-/** Sends a batch of the lane's due deliveries, and says whether there were any. No transaction waits on FCM. */
-export async function sendBatch({ db, clock, fcm, log }: Sending, lane: Lane): Promise<boolean> {
+/**
+ * Sends a batch of the lane's due deliveries, and says whether there were any. No transaction waits on FCM.
+ * The lane's batches share `inTurn`, and so one pace.
+ */
+export async function sendBatch({ db, clock, fcm, log }: Sending, lane: Lane, inTurn: LimitFunction): Promise<boolean> {
   const now = clock.now();
   const claims = await db.transaction(tx => claimBatch(tx, lane, now));
   if (!claims) return false;
 
-  const attempts = await sendAll(fcm, claims, now);
+  const attempts = await sendAll(fcm, claims, now, inTurn);
   const reasons = attempts.flatMap(attempt => ('reason' in attempt && attempt.reason) || []);
   if (reasons.length > 0) log.warn({ lane, pushes: reasons.length, reasons: [...new Set(reasons)] }, 'pushes failed');
 
