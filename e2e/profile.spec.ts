@@ -2,14 +2,15 @@ import { openSetting, postMany } from './support/profile';
 import { expect, test } from './support/test';
 
 test('deleting an account erases its photo and signs the user out', async ({ openApp, people, server }) => {
-  const [ben, sam] = [await people.add('Ben'), await people.add('Sam')];
-  const { photoPath } = await sam.upload();
-  await sam.api('PATCH /me', { body: { photoPath } });
+  // A deleted account's handle is held, so it must be one that no later test wants.
+  const [ben, leaver] = [await people.add('Ben'), await people.add('Leaver')];
+  const { photoPath } = await leaver.upload();
+  await leaver.api('PATCH /me', { body: { photoPath } });
   const photoStatus = async () =>
     (await fetch(`${server.url}/media/${photoPath}`, { headers: { authorization: `Bearer ${ben.token}` } })).status;
   expect(await photoStatus()).toBe(200);
 
-  const app = await openApp(sam);
+  const app = await openApp(leaver);
   await openSetting(app, 'Delete account');
   await expect(app.button('Delete my account')).toBeDisabled();
   await app.field('Type DELETE to confirm').fill('DELETE');
@@ -17,7 +18,7 @@ test('deleting an account erases its photo and signs the user out', async ({ ope
 
   await expect(app.button('Sign in with Apple')).toBeVisible();
   expect(await photoStatus()).toBe(404);
-  await expect(sam.api('GET /me')).rejects.toThrow('401');
+  await expect(leaver.api('GET /me')).rejects.toThrow('401');
   expect(await app.page.evaluate(() => Object.keys(sessionStorage).filter(key => key.startsWith('quickpoll')))).toEqual(
     [],
   );
@@ -163,7 +164,7 @@ test('a subscription is bought, and restored to a new account once the first is 
   openApp,
   people,
 }) => {
-  const app = await openApp(await people.add('Sam'));
+  const app = await openApp(await people.add('Quitter'));
   await openSetting(app, 'Subscription');
   await expect(app.text('$2.99 a month')).toBeVisible();
   await app.button('Restore').tap();

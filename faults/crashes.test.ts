@@ -27,6 +27,9 @@ test('kill -9 during votes, closes and pushes, 20 times', async () => {
 
   expect(await traffic.stop()).toEqual(['no answer']);
   await expectNothingLost(site, { crashed: true });
+  const untold = `select id from polls where status = 'closed' and author_id is not null and not exists (
+    select from activity where kind = 'result' and poll_id = polls.id and user_id = author_id)`;
+  expect(await site.sql(untold), 'results that are missing from Activity').toEqual([]);
   expect(errorsLogged(site)).toEqual([]);
 });
 

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react';
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { TITLE_NAMES } from '../../../domain/titles';
+import { TITLE_NAMES, type Title } from '../../../domain/titles';
 import { haptics } from '../../utils/platform/haptics';
 import { earnedTitle } from '../../utils/stores/earnedTitle';
 import { makeStyles, radius, space } from '../../utils/theme';
@@ -10,7 +10,13 @@ import { UnaskedSheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { Confetti } from './Confetti';
 import { TitleBadge } from './TitleBadge';
-import { TITLE_MOTTOS } from './titleMottos';
+
+const TITLE_MOTTOS: Record<Title, string> = {
+  Cucumber: 'Fresh, cool and just getting started.',
+  Pickle: 'Properly brined, with opinions to match.',
+  SourPower: 'The crowd goes one way. You go yours.',
+  TheDecider: 'Where you lean, the result follows.',
+};
 
 export const TitleCelebration = observer(function TitleCelebration() {
   const styles = useStyles();

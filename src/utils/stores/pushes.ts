@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { PUSH_SETTING, type NotifPrefs } from '../../../domain/pushes';
 import { api } from '../api/client';
 import { push } from '../platform/push';
-import type { PushPermission } from '../platform/push/types';
+import type { PushPermission } from '../platform/push/push';
 import { appConfig } from './appConfig';
 import { onSignOut, whileMember } from './lifecycle';
 import { attempt } from './notices';

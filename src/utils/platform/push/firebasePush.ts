@@ -1,4 +1,4 @@
-import notifee, { AuthorizationStatus, type NotificationSettings } from '@notifee/react-native';
+import notifee, { AndroidImportance, AuthorizationStatus, type NotificationSettings } from '@notifee/react-native';
 import {
   deleteToken,
   getInitialNotification,
@@ -10,14 +10,26 @@ import {
   type RemoteMessage,
 } from '@react-native-firebase/messaging';
 import { Platform } from 'react-native';
-import type { PushData } from '../../../../domain/pushes';
+import { PUSH_TYPES, type PushData, type PushType } from '../../../../domain/pushes';
 import { reportError } from '../errorReports';
 import { installFlags } from '../storage/installFlags';
-import { createChannels } from './channels';
 import { deliverNotifeeTap, deliverTap, listenForTaps, toPushData } from './taps';
-import type { Push, PushPermission } from './types';
+import type { Push, PushPermission } from './push';
 
 const FIRST_ANDROID_THAT_ASKS = 33;
+
+const CHANNELS: Record<PushType, { name: string; importance: AndroidImportance }> = {
+  friendPost: { name: 'Friend posts', importance: AndroidImportance.HIGH },
+  result: { name: 'Results', importance: AndroidImportance.HIGH },
+  nudge: { name: 'Nudges', importance: AndroidImportance.HIGH },
+  request: { name: 'Friend requests', importance: AndroidImportance.DEFAULT },
+  daily: { name: 'Daily Poll', importance: AndroidImportance.DEFAULT },
+};
+
+/** Does nothing on iOS. */
+function createChannels(): Promise<void> {
+  return notifee.createChannels(PUSH_TYPES.map(id => ({ id, sound: 'default', ...CHANNELS[id] })));
+}
 
 async function toPermission({ authorizationStatus }: NotificationSettings): Promise<PushPermission> {
   if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undecided';

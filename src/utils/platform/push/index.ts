@@ -1,6 +1,5 @@
 import { isFirebaseConfigured } from '../isFirebaseConfigured';
 import { firebasePush } from './firebasePush';
-import type { Push } from './types';
-import { unsupportedPush } from './unsupportedPush';
+import { unsupportedPush, type Push } from './push';
 
 export const push: Push = isFirebaseConfigured() ? firebasePush : unsupportedPush;

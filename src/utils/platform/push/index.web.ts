@@ -1,1 +1,1 @@
-export { unsupportedPush as push } from './unsupportedPush';
+export { unsupportedPush as push } from './push';

@@ -15,3 +15,13 @@ export interface Push {
   /** Shows pushes that arrive in the foreground, and reports each tap, the one that started the app included. */
   listen(listeners: { onTap(data: PushData): void; onArrive?(data: PushData): void }): () => void;
 }
+
+/** For a browser, and for a build without Firebase. */
+export const unsupportedPush: Push = {
+  permission: async () => 'unsupported',
+  requestPermission: async () => 'unsupported',
+  token: async () => null,
+  onTokenRefresh: () => () => {},
+  async deleteToken() {},
+  listen: () => () => {},
+};
