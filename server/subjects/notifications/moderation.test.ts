@@ -1,5 +1,8 @@
-import { eq } from 'drizzle-orm';
+import { readFileSync } from 'node:fs';
+import { eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
+import { packageFile } from '../../core/packageFiles';
+import { outbox } from '../../schema/notifications';
 import { follows, polls } from '../../schema/polls';
 import type { Client } from '../../testing/client';
 import { phonesOn } from '../../testing/phones';
@@ -70,6 +73,21 @@ test('a poll that is restored while open sends its result at the close', async (
   expect(await results()).toEqual([0, 0]);
   await server.advance(HOUR);
   expect(await results()).toEqual([1, 1]);
+});
+
+test('the upgrade holds a result that 1.0.0 dropped, and none that it had sent', async () => {
+  const [dropped, sent] = [await followedPoll(), await followedPoll()];
+  await hide(dropped.poll);
+  await server.advance(HOUR);
+  await hide(sent.poll);
+  await server.db.delete(outbox).where(eq(outbox.pollId, dropped.poll.id));
+  await server.db.execute(sql.raw(readFileSync(packageFile('server/db/migrations/0006_held_results.sql'), 'utf8')));
+  expect(await dropped.results()).toEqual([0, 0]);
+
+  for (const { poll, results } of [dropped, sent]) {
+    await showAgain(poll);
+    expect(await results()).toEqual([1, 1]);
+  }
 });
 
 test.each(['reports', 'block-author'])('a follower who used %s on a poll hears nothing of it', async measure => {

@@ -85,6 +85,20 @@ test('with no open poll, Profile shows the one that closed last', async () => {
   expect(screen.queryByText('Tacos short')).toBeNull();
 });
 
+test('a poll that a moderator removed keeps its place under Closed, with the reason', async () => {
+  const removed = aPoll('gone', { isMine: true, status: 'deleted', removal: 'spam', optionA: null, optionB: null });
+  await launchApp({
+    routes: {
+      'GET /me/polls': ({ query }) => ({ polls: query.get('status') === 'closed' ? [removed] : [], nextCursor: null }),
+    },
+  });
+  await press('Profile', 'tab');
+  expect(screen.queryByText('Your latest result')).toBeNull();
+  await press('Closed', 'radio');
+  for (const words of ['Removed by a moderator', 'It was spam or a scam.'])
+    expect(screen.getByText(words)).toBeOnTheScreen();
+});
+
 test('Profile offers neither Pro nor notifications where the server has no store and sends no pushes', async () => {
   await launchApp();
   await act(() =>
