@@ -152,3 +152,39 @@ test('search takes a name or a pasted link, and says when it is you or someone y
   await app.button('Back').tap();
   await expect(app.button('Add friend')).toBeVisible();
 });
+
+test('5,000 friends are all counted, and search knows one from the last page', async ({ openApp, people }) => {
+  const [zed, sam] = [await people.add('Zed'), await people.add('Sam')];
+  await zed.befriend(sam);
+  // Signing up this many would take minutes, so the pages are made up, with the one real friend at their end.
+  const app = await openApp(sam, {
+    path: 'friends',
+    before: page =>
+      page.route(
+        url => url.pathname === '/friends',
+        async route => {
+          const from = Number(new URL(route.request().url()).searchParams.get('cursor'));
+          const friends = Array.from({ length: 500 }, (_, n) => ({
+            id: `${from + n}`,
+            handle: `pal_${from + n}`,
+            displayName: `Pal ${from + n}`,
+            photoPath: null,
+            title: 'Pickle',
+          }));
+          const isLast = from === 4500;
+          const real = isLast ? (await sam.api('GET /friends')).friends : [];
+          const json = {
+            friends: [...friends.slice(real.length), ...real],
+            incoming: [],
+            outgoing: [],
+            nextCursor: isLast ? null : `${from + 500}`,
+          };
+          await route.fulfill({ json });
+        },
+      ),
+  });
+  await expect(app.heading('5,000 friends')).toBeVisible();
+  expect(await app.button(/^More for/).count()).toBeLessThan(100);
+  await app.field('Search by handle').fill('zed');
+  await expect(app.text('@zed · Friends')).toBeVisible();
+});
