@@ -33,15 +33,8 @@ const snapshot = z.object({
 });
 type Snapshot = z.output<typeof snapshot>;
 
-/** 1.0.0's polls had no decision or removal. An author's title is unknown until the feed is read. */
-const listOfVersion1 = z.array(
-  z.looseObject({ author: z.looseObject({}).nullable() }).transform(({ author, ...poll }) => ({
-    ...poll,
-    decision: null,
-    removal: null,
-    author: author && { ...author, title: 'Cucumber' },
-  })),
-);
+/** 1.0.0's polls had no decision or removal. */
+const listOfVersion1 = z.array(z.looseObject({}).transform(poll => ({ ...poll, decision: null, removal: null })));
 
 /** Home's two feeds and its Daily Poll. */
 class Feeds {
