@@ -2,6 +2,7 @@ import type { Choice } from '../../domain/poll';
 import type { ProfileChange } from '../../domain/wire/accounts';
 import type { Poll } from '../../domain/wire/polls';
 import { Person } from './Person';
+import { request } from './request';
 
 /** The accounts of one test. Deleting them afterwards leaves the next test empty feeds and free handles. */
 export class People {
@@ -34,8 +35,10 @@ export class People {
   }
 
   async deleteAll(): Promise<void> {
+    let mayHaveLeft = false;
     for (const name of this.names) {
       const person = await this.signIn(name);
+      mayHaveLeft ||= (await person.api('GET /me')).handle === null;
       // An account's last three handles stay held, so these push out the ones that the next test will want.
       for (let renames = 0; renames < 4; renames++) {
         const { handle } = await person.api('GET /me/free-handle', { query: { name: 'Gone' } });
@@ -43,5 +46,7 @@ export class People {
       }
       await person.api('DELETE /me');
     }
+    // The handle of an account that the test itself deleted is free only after 30 days.
+    if (mayHaveLeft) await request(this.origin, 'POST /local/clock', { body: { advanceSeconds: 30 * 86_400 } });
   }
 }
