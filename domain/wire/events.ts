@@ -2,7 +2,7 @@ import type { Decision, Tally, Winner } from '../poll';
 
 /**
  * What `me:changed` can ask an app to read again. `profile` is anything in `GET /me`, `friends` includes requests,
- * and `votes` says that the user voted on another device.
+ * and `votes` says that the user voted on another device, or began or ceased to follow a poll.
  */
 export const TOPICS = ['profile', 'friends', 'friendPolls', 'ownPolls', 'activity', 'blocks', 'votes'] as const;
 export type Topic = (typeof TOPICS)[number];

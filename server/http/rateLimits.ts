@@ -1,4 +1,4 @@
-import rateLimit, { normalizeIP, type RateLimitOptions } from '@fastify/rate-limit';
+import rateLimit, { normalizeIP, type CreateRateLimitOptions } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { HOUR } from '../core/clock';
 import { LIMITS, type Rate } from '../core/limits';
@@ -11,8 +11,6 @@ declare module 'fastify' {
   }
 }
 
-const CALLERS_REMEMBERED = 20_000;
-
 /** Counts a request, and refuses one past the rate. */
 export type Limiter = (request: FastifyRequest) => Promise<void>;
 
@@ -23,9 +21,8 @@ export interface RateLimits {
   ownRate(rate: Rate): Limiter;
 }
 
-function limiter(app: FastifyInstance, options: RateLimitOptions): Limiter {
-  const remembering: RateLimitOptions = { ...options, cache: CALLERS_REMEMBERED };
-  const count = app.createRateLimit(remembering);
+function limiter(app: FastifyInstance, options: CreateRateLimitOptions): Limiter {
+  const count = app.createRateLimit(options);
   return async request => {
     const result = await count(request);
     if (result.isAllowed || !result.isExceeded) return;
