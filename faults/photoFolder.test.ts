@@ -1,7 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, renameSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { photoFile } from '../server/subjects/media/photoStore';
+import { photoKey } from '../server/subjects/media/storage';
 import { aJpeg } from '../server/testing/pictures';
 import { refusal } from '../server/testing/refusal';
 import { photoFiles } from '../server/testing/stored';
@@ -83,7 +84,7 @@ test('one file that is lost or cannot be erased affects no other', async () => {
   const server = await site.serve();
   const [author] = await addPeople(site, server, 1);
   const [stuck, next] = [await postPhotoPoll(author), await postPhotoPoll(author)];
-  const file = photoFile(site.photoDir, stuck.path, 'full');
+  const file = join(site.photoDir, photoKey(stuck.path, 'full'));
   rmSync(file);
   expect((await author.send('GET', `/media/${stuck.path}`)).status).toBe(404);
 
@@ -98,7 +99,7 @@ test('a photo folder that hangs holds up neither sign-in nor votes', async () =>
   const [author] = await addPeople(site, server, 1);
   const poll = await postPhotoPoll(author);
   // Opening a pipe that nobody writes to blocks, as a lost network volume does.
-  const file = photoFile(site.photoDir, poll.path, 'full');
+  const file = join(site.photoDir, photoKey(poll.path, 'full'));
   rmSync(file);
   execFileSync('mkfifo', [file]);
 

@@ -32,7 +32,8 @@ try {
 
   const command = join(project, 'node_modules/.bin/quick-poll');
   assert.equal(run(command, '--version'), VERSION);
-  assert.match(run(command, '--help'), /local.*serve.*moderate/s);
+  assert.match(run(command, '--help'), /local.*serve.*check.*moderate.*stats/s);
+  assert.ok(files.includes('node_modules/quick-poll/quick-poll.example.env'), 'The example settings are not shipped.');
 
   const local = runCommand(['local'], { PORT: '0', HOME: home }, command);
   try {
@@ -43,6 +44,8 @@ try {
   }
   assert.equal(await local.exited, 0);
   assert.ok(existsSync(join(home, '.quick-poll/database')), 'The data is not in ~/.quick-poll.');
+  const stats = runCommand(['stats', '--local'], { HOME: home }, command);
+  assert.equal(await stats.exited, 0, stats.output());
   assert.deepEqual(installedFiles(), files, 'Local mode wrote into the package.');
   console.log('The installed package runs the main job.');
 } finally {

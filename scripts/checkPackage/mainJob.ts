@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
-import { Client, finishSetup, signIn } from '../../server/testing/client';
+import { Client, finishSetup, photo, signIn } from '../../server/testing/client';
+import { aJpeg } from '../../server/testing/pictures';
 
 async function eventually(what: string, holds: () => boolean): Promise<void> {
   for (let tries = 0; tries < 300 && !holds(); tries++) await sleep(100);
@@ -23,7 +24,9 @@ export async function checkMainJob(url: string): Promise<void> {
     finishSetup(await signIn(url, identity => visitor.ok('POST', '/local/apple-token', identity)));
   const [author, voter] = [await signUp(), await signUp()];
 
-  const poll = await author.post();
+  const photoPath = await author.upload(await aJpeg());
+  const poll = await author.post({ optionA: photo(photoPath) });
+  assert.equal((await sharp(await voter.get(`/media/${photoPath}?size=avatar`)).metadata()).format, 'jpeg');
   assert.match(await visitor.get(`/p/${poll.id}`), /Coffee/);
   assert.equal((await sharp(await visitor.get(`/p/${poll.id}/preview.jpg`)).metadata()).format, 'jpeg');
 

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { eq, inArray } from 'drizzle-orm';
 import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
@@ -9,7 +10,7 @@ import { A_POLL, photo, type Client } from '../../testing/client';
 import { aJpeg, picture } from '../../testing/pictures';
 import { photoFiles } from '../../testing/stored';
 import { useServer } from '../../testing/testServer';
-import { photoFile } from './photoStore';
+import { photoKey } from './storage';
 
 const server = useServer();
 let user: Client;
@@ -153,8 +154,8 @@ test('photos without a size are measured, past one whose file is lost and one th
   const owner = await server.signUp();
   const paths = await Promise.all(Array.from({ length: 25 }, async () => owner.upload(await aJpeg())));
   const [lost, damaged] = paths.sort();
-  rmSync(photoFile(server.photoDir, lost, 'full'));
-  writeFileSync(photoFile(server.photoDir, damaged, 'full'), 'no picture');
+  rmSync(join(server.photoDir, photoKey(lost, 'full')));
+  writeFileSync(join(server.photoDir, photoKey(damaged, 'full')), 'no picture');
   await server.db.update(photos).set({ width: null, height: null }).where(inArray(photos.path, paths));
 
   await server.restart();

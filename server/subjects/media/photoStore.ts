@@ -30,10 +30,6 @@ interface Options {
   log: Pick<Logger, 'warn'>;
 }
 
-export function photoFile(dir: string, path: string, size: StoredSize): string {
-  return addressOf({ dir }, photoKey(path, size));
-}
-
 export async function storageAt(place: PhotoPlace): Promise<Storage> {
   // Amazon's client is large, and a server with a folder has no use for it.
   return 'dir' in place ? photoFolder(place.dir) : (await import('./photoBucket')).photoBucket(place);

@@ -10,10 +10,13 @@ export interface Matchup {
   /** An option's words, or its photo's bytes. */
   A: string | Buffer;
   B: string | Buffer;
+  /** Drawn under the photos that have one. */
+  captions?: Partial<Record<'A' | 'B', string>>;
 }
 
 const RADIUS = 40;
 const RIM = 10;
+const CAPTION_HEIGHT = 66;
 const HEADING = { left: 60, top: 22, width: 1080, height: 124 };
 const SLICE = { left: 536, top: 286, width: 128, height: 128 };
 const MASCOT = { left: 484, top: 554, width: 68, height: 68 };
@@ -40,17 +43,11 @@ function drawing(box: Box, content: string): OverlayOptions {
   return { input: Buffer.from(svg(box, content)), left: box.left, top: box.top };
 }
 
-async function option(content: string | Buffer, choice: keyof typeof SIDES): Promise<OverlayOptions> {
-  const side = SIDES[choice];
-  if (typeof content === 'string') {
-    const words = (await drawable(content)) ?? `Option ${choice}`;
-    return lettering(words, { colour: side.colour, size: 84 }, inset(side, 62, 28));
-  }
-  const { left, top, width, height } = inset(side, RIM, RIM);
+async function framed(photo: Buffer, { left, top, width, height }: Box): Promise<OverlayOptions> {
   const whole = { left: 0, top: 0, width, height };
   // Outfits are shot upright, and a crop would keep only the waist. So the whole photo stands on a blur of itself.
-  const uncropped = await sharp(content).resize(width, height, { fit: 'inside' }).toBuffer();
-  const input = await sharp(content)
+  const uncropped = await sharp(photo).resize(width, height, { fit: 'inside' }).toBuffer();
+  const input = await sharp(photo)
     .resize(width, height)
     .blur(20)
     .composite([{ input: uncropped }, { ...drawing(whole, rounded(whole, RADIUS - RIM, '#000')), blend: 'dest-in' }])
@@ -59,17 +56,38 @@ async function option(content: string | Buffer, choice: keyof typeof SIDES): Pro
   return { input, left, top };
 }
 
+async function option(matchup: Matchup, choice: keyof typeof SIDES): Promise<OverlayOptions[]> {
+  const [content, side] = [matchup[choice], SIDES[choice]];
+  if (typeof content === 'string') {
+    const words = (await drawable(content)) ?? `Option ${choice}`;
+    return [await lettering(words, { colour: side.colour, size: 84 }, inset(side, 62, 28))];
+  }
+  const frame = inset(side, RIM, RIM);
+  const caption = await drawable(matchup.captions?.[choice] ?? '');
+  if (!caption) return [await framed(content, frame)];
+  const height = frame.height - CAPTION_HEIGHT;
+  const foot = { ...frame, top: frame.top + height, height: CAPTION_HEIGHT + RIM };
+  return [
+    await framed(content, { ...frame, height }),
+    await lettering(caption, { colour: side.colour, size: 44 }, inset(foot, RADIUS, RIM)),
+  ];
+}
+
 const KEYS = Object.values(SIDES)
   .map(side => rounded({ ...side, top: side.top + RIM }, RADIUS, side.lip) + rounded(side, RADIUS, side.fill))
   .join('');
 
 /** The picture that chat apps show for a link. It holds no counts, so it never goes out of date. */
-export async function drawPreview({ heading, A, B }: Matchup): Promise<Buffer> {
+export async function drawPreview(matchup: Matchup): Promise<Buffer> {
   const layers = [
     drawing({ left: 0, top: 0, ...PREVIEW }, KEYS + svg(MASCOT, PICKLE_SVG)),
-    await lettering((await drawable(heading)) ?? 'Which would you pick?', { colour: LIGHT.ink, size: 68 }, HEADING),
-    await option(A, 'A'),
-    await option(B, 'B'),
+    await lettering(
+      (await drawable(matchup.heading)) ?? 'Which would you pick?',
+      { colour: LIGHT.ink, size: 68 },
+      HEADING,
+    ),
+    ...(await option(matchup, 'A')),
+    ...(await option(matchup, 'B')),
     drawing(SLICE, svg({ ...SLICE, left: 0, top: 0 }, SLICE_SVG)),
     await lettering('or', { colour: SLICE_INK, size: 52 }, SLICE),
     await lettering('Quick Poll', { colour: LIGHT.accent, size: 34 }, WORDMARK),

@@ -6,6 +6,7 @@ import { photo, text } from '../../testing/client';
 import { picture } from '../../testing/pictures';
 import { useServer } from '../../testing/testServer';
 import { drawable, lettering } from './lettering';
+import { drawPreview } from './previewImage';
 import { createPreviews } from './previews';
 
 const server = useServer();
@@ -53,6 +54,16 @@ test('a preview that is already drawn goes when its poll is hidden', async () =>
   for (const reporter of reporters) await reporter.ok('POST', `/polls/${poll.id}/reports`, { reason: 'Spam' });
 
   expect((await previewOf(poll)).status).toBe(404);
+});
+
+test("a photo's caption is drawn under it, and the other photo keeps its whole place", async () => {
+  const green = await picture(528, 352, '#0f0').jpeg().toBuffer();
+  const jpeg = await drawPreview({ heading: 'Which?', A: green, B: green, captions: { B: 'The green one' } });
+  expect([await colourAt(jpeg, 100, 500), await colourAt(jpeg, 660, 500), await colourAt(jpeg, 900, 300)]).toEqual([
+    [0, 1, 0],
+    [1, 0, 0],
+    [0, 1, 0],
+  ]);
 });
 
 test('markup in an option is drawn, not obeyed', async () => {
