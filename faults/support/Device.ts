@@ -10,7 +10,7 @@ const STORES = 'activity feeds friends live myPolls polls posting draft refreshe
 const loadStores = new Function(
   'module',
   'require',
-  '{ window, sessionStorage, navigator, XMLHttpRequest, setTimeout, setInterval }',
+  '{ window, sessionStorage, history, navigator, XMLHttpRequest, setTimeout, setInterval }',
   buildSync({
     stdin: {
       contents: `export { reaction } from 'mobx'; ${STORES.replace(/\w+/g, "export * from './$&';")}`,
@@ -110,6 +110,7 @@ export class Device {
         addEventListener: events.addEventListener.bind(events),
       },
       sessionStorage: this.storage,
+      history: { replaceState() {} },
       navigator: this.navigator,
       XMLHttpRequest: this.requestClass(() => isAlive),
       setTimeout: faster(setTimeout),
@@ -158,7 +159,8 @@ export class Device {
     if (mishap === 'requestLost') return null;
     if (mishap === 'badGatewayBefore') return badGateway;
     const [method, url] = route.split(' ');
-    const response = await fetch(url!, { method, headers, body });
+    const response = await fetch(url!, { method, headers, body }).catch(() => null);
+    if (!response) return null;
     const { status } = response;
     const text = await response.text();
     this.conditions.onExchange?.({ route, body: body && JSON.parse(body), status, answer: JSON.parse(text) });

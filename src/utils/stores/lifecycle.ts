@@ -1,6 +1,6 @@
 /*
  * How a store joins the app's life from its own file, by a call at the top level of its module.
- * `startApp` runs what is registered here, and imports each such store so that it has registered by then.
+ * `startApp` runs what is registered here, so each such store must be listed in `everyStore.ts`.
  */
 
 export type Stop = () => void;

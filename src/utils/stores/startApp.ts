@@ -19,22 +19,7 @@ import { lifecycle, type Ending, type Stop } from './lifecycle';
 import { refresher } from './refresher';
 import { session } from './session';
 import { resumeSignOuts } from './signOuts';
-// Each store registers with the lifecycle as it loads. Metro would put that off until a screen first used it.
-import './activity';
-import './earnedTitle';
-import './feeds';
-import './friends';
-import './invitations';
-import './linkPick';
-import './live';
-import './myPolls';
-import './polls';
-import './posting';
-import './profile';
-import './pushes';
-import './quickPick';
-import './safety';
-import './subscription';
+import './everyStore';
 
 const account = {
   key: 'account',
@@ -65,9 +50,9 @@ async function restoreSignIn(): Promise<void> {
 
 function forgetAccount(ending: Ending): void {
   const keepUnsent = ending === 'expired';
+  Promise.all([wipeDeviceCopy({ keepUnsent }), keepUnsent || photos.discardAll()]).catch(reportError);
   for (const empty of lifecycle.signOuts) empty(ending);
   serverPhotos.forget();
-  Promise.all([wipeDeviceCopy({ keepUnsent }), keepUnsent || photos.discardAll()]).catch(reportError);
 }
 
 function openLink(url: string | null | undefined): void {

@@ -1,0 +1,64 @@
+import { cpSync, rmSync } from 'node:fs';
+import { expect, onTestFinished, test } from 'vitest';
+import type { Client } from '../server/testing/client';
+import { POSTGRES_URL, useServer } from '../server/testing/testServer';
+import { Device } from './support/Device';
+import { Screen } from './support/Screen';
+
+const server = useServer();
+
+async function launched(user: Client) {
+  const device = new Device(user);
+  onTestFinished(() => device.stop());
+  await device.launch();
+  await expect.poll(() => device.app.session.status).toBe('ready');
+  return device;
+}
+
+// The backup here is a copy of the embedded database's folder.
+test.skipIf(POSTGRES_URL)('an open app takes the counts, quota and vote of a restored backup', async () => {
+  const [author, voter] = await server.signUpMany(2);
+  const { id } = await author!.post();
+  const backup = `${server.dataDir}-backup`;
+  onTestFinished(() => rmSync(backup, { recursive: true }));
+  await server.close();
+  cpSync(server.dataDir, backup, { recursive: true });
+  await server.start();
+
+  const { app } = await launched(voter!);
+  new Screen(app, 'publicFeed');
+  const shown = () => {
+    const poll = app.polls.get(id);
+    return [poll?.votesA, poll?.myVote, app.session.me.quota.quickPickVotes.remaining];
+  };
+  await expect.poll(shown).toEqual([0, null, 30]);
+  expect(await app.castVote(id, 'A', 'quickpick')).toBe(true);
+  expect(shown()).toEqual([1, 'A', 29]);
+
+  await server.close();
+  rmSync(server.dataDir, { recursive: true });
+  cpSync(backup, server.dataDir, { recursive: true });
+  await server.start();
+  await expect.poll(shown).toEqual([0, null, 30]);
+});
+
+test("a sign-out made offline ends the sign-in and that phone's pushes once the app is back", async () => {
+  const [user, early, late] = await server.signUpMany(3);
+  await user!.ok('PUT', '/me/push-token', { token: 'the-phone' });
+  const pushesAfterRequestFrom = async (sender: Client) => {
+    await sender.ok('POST', '/friend-requests', { userId: user!.id });
+    await server.advance();
+    const { pushes } = await server.visitor.get('/local/pushes');
+    return pushes.filter((push: any) => push.token === 'the-phone').length;
+  };
+  const device = await launched(user!);
+  device.setOnline(false);
+  device.app.session.signOut();
+  expect(await pushesAfterRequestFrom(early!)).toBe(1);
+
+  await device.stop();
+  device.setOnline(true);
+  await device.launch();
+  await expect.poll(async () => (await user!.send('GET', '/me')).status).toBe(401);
+  expect(await pushesAfterRequestFrom(late!)).toBe(1);
+});
