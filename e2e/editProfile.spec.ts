@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { drawPhoto } from './support/photos';
 import { expect, test } from './support/test';
 
@@ -98,4 +98,20 @@ test('an account can be deleted before setup is finished, even if the answer is 
   await app.button('Delete my account').tap();
   await expect(app.text('Your account was deleted.')).toBeVisible();
   expect((await people.signIn('Sam')).id).not.toBe(before.id);
+});
+
+test('a suggestion that comes late stays out of a field that has the cursor, and Save still takes it', async ({
+  openApp,
+  people,
+}) => {
+  const app = await openApp(null);
+  const asked = new Promise<Route>(resolve => void app.page.route('**/me/free-handle*', resolve, { times: 1 }));
+  await app.signInAs('Sam');
+  await app.field('Handle').tap();
+  await (await asked).continue();
+  await expect(app.field('Handle')).toHaveAttribute('placeholder', 'sam');
+  await expect(app.field('Handle')).toHaveValue('');
+  await app.button('Save').tap();
+  await expect(app.button('Friends')).toBeVisible();
+  expect(await (await people.signIn('Sam')).api('GET /me')).toMatchObject({ handle: 'sam' });
 });

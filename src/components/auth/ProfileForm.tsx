@@ -26,7 +26,7 @@ interface Props extends HeaderProps {
 
 /** The whole screen for both Profile Setup and Edit profile. */
 export const ProfileForm = observer(function ProfileForm({ onEnd, children, ...header }: Props) {
-  const { values, errors, isSaving, isChanged, edit, save } = useProfileForm();
+  const { values, errors, isSaving, isChanged, suggestedHandle, edit, holdHandle, save } = useProfileForm();
   const nameInput = useRef<ComponentRef<typeof TextInput>>(null);
   const handleInput = useRef<ComponentRef<typeof TextInput>>(null);
 
@@ -71,7 +71,9 @@ export const ProfileForm = observer(function ProfileForm({ onEnd, children, ...h
         ref={handleInput}
         label="Handle"
         leading={<Icon icon={AtSign} color="muted" size={18} />}
+        placeholder={suggestedHandle}
         value={values.handle}
+        onFocus={holdHandle}
         onChangeText={handle => edit({ handle })}
         error={errors.handle}
         hint={`Friends find you by it. ${HANDLE_MIN}–${HANDLE_MAX} characters: a–z, 0–9 and _.`}

@@ -29,7 +29,11 @@ export interface ProfileFormState {
   errors: Partial<Record<Field, string | null>>;
   isSaving: boolean;
   isChanged: boolean;
+  /** During setup, the handle that is saved if its field is left empty. */
+  suggestedHandle: string;
   edit(change: Partial<Values>): void;
+  /** For when the handle's field takes the cursor: a suggestion must not land in what is being typed. */
+  holdHandle(): void;
   /** Resolves to the first thing at fault, or to null once saved. */
   save(): Promise<Fault | null>;
 }
@@ -73,7 +77,7 @@ export function useProfileForm(): ProfileFormState {
   const [isSaving, setIsSaving] = useState(false);
 
   const displayName = edits.displayName ?? me?.displayName ?? suggestedName;
-  const isSuggesting = !me?.handle && edits.handle === undefined;
+  const isSuggesting = !me?.handle && !edits.handle;
   const suggested = useSuggestedHandle(isSuggesting && !isSaving ? displayName : null);
   const saved = { handle: me?.handle ?? suggested.handle, findableByContacts: me?.findableByContacts ?? false };
   const values: Values = { ...saved, ...edits, displayName };
@@ -83,6 +87,10 @@ export function useProfileForm(): ProfileFormState {
     if ('photo' in change && edits.photo) void photos.discard(edits.photo);
     setEdits(current => ({ ...current, ...change }));
     setErrors(current => Object.fromEntries(Object.entries(current).filter(([field]) => !(field in change))));
+  }
+
+  function holdHandle(): void {
+    if (!me?.handle) setEdits(current => ({ handle: values.handle, ...current }));
   }
 
   async function save(): Promise<Fault | null> {
@@ -118,5 +126,5 @@ export function useProfileForm(): ProfileFormState {
   const { photo, ...typed } = edits;
   const isChanged =
     photo !== undefined || Object.entries(typed).some(([field, value]) => value !== me?.[field as keyof typeof typed]);
-  return { values, errors, isSaving, isChanged, edit, save };
+  return { values, errors, isSaving, isChanged, suggestedHandle: suggested.handle, edit, holdHandle, save };
 }
