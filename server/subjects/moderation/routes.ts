@@ -1,26 +1,23 @@
 import type { Clock } from '../../core/clock';
 import type { Db } from '../../db/database';
 import type { Route } from '../../http/api';
-import type { Settings } from '../../settings';
 import { blockAuthor, blockUser, listBlocks, unblock } from './blocking';
 import { reportPoll, reportUser } from './reporting';
 
 interface Needs {
   db: Db;
   clock: Clock;
-  settings: Pick<Settings, 'operator'>;
+  supportEmail: string;
 }
 
-export function safetyRoutes(route: Route, { db, clock, settings }: Needs): void {
+export function safetyRoutes(route: Route, { db, clock, supportEmail }: Needs): void {
   async function commit(work: (tx: Db) => Promise<void>): Promise<Record<string, never>> {
     await db.transaction(work);
     return {};
   }
 
   route('POST /polls/:id/reports', ({ viewer, params, body: { reason } }) =>
-    commit(tx =>
-      reportPoll(tx, params.id, { reporterId: viewer.id, reason, createdAt: clock.now() }, settings.operator.email),
-    ),
+    commit(tx => reportPoll(tx, params.id, { reporterId: viewer.id, reason, createdAt: clock.now() }, supportEmail)),
   );
   route('POST /users/:id/reports', ({ viewer, params, body: { reason } }) =>
     commit(tx => reportUser(tx, params.id, { reporterId: viewer.id, reason, createdAt: clock.now() })),

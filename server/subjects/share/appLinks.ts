@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { notFound } from '../../core/refusal';
 
-export interface AppLinkSettings {
+interface AppLinkSettings {
   appleId: { teamId: string; bundleId: string };
   androidApp: { packageName: string; fingerprints: string[] } | null;
 }

@@ -1,7 +1,7 @@
 import { html } from 'ghtml';
+import type { AppConfig } from '../../../domain/wire/service';
 import { PICKLE_SVG } from '../../pages/artwork';
 import type { Page } from '../../pages/page';
-import type { Settings } from '../../settings';
 import { PREVIEW } from './previewImage';
 import { SHARE_STYLES } from './shareStyles';
 
@@ -16,7 +16,7 @@ export interface LinkCard {
 
 export const BRAND = html`<p class="brand">!${PICKLE_SVG}Quick Poll</p>`;
 
-export type Site = Pick<Settings, 'publicUrl' | 'listings'>;
+export type Site = Pick<AppConfig, 'publicUrl' | 'listings'>;
 
 /** The two ways on from a page: the browser build, and the installed app by its own scheme. */
 export type Doors = Record<'browser' | 'app', string>;

@@ -14,7 +14,6 @@ import { isOffensive } from '../wordFilter/wordFilter';
 import { sendPage } from '../../pages/page';
 import { KEEP_FOR_A_DAY, pageAssets } from '../../pages/pageAssets';
 import { findPoll } from '../polls/readPolls';
-import { appLinks, type AppLinkSettings } from './appLinks';
 import { blindDoors, doorsTo, type Site } from './linkPage';
 import { headingOf, pollPage, type SharedPoll } from './pollPage';
 import type { Matchup } from './previewImage';
@@ -32,7 +31,7 @@ interface Needs {
   db: Db;
   clock: Clock;
   photoStore: PhotoStore;
-  settings: AppLinkSettings & Site;
+  site: Site;
 }
 
 /** The poll as a signed-out visitor may see it, if they may. */
@@ -50,10 +49,11 @@ function isHandle(typed: string | undefined): typed is string {
 /** Chat apps add to links and people mistype them, so a query that makes no sense is ignored. */
 const chosenDoor = z.object({ open: z.enum(['browser', 'app']).nullable().catch(null) });
 
-export function sharePages(scope: FastifyInstance, { db, clock, photoStore, settings }: Needs): void {
+export function sharePages(scope: FastifyInstance, { db, clock, photoStore, site }: Needs): void {
   const preview = createPreviews();
   const contentOf = async (option: Option): Promise<string | Buffer> =>
     option.kind === 'text' ? option.text : photoStore.read(option.photoPath, 'card');
+  const captionOf = (option: Option): string | undefined => (option.kind === 'photo' ? option.caption : undefined);
 
   scope.get('/p/*', async ({ url, query }, reply) => {
     const link = readLink(url);
@@ -62,8 +62,8 @@ export function sharePages(scope: FastifyInstance, { db, clock, photoStore, sett
     const { open } = chosenDoor.parse(query);
     if (open) return reply.redirect(doorsTo(`p/${pollId}`, from)[open]);
     const poll = await findPublicPoll(db, pollId);
-    if (hasContent(poll)) return sendPage(reply, pollPage(poll, settings, clock.now()));
-    return sendPage(reply, poll ? removedPage(settings) : signInPage(blindDoors(from), settings));
+    if (hasContent(poll)) return sendPage(reply, pollPage(poll, site, clock.now()));
+    return sendPage(reply, poll ? removedPage(site) : signInPage(blindDoors(from), site));
   });
 
   scope.get<{ Params: { id: string } }>('/p/:id/preview.jpg', async ({ params }, reply) => {
@@ -73,6 +73,7 @@ export function sharePages(scope: FastifyInstance, { db, clock, photoStore, sett
       heading: headingOf(poll),
       A: await contentOf(poll.optionA),
       B: await contentOf(poll.optionB),
+      captions: { A: captionOf(poll.optionA), B: captionOf(poll.optionB) },
     });
     return sendPicture(reply, {
       tag: `${VERSION}-${poll.id}`,
@@ -84,16 +85,16 @@ export function sharePages(scope: FastifyInstance, { db, clock, photoStore, sett
   scope.get('/u/*', async ({ url }, reply) => {
     const link = readLink(url);
     const isInvite = link?.kind === 'invite' && isHandle(link.handle) && !isOffensive(link.handle);
-    return sendPage(reply.code(isInvite ? 200 : 404), invitePage(isInvite ? link.handle : null, settings));
+    return sendPage(reply.code(isInvite ? 200 : 404), invitePage(isInvite ? link.handle : null, site));
   });
 
   scope.get('/i/*', async ({ url, query }, reply) => {
     const link = readLink(url);
-    if (link?.kind !== 'invitation') return sendPage(reply.code(404), invitePage(null, settings));
+    if (link?.kind !== 'invitation') return sendPage(reply.code(404), invitePage(null, site));
     const { open } = chosenDoor.parse(query);
     return open
       ? reply.redirect(doorsTo(`i/${link.token}`)[open])
-      : sendPage(reply, invitationPage(blindDoors(), settings));
+      : sendPage(reply, invitationPage(blindDoors(), site));
   });
 
   scope.get(WELCOME_IMAGE_PATH, async (_request, reply) => {
@@ -101,6 +102,5 @@ export function sharePages(scope: FastifyInstance, { db, clock, photoStore, sett
     return reply.type('image/jpeg').headers(KEEP_FOR_A_DAY).send(image);
   });
 
-  appLinks(scope, settings);
   pageAssets(scope);
 }

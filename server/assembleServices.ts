@@ -1,0 +1,41 @@
+import type { Logger } from 'pino';
+import type { Db } from './db/database';
+import type { Metrics } from './monitoring/metrics';
+import type { ServiceWatch } from './monitoring/serviceWatch';
+import { watchedAppleId, watchedAppStore, watchedFcm, watchedPlay } from './monitoring/watchedServices';
+import { createAppleId, type AppleId } from './services/appleId/appleId';
+import { createAppStore, type AppStore } from './services/appStore/appStore';
+import { createFcm, type Fcm } from './services/fcm/fcm';
+import { createPlay, type Play } from './services/play/play';
+import type { Settings } from './settings';
+import { holdsPhotos } from './subjects/media/photos';
+import { openPhotoStore, type PhotoStore } from './subjects/media/photoStore';
+
+/** All that lies outside the server and its database. One that is missing is off. */
+export interface Services {
+  photoStore: PhotoStore;
+  appleId: AppleId;
+  appStore: AppStore | null;
+  play: Play | null;
+  fcm: Fcm | undefined;
+}
+
+interface Needs {
+  db: Db;
+  log: Logger;
+  watch: ServiceWatch;
+  metrics: Metrics | undefined;
+}
+
+/** Makes a client for each service that the settings turn on, watched so that the operator hears of its failures. */
+export async function assembleServices(settings: Settings, { db, log, watch, metrics }: Needs): Promise<Services> {
+  const photoStore = await openPhotoStore(settings.photos, { inUse: await holdsPhotos(db), log });
+  const writing = 'Writing to photo storage';
+  return {
+    photoStore: watch.over(photoStore, { read: 'Reading from photo storage', save: writing, erase: writing }),
+    appleId: watchedAppleId(watch, createAppleId(settings.appleId)),
+    appStore: settings.appStore && watchedAppStore(watch, createAppStore(settings.appStore)),
+    play: settings.play && watchedPlay(watch, createPlay(settings.play)),
+    fcm: settings.fcm ? watchedFcm(watch, createFcm(settings.fcm), metrics) : undefined,
+  };
+}
