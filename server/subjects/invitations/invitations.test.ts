@@ -6,6 +6,7 @@ import { rebuffs } from '../../schema/friends';
 import type { Client } from '../../testing/client';
 import { everyRow } from '../../testing/stored';
 import { takeErrors } from '../../testing/takeErrors';
+import { polls } from '../../schema/polls';
 import { useServer } from '../../testing/testServer';
 
 const server = useServer();
@@ -100,12 +101,13 @@ test.each<[string, (author: Client, poll: { id: string }) => Promise<unknown>]>(
   ['the poll is deleted', (author, poll) => author.ok('DELETE', `/polls/${poll.id}`)],
   ["the author's account is deleted", author => author.ok('DELETE', '/me')],
   [
-    'the poll is hidden',
+    'the poll is hidden, even if it is then restored',
     async (author, poll) => {
       for (const friend of await server.signUpMany(5)) {
         await friend.befriend(author);
         await friend.ok('POST', `/polls/${poll.id}/reports`, { reason: 'Spam' });
       }
+      await server.db.update(polls).set({ hidden: false });
     },
   ],
 ])('it ends when %s', async (_, end) => {
