@@ -34,7 +34,7 @@ export function DecisionLine({ poll }: { poll: Poll }): ReactElement | null {
   return (
     <View style={styles.line}>
       <Icon icon={BadgeCheck} color="accent" size={18} />
-      <Text variant="label" color="accent" numberOfLines={2} style={styles.words}>
+      <Text variant="label" color="accent" style={styles.words}>
         {sentence}
       </Text>
     </View>

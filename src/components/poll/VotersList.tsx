@@ -2,6 +2,7 @@ import { observer } from 'mobx-react';
 import { useCallback, useState, type ReactElement } from 'react';
 import type { Voter } from '../../../domain/wire/polls';
 import type { PagedList } from '../../utils/stores/PagedList';
+import { polls } from '../../utils/stores/polls';
 import { useVoters } from '../../utils/stores/useVoters';
 import { PersonSafetyMenu } from '../safety/PersonSafetyMenu';
 import { EmptyState } from '../ui/EmptyState';
@@ -27,7 +28,7 @@ export const VotersList = observer(function VotersList({ pollId, header }: { pol
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: useBottomInset() }}
         ListHeaderComponent={header}
-        ListFooterComponent={<VotersStatus voters={voters} />}
+        ListFooterComponent={<VotersStatus voters={voters} isOpen={polls.get(pollId)?.status === 'open'} />}
       />
       <PersonSafetyMenu person={inMenu} onClose={() => setInMenu(null)} />
     </>
@@ -35,9 +36,10 @@ export const VotersList = observer(function VotersList({ pollId, header }: { pol
 });
 
 /** What follows the Voters heading or its rows. */
-const VotersStatus = observer(function VotersStatus({ voters }: { voters: PagedList<Voter> }) {
+const VotersStatus = observer(function VotersStatus({ voters, isOpen }: { voters: PagedList<Voter>; isOpen: boolean }) {
   if (voters.items.length > 0) return <ListFooter list={voters} />;
   if (voters.isLoading) return <RowsSkeleton rows={2} />;
   if (voters.error) return <ErrorState message={voters.error} onRetry={voters.refresh} />;
-  return <EmptyState mood="sleepy" title="No voters to show" message="Names and picks appear here as people vote." />;
+  const message = isOpen ? 'Names and picks appear here as people vote.' : undefined;
+  return <EmptyState mood="sleepy" title="No voters to show" message={message} />;
 });

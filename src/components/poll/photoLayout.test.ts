@@ -33,3 +33,8 @@ test('frames of any shapes fit the room, and are as large as it allows', () => {
     { seed: 1 },
   );
 });
+
+test('a tall and a wide photo stack if that is at all larger, and in a row each keeps room for its result', () => {
+  expect(layOutPhotos(0.6, 1.5, { width: 326, height: 440 }, { lostByStacking: 56 }).isSideBySide).toBe(false);
+  expect(layOutPhotos(0.6, 1.5, { width: 250, height: 200 }, { lostByStacking: 60 }).A!.width).toBeCloseTo(116);
+});

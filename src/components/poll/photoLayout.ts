@@ -15,8 +15,8 @@ export interface PhotoLayout {
 /** A phone camera's portrait, for a photo that the server has not measured. */
 const USUAL_SHAPE = 3 / 4;
 /** The narrower of two frames in a row must still hold its letter and its result. */
-const LEAST_SHARE = 0.38;
-/** Photos are easier to compare side by side, so they stack only where that makes the smaller one this much larger. */
+const LEAST_WIDTH = 116;
+/** Two portraits are easier to compare side by side, so they stack only where that makes them this much larger. */
 const WORTH_STACKING = 1.5;
 
 /** Width over height, or null for text. */
@@ -30,7 +30,8 @@ function areaIn({ width, height }: Size, shape: number): number {
 }
 
 function inRow(a: number, b: number, room: Size): [Size, Size] {
-  const share = Math.min(1 - LEAST_SHARE, Math.max(LEAST_SHARE, a / (a + b)));
+  const least = Math.min(0.5, LEAST_WIDTH / room.width);
+  const share = Math.min(1 - least, Math.max(least, a / (a + b)));
   const [widthA, widthB] = [room.width * share, room.width * (1 - share)];
   const height = Math.min(room.height, Math.max(widthA / a, widthB / b));
   return [
@@ -70,7 +71,7 @@ export function layOutPhotos(
   }
   const smallerOf = ([frameA, frameB]: [Size, Size]): number => Math.min(areaIn(frameA, a), areaIn(frameB, b));
   const [row, stack] = [inRow(a, b, room), inColumn(a, b, column)];
-  const isSideBySide = !mustStack && smallerOf(stack) <= smallerOf(row) * WORTH_STACKING;
+  const isSideBySide = !mustStack && smallerOf(stack) <= smallerOf(row) * (a < 1 && b < 1 ? WORTH_STACKING : 1);
   const [A, B] = isSideBySide ? row : stack;
   return { isSideBySide, A, B };
 }

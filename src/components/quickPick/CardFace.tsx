@@ -12,7 +12,9 @@ import { CardOption } from './CardOption';
 
 /** A card lower than this saves room on its byline and margins. */
 const LOW = 400;
-const BYLINE = { compact: 28, full: 38 };
+/** A friend's title takes a second line, and on a narrow card sends the category to a third. */
+const BYLINE = { oneLine: 28, twoLines: 42, threeLines: 60 };
+const NARROW = 300;
 
 /** Draws a poll within `size`. Only large text makes it taller, and then the page scrolls. */
 export const CardFace = observer(function CardFace({ pollId, size }: { pollId: string; size: Size }) {
@@ -24,7 +26,9 @@ export const CardFace = observer(function CardFace({ pollId, size }: { pollId: s
   const gap = isLow ? space.sm : space.md;
   const width = size.width - 2 * (gap + EDGE);
   const { fontSize, height: questionHeight } = fitQuestion(poll.question, { width, height: size.height });
-  const headHeight = (isLow ? BYLINE.compact : BYLINE.full) + (poll.question ? gap + questionHeight : 0);
+  const compactByline = poll.author ? BYLINE.twoLines : BYLINE.oneLine;
+  const fullByline = poll.author && width < NARROW ? BYLINE.threeLines : BYLINE.twoLines;
+  const headHeight = (isLow ? compactByline : fullByline) + (poll.question ? gap + questionHeight : 0);
   const height = size.height - 3 * gap - EDGE - LIP - headHeight;
   const layout = layOutCard(
     poll.optionA,
