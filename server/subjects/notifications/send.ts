@@ -14,7 +14,7 @@ import { composePush } from './compose';
 import { retryAt } from './timing';
 
 /** Votes share the process. Sends that left in bursts would also be answered in bursts, and hold votes up twice. */
-const SENDS_PER_MS = 5;
+const SENDS_PER_MS = 8;
 
 export interface Sending {
   db: Db;

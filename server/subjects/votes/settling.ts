@@ -52,7 +52,7 @@ export async function settleChunk(db: Db, authorId: string | null = null): Promi
 export function settlingJob(db: Db): Job {
   return {
     name: 'settle votes',
-    restPerWork: 3,
+    restPerWork: 2,
     run: () => settleChunk(db),
     oldestDue: () => earliest(db, polls.closesAt, isNotNull(polls.settleAfter)),
   };
