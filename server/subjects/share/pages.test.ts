@@ -45,8 +45,22 @@ test('the split is kept back until the poll closes', async () => {
   await server.advanceTo(poll.closesAt);
 
   expect(wordsOf((await visit(`/p/${poll.id}`)).body)).toContain(
-    'Winner: Coffee A Tea 33% or B Coffee 67% 3 votes Closed',
+    'Coffee wins A Tea 33% or B Coffee 67% 3 votes Closed',
   );
+});
+
+test('what the asker went with is shown before and after the close, and names nobody', async () => {
+  const author = await server.signUp();
+  const poll = await author.post({ optionB: text('<b>Coffee') });
+  const words = async () => wordsOf((await visit(`/p/${poll.id}`)).body);
+  expect(await words()).not.toContain('went with');
+
+  await author.ok('PUT', `/polls/${poll.id}/decision`, { decision: 'B' });
+  expect(await words()).toContain('The asker went with <b>Coffee 0 votes');
+
+  await server.advanceTo(poll.closesAt);
+  await author.ok('PUT', `/polls/${poll.id}/decision`, { decision: 'neither' });
+  expect(await words()).toMatch(/Tie: nobody voted .* The asker went with neither 0 votes Closed/);
 });
 
 test("users' words stay text, in the page and in its tags", async () => {
@@ -66,7 +80,7 @@ test("users' words stay text, in the page and in its tags", async () => {
 
   expect(page).not.toMatch(/<script|<img/);
   expect(tag(page, 'og:title')).toBe(question);
-  expect(wordsOf(page)).toContain(`${question} Winner: ${poll.optionA.text}`);
+  expect(wordsOf(page)).toContain(`${question} ${poll.optionA.text} wins`);
 });
 
 test('private, hidden, missing and malformed polls get the same page, byte for byte', async () => {
@@ -168,7 +182,7 @@ test('a caption is shown with its photo, whose shape is given, and names the win
 
   const { body: page } = await visit(`/p/${poll.id}`);
 
-  expect(wordsOf(page)).toContain('Winner: Red <dress> A Red <dress> 100%');
+  expect(wordsOf(page)).toContain('Red <dress> wins A Red <dress> 100%');
   expect(page).toMatch(/<img[^>]*width="\d+" height="\d+"/);
   expect(tag(page, 'og:title')).toBe('Red <dress> or Coffee?');
 });

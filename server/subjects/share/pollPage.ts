@@ -91,8 +91,14 @@ function beforeVoting({ isDaily }: SharedPoll): string {
 function resultBanner(poll: SharedPoll): string {
   if (!poll.winner) return '';
   const tie = poll.votesA + poll.votesB === 0 ? 'Tie: nobody voted' : 'Tie';
-  const result = poll.winner === 'tie' ? tie : html`Winner: <bdi>${nameOf(poll, poll.winner)}</bdi>`;
+  const result = poll.winner === 'tie' ? tie : html`<bdi>${nameOf(poll, poll.winner)}</bdi> wins`;
   return html`<p class="note result">!${result}</p>`;
+}
+
+function decisionLine(poll: SharedPoll): string {
+  if (!poll.decision) return '';
+  const chosen = poll.decision === 'neither' ? 'neither' : nameOf(poll, poll.decision);
+  return html`<p class="decision">The asker went with <bdi>${chosen}</bdi></p>`;
 }
 
 export function pollPage(poll: SharedPoll, site: Site, now: Date): Page {
@@ -120,6 +126,7 @@ export function pollPage(poll: SharedPoll, site: Site, now: Date): Page {
           <span class="or">!${SLICE_SVG}<span>or</span></span>
           !${optionKey(poll, 'B', doors.browser, isOpen)}
         </div>
+        !${decisionLine(poll)}
         <p class="quiet">
           <span>${votes.toLocaleString('en')} ${votes === 1 ? 'vote' : 'votes'}</span
           ><span>${timeLeft(poll, now)}</span>

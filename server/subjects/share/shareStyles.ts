@@ -39,6 +39,7 @@ div.option { box-shadow: none; }
 .photos .words { order: 1; flex-basis: 100%; }
 .photos .label { align-content: start; gap: 4px 8px; padding: 10px; font-size: 1.0625rem; }
 .result { margin: 0 0 16px; font: 600 1.25rem/1.2 var(--display); text-align: center; }
+.decision { margin: 0 0 12px; color: var(--accent); font-weight: 600; overflow-wrap: break-word; }
 .welcome { margin-bottom: 12px; text-align: center; }
 .welcome svg { width: 168px; margin: 0 auto 16px; }
 .welcome h1 { font-size: clamp(1.25rem, 6.6vw, 1.75rem); }
