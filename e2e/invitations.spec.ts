@@ -41,6 +41,7 @@ test('a new author shares a two-photo invitation within 10 taps, and a newcomer 
   await guest.page.goto(sheet.links[0]!);
   expect(await guest.page.content()).not.toMatch(/jacket|\bAda\b/);
   await guest.page.getByRole('link', { name: 'Open the invitation' }).tap();
+  await expect(guest.text("You're invited to vote. Sign in to see who is asking.")).toBeVisible();
   await guest.signInAs('Sam');
   await guest.button('Save').tap();
   await expect(guest.heading('Ada')).toBeVisible();
@@ -96,6 +97,27 @@ test('an invitation takes its author and their friends straight to the poll, and
     await app.button('Back').tap();
     await expect(app.card(poll)).toBeVisible();
   }
+});
+
+test('an invitation survives stuck punctuation and a restart during setup, and Back finds its poll on Home', async ({
+  openApp,
+  people,
+}) => {
+  const { poll, url } = await invitation(await people.add('Ada'));
+  const app = await openApp(null);
+  await app.page.goto(`${url}).`);
+  await app.page.getByRole('link', { name: 'Open the invitation' }).tap();
+  await app.signInAs('Sam');
+  await expect(app.field('Handle')).toBeVisible();
+  await app.page.reload();
+  await expect(app.field('Handle')).toHaveValue('sam');
+  await app.button('Save').tap();
+  await app.button(ACCEPT).tap();
+  await expect(app.totalVotes).toBeVisible();
+
+  await app.button('Back').tap();
+
+  await expect(app.card(poll)).toBeVisible();
 });
 
 test('an acceptance whose answers are lost still ends at the poll', async ({ openApp, people }) => {

@@ -1,13 +1,23 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Choice } from '../../../domain/poll';
+import type { Destination } from '../../utils/stores/destinations';
 import { EDGE, LIP, makeStyles, radius, space, useColors, useLargeText } from '../../utils/theme';
 import { ChoiceMark } from '../ui/ChoiceMark';
 import { CrinkleCoin } from '../ui/CrinkleCoin';
 import { Pickle } from '../ui/Pickle';
 import { Text } from '../ui/Text';
 
-export function SignInHero(): ReactElement {
+const PITCH = 'In a pickle? Post two options, and let your friends or the whole world decide.';
+const PITCH_FOR_LINK: Partial<Record<Destination['screen'], string>> = {
+  Poll: 'Sign in to open the pickle that you were sent.',
+  Invite: 'Sign in to add the friend who invited you.',
+  Invitation: "You're invited to vote. Sign in to see who is asking.",
+  DeleteAccount: 'Sign in to the account that you want to delete.',
+};
+
+/** `leadsTo` is the screen that waits behind the sign-in, when a link has brought the user here. */
+export function SignInHero({ leadsTo }: { leadsTo?: Destination['screen'] }): ReactElement {
   const styles = useStyles();
   const { accentSoft } = useColors();
   return (
@@ -27,7 +37,7 @@ export function SignInHero(): ReactElement {
         Quick Poll
       </Text>
       <Text color="muted" center style={styles.pitch}>
-        In a pickle? Post two options, and let your friends or the whole world decide.
+        {(leadsTo && PITCH_FOR_LINK[leadsTo]) ?? PITCH}
       </Text>
     </View>
   );

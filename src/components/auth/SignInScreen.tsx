@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { destinations } from '../../utils/stores/destinations';
 import { pickFromLink } from '../../utils/stores/linkPick';
 import { session } from '../../utils/stores/session';
 import { signIn } from '../../utils/stores/signIn';
@@ -21,7 +22,7 @@ export const SignInScreen = observer(function SignInScreen() {
       <ScrollView
         contentContainerStyle={[styles.page, { paddingTop: top + space.lg, paddingBottom: bottom + space.sm }]}
       >
-        {pick ? <PickedPoll pick={pick} /> : <SignInHero />}
+        {pick ? <PickedPoll pick={pick} /> : <SignInHero leadsTo={destinations.pending?.screen} />}
         {!!session.farewell && !signIn.error && <Notice message={session.farewell} />}
         <SignInButton />
         <View>

@@ -4,6 +4,7 @@ import type { Poll } from '../../../domain/wire/polls';
 import type { Answer } from '../../../domain/wire/routes';
 import { api } from '../api/client';
 import { hasCode } from '../api/errors';
+import { feeds } from './feeds';
 import { onSignOut } from './lifecycle';
 import { polls } from './polls';
 import { refresher } from './refresher';
@@ -79,7 +80,11 @@ const accepting = new Write({
     read: ({ token }) => pollBehind(token),
     lostMessage: "The invitation wasn't accepted. Try again.",
   },
-  onDone: (_, poll) => polls.absorb([poll], polls.moment()),
+  onDone(_, poll) {
+    polls.absorb([poll], polls.moment());
+    // Someone who had no friends is on Public, where Back from the poll would not find it.
+    feeds.setScope('friends');
+  },
   topics: ['friends', 'profile', 'friendPolls'],
   doneMessage: "Invitation accepted. You're friends now.",
 });
