@@ -152,7 +152,7 @@ test('an account files 10 poll reports a day; past that a block still works, and
   expect((await report(reporter, unfiled)).status).toBe(200);
 });
 
-test('a followed poll sends no result to whoever reported or blocked it', async () => {
+test('a followed poll sends no result to whoever reported or blocked it, and they cannot follow it again', async () => {
   const author = await server.signUp();
   const followers = [await phones.signUp(), await phones.signUp(), await phones.signUp()];
   const poll = await author.post();
@@ -160,6 +160,9 @@ test('a followed poll sends no result to whoever reported or blocked it', async 
 
   await report(followers[0], poll);
   await followers[1].ok('POST', `/polls/${poll.id}/block-author`);
+  for (const follower of followers.slice(0, 2)) {
+    expect((await follower.send('PUT', `/polls/${poll.id}/follow`)).body.error).toBe('forbidden');
+  }
   await server.advanceTo(poll.closesAt);
 
   const heard = await Promise.all(followers.map(follower => follower.heard('result')));

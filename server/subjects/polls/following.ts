@@ -5,6 +5,7 @@ import { noteChange } from '../../db/changes';
 import type { Db } from '../../db/database';
 import { follows, polls } from '../../schema/polls';
 import { lockViewer } from '../accounts/people';
+import { isDismissed } from '../visibility/feedConditions';
 import { readPoll } from './readPolls';
 
 export async function follow(tx: Db, userId: string, pollId: string): Promise<void> {
@@ -14,6 +15,9 @@ export async function follow(tx: Db, userId: string, pollId: string): Promise<vo
   if (status === 'deleted') throw notFound();
   if (status === 'closed' && !isFollowing) throw new Refusal('closed', POLL_CLOSED_MESSAGE);
   await lockViewer(tx, userId);
+  if (await tx.$count(polls, and(eq(polls.id, pollId), isDismissed(userId)))) {
+    throw new Refusal('forbidden', "You reported or blocked this poll, so you won't be sent its result.");
+  }
   await tx.insert(follows).values({ pollId, userId }).onConflictDoNothing();
   await noteChange(tx, [userId], ['votes']);
 }
