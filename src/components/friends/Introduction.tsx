@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Person } from '../../../domain/wire/friends';
-import { space } from '../../utils/theme';
+import { space, useLargeText } from '../../utils/theme';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
 import { Bone, Skeleton } from '../ui/Skeleton';
@@ -19,7 +19,7 @@ interface Props {
 export function Introduction({ person: { displayName, handle, photoPath }, words, children }: Props): ReactElement {
   useAnnouncement(words);
   return (
-    <Card style={styles.card}>
+    <Card style={!useLargeText() && styles.card}>
       <View style={styles.picture}>
         <Avatar name={displayName} photoPath={photoPath} size={96} />
       </View>
@@ -27,7 +27,7 @@ export function Introduction({ person: { displayName, handle, photoPath }, words
         <Text variant="heading" role="heading" aria-level={2} center>
           {displayName}
         </Text>
-        <Text color="muted" center>{`@${handle}`}</Text>
+        <Text variant="caption" color="muted" center>{`@${handle}`}</Text>
       </View>
       <Text center aria-live="polite">
         {words}
