@@ -171,6 +171,9 @@ test('a tap aimed at a card that has just gone out of sight does not vote on the
   const [below, doomed] = [await cyd.post({ audience: 'friends' }), await ada.post({ audience: 'friends' })];
   const app = await openApp(ben, { before: page => page.clock.install() });
   await expect(app.card(doomed)).toBeVisible();
+  // A live count shows that the app knows the card to be in view.
+  await ben.vote(doomed, 'A');
+  await expect(app.card(doomed)).toContainText('1 vote');
   const { x, y } = await boxOf(app.option('A', doomed));
   // The guard's half second must not run out while a busy machine gets round to the tap.
   await app.page.clock.pauseAt((await app.page.evaluate(() => Date.now())) + 2000);

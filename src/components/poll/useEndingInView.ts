@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { Poll } from '../../../domain/wire/polls';
 import { clock } from '../../utils/api/clock';
-import { polls } from '../../utils/stores/polls';
-import { ignoreTapsBriefly } from '../ui/Tappable';
 
 /** A saved copy that turns out to have closed longer ago than this did not close before anyone's eyes. */
 const LATELY_MS = 60_000;
@@ -23,7 +21,5 @@ export function useEndingInView(id: string, poll: Poll | undefined): number | nu
   useEffect(() => {
     if (seen.endedAt !== null) return navigation.addListener('blur', () => setSeen({ ...seen, endedAt: null }));
   }, [navigation, seen]);
-  // A poll that may no longer be seen leaves its list at once, and the cards below it do move.
-  useEffect(() => () => void (polls.isMissing(id) && navigation.isFocused() && ignoreTapsBriefly()), [navigation, id]);
   return seen.endedAt;
 }
