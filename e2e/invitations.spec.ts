@@ -130,6 +130,25 @@ test('an acceptance whose answers are lost still ends at the poll', async ({ ope
   await expect.poll(async () => (await ada.read(poll)).votesA).toBe(1);
 });
 
+test('Remove and Revoke whose answers are lost are found to be done', async ({ openApp, people }) => {
+  const [ada, ben] = [await people.add('Ada'), await people.add('Ben')];
+  const { poll, path } = await invitation(ada);
+  await ben.api('POST /invitations/:token/accept', { params: { token: path.slice('i/'.length) } });
+  const app = await openApp(ada, { path: `p/${poll.id}` });
+  await app.page.route(/\/friends\/|\/invitation$/, route =>
+    route.request().method() === 'DELETE' ? route.fetch().then(() => route.abort()) : route.continue(),
+  );
+
+  await app.button('Remove Ben').tap();
+  await app.button('Remove').tap();
+  await expect(app.toast).toHaveText('Removed @ben');
+  await app.button('Revoke invitation').tap();
+  await app.button('Revoke').tap();
+
+  await expect(app.toast).toHaveText('Invitation revoked');
+  await expect(app.heading('Your invitation')).toBeHidden();
+});
+
 test("with a plain link, the author's poll shows the request, and Accept opens it for the asker", async ({
   openApp,
   people,

@@ -50,6 +50,47 @@ test("an ended friendship takes its polls off the other's feed and Poll Detail",
   await expect(detail.totalVotes).toBeVisible();
 });
 
+test("an ended friendship takes its polls out of the other's Quick Pick, until they are friends again", async ({
+  openApp,
+  people,
+}) => {
+  const [ada, ben] = [await people.add('Ada'), await people.add('Ben')];
+  await ada.befriend(ben);
+  for (const question of ['Lunch?', 'Dinner?']) await ada.post({ audience: 'friends', question });
+  const app = await openApp(ben, { path: 'quick-pick' });
+  const hers = app.text(/^(Lunch|Dinner)\?$/);
+  await expect(hers).toHaveCount(2);
+
+  await ada.api('DELETE /friends/:id', { params: { id: ben.id } });
+  await expect(hers).toHaveCount(0);
+
+  await ada.befriend(ben);
+  await expect(hers).not.toHaveCount(0);
+});
+
+test("an open Activity follows a corrected decision and a new name, and keeps a public poll's entry when its author blocks the reader", async ({
+  openApp,
+  people,
+}) => {
+  const [ada, ben] = [await people.add('Ada'), await people.add('Ben')];
+  await ada.befriend(ben);
+  await ada.post({ audience: 'friends' });
+  const params = { id: (await ada.post()).id };
+  await ben.api('PUT /polls/:id/follow', { params });
+  await ada.api('PUT /polls/:id/decision', { params, body: { decision: 'A' } });
+  const app = await openApp(ben, { path: 'activity' });
+  await expect(app.text('The asker went with Tacos')).toBeVisible();
+
+  await ada.api('PUT /polls/:id/decision', { params, body: { decision: 'B' } });
+  await expect(app.text('The asker went with Ramen')).toBeVisible();
+  await ada.api('PATCH /me', { body: { displayName: 'Adele' } });
+  await expect(app.text('Adele posted a new pickle')).toBeVisible();
+
+  await ada.api('POST /users/:id/block', { params: { id: ben.id } });
+  await expect(app.text(/Adele/)).toHaveCount(0);
+  await expect(app.text('The asker went with Ramen')).toBeVisible();
+});
+
 test('a hidden poll leaves an open feed, and its author sees Under review', async ({ openApp, people }) => {
   const ada = await people.add('Ada');
   const poll = await ada.post();
