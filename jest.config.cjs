@@ -10,12 +10,24 @@ const COMPILED = [
   'nanoid',
 ];
 
+// These hold no Flow, and no worklet that a test runs on.
+const WITHOUT_BABEL = [
+  'react-native-reanimated',
+  'react-native-gesture-handler',
+  'react-native-svg',
+  'react-native-iap',
+  '@react-navigation',
+  '@shopify',
+  'mobx',
+];
+
 module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src'],
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 60_000,
   resolver: 'react-native-reanimated/jest/resolver',
+  transform: { [`node_modules/(${WITHOUT_BABEL.join('|')})/.*\\.(js|tsx?)$`]: '<rootDir>/jest/compileLibrary.cjs' },
   transformIgnorePatterns: [`node_modules/(?!${COMPILED.join('|')})`],
   moduleNameMapper: {
     // Unlike Metro, Jest would follow Firebase's export map to its browser fallback.
