@@ -82,6 +82,7 @@ export async function startLocal({
     async function advanceClock(seconds: number): Promise<Date> {
       // What is due now happens now, as it would have if the time had really passed.
       await server.jobs.drain();
+      if (seconds === 0) return clock.now();
       clock.advance(Math.round(seconds * SECOND));
       await server.jobs.drain();
       return clock.now();
