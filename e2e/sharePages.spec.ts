@@ -87,3 +87,24 @@ test("no word breaks on a closed poll's page at 320 px, and its photos are whole
   const { width, height } = (await page.locator('img').first().boundingBox())!;
   expect(width / height).toBeCloseTo(4 / 3, 1);
 });
+
+test('a tall photo leaves the other option in sight, and a long caption leaves room to sign in', async ({
+  openApp,
+  people,
+}) => {
+  const ada = await people.add('Ada');
+  const caption = 'The long emerald dress with the open back that I wore to the wedding last summer';
+  const poll = await ada.post({
+    optionA: await ada.uploadShaped(700, 1200, caption),
+    optionB: await ada.uploadShaped(1200, 800),
+  });
+  const app = await openApp(null);
+  await app.page.goto(`/p/${poll.id}`);
+  await expect(app.page.getByRole('img', { name: 'Photo B' })).toBeInViewport({ ratio: 0.99 });
+
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await app.page.getByRole('link', { name: `A ${caption}` }).tap();
+
+  await expect(app.text('Your pick')).toBeVisible();
+  await expect(app.button('Sign in with Apple')).toBeInViewport({ ratio: 0.99 });
+});

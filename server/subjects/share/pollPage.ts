@@ -41,9 +41,15 @@ function longestWord(words = ''): number {
   return Math.max(...words.split(' ').map(textLength));
 }
 
-function fitsHalfARow(option: Option): boolean {
-  if (option.kind !== 'photo' || longestWord(option.caption) > LONG_WORD.caption) return false;
+function fitsHalfARow(option: Option & { kind: 'photo' }): boolean {
+  if (longestWord(option.caption) > LONG_WORD.caption) return false;
   return (option.width ?? 1) / (option.height ?? 1) < WIDE_PHOTO;
+}
+
+/** Two photos in a column are kept low, so that nobody votes for the first without seeing the second. */
+function arrangementOf({ optionA, optionB }: SharedPoll): '' | 'photos' | 'stack' {
+  if (optionA.kind !== 'photo' || optionB.kind !== 'photo') return '';
+  return fitsHalfARow(optionA) && fitsHalfARow(optionB) ? 'photos' : 'stack';
 }
 
 function timeLeft({ closesAt }: SharedPoll, now: Date): string {
@@ -107,7 +113,6 @@ export function pollPage(poll: SharedPoll, site: Site, now: Date): Page {
   const matchup = `${nameOf(poll, 'A')} or ${nameOf(poll, 'B')}`;
   const isOpen = now < new Date(poll.closesAt);
   const votes = poll.votesA + poll.votesB;
-  const sideBySide = fitsHalfARow(poll.optionA) && fitsHalfARow(poll.optionB);
   const page = linkPage(
     {
       title: poll.question ?? `${matchup}?`,
@@ -121,7 +126,7 @@ export function pollPage(poll: SharedPoll, site: Site, now: Date): Page {
         <p class="quiet"><span>${poll.isDaily ? 'Daily Poll' : 'Anonymous'}</span><span>${poll.category}</span></p>
         <h1 dir="auto">${headingOf(poll)}</h1>
         !${isOpen ? beforeVoting(poll) : resultBanner(poll)}
-        <div class="options ${sideBySide ? 'photos' : ''}">
+        <div class="options ${arrangementOf(poll)}">
           !${optionKey(poll, 'A', doors.browser, isOpen)}
           <span class="or">!${SLICE_SVG}<span>or</span></span>
           !${optionKey(poll, 'B', doors.browser, isOpen)}

@@ -19,7 +19,7 @@ main { display: flex; flex-direction: column; justify-content: center; }
 .option.B { --solid: var(--bSolid); --on: var(--bOnSolid); --soft: var(--bSoft); --fill: var(--bFill); --edge: var(--bEdge); }
 a.option:active { translate: 0 3px; box-shadow: none; }
 div.option { box-shadow: none; }
-.option img { flex: auto; width: 100%; height: auto; max-height: 60vh; object-fit: contain; background: var(--soft); }
+.option img { flex: auto; width: 100%; height: auto; max-height: 45vh; object-fit: contain; background: var(--soft); }
 .option img + .label { padding-block: 10px; }
 .label { display: flex; flex-wrap: wrap; align-items: center; gap: 4px 12px; padding: 16px 14px; }
 .words { flex: 1 1 min-content; min-width: 0; overflow-wrap: break-word; }
@@ -32,6 +32,7 @@ div.option { box-shadow: none; }
   color: ${SLICE_INK}; font: 600 17px var(--display); pointer-events: none; }
 .or > * { grid-area: 1 / 1; }
 .or svg { width: 100%; }
+.stack .option img { max-height: max(28vh, 180px); }
 .photos { grid-template-columns: 1fr 0 1fr; gap: 0 5px; }
 .photos .option { display: grid; grid-row: 1 / 3; grid-template: subgrid / 100%; }
 .photos .or { grid-area: 1 / 2; }

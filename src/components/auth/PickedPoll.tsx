@@ -67,7 +67,9 @@ function ShownOption({
       <View style={styles.label}>
         <OptionMark choice={choice} isMyPick={isPicked} isWinner={false} isUnconfirmed={false} />
         <View style={styles.name}>
-          <Text variant={sideBySide ? 'chip' : 'option'}>{wordsOf(option) ?? 'Photo'}</Text>
+          <Text variant={sideBySide ? 'chip' : 'option'} numberOfLines={sideBySide ? 2 : undefined}>
+            {wordsOf(option) ?? 'Photo'}
+          </Text>
           {isPicked && <Text variant="label">Your pick</Text>}
         </View>
       </View>
