@@ -42,7 +42,7 @@ export const PollDetail = observer(function PollDetail({ poll, prompt }: Props) 
       {poll.isMine && isOpen && <OwnDecision poll={poll} />}
       {/* Below the options, which must not move under a voter's finger when it arrives. */}
       {!poll.isMine && <DecisionBanner poll={poll} />}
-      {!poll.isMine && <VoterNotice />}
+      {!poll.isMine && !poll.isDaily && (isOpen || poll.myVote !== null) && <VoterNotice />}
       {/* A follower also hears of the decision, which can come after the close. */}
       {(poll.isFollowing || (isOpen && poll.myVote !== null)) && <FollowButton poll={poll} />}
       {poll.isMine && (showsVoters || subscription.isOnSale) && (
