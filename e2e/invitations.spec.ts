@@ -47,7 +47,7 @@ test('a new author shares a two-photo invitation within 10 taps, and a newcomer 
   await expect(guest.heading('Ada')).toBeVisible();
   await guest.button(ACCEPT).tap();
   await guest.option('B').tap();
-  await expect(author.totalVotes).toHaveText(/^1 vote/);
+  await expect(author.totalVotes).toHaveText(/^1 vote/, { timeout: 2000 });
   await expect(author.button('Remove Sam')).toBeVisible();
   expect(guests.taps).toBe(5);
   const { polls } = await (await people.signIn('Sam')).api('GET /me/votes');
