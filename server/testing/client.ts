@@ -126,12 +126,12 @@ export async function signIn(
   return Object.assign(client, { sub, id: session.userId, token: session.sessionToken });
 }
 
-export async function finishSetup(client: Client, profile: object = {}) {
+export function nextProfile() {
   people++;
-  const me = await client.ok('PATCH', '/me', {
-    displayName: `Tester ${people}`,
-    handle: `tester_${people}`,
-    ...profile,
-  });
+  return { displayName: `Tester ${people}`, handle: `tester_${people}` };
+}
+
+export async function finishSetup(client: Client, profile: object = {}) {
+  const me = await client.ok('PATCH', '/me', { ...nextProfile(), ...profile });
   return Object.assign(client, { handle: me.handle });
 }

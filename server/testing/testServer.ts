@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
-import { cpSync, mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, rmSync, statfsSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
@@ -8,9 +8,15 @@ import { pino } from 'pino';
 import { afterAll, beforeAll, expect, inject } from 'vitest';
 import { startLocal, type LocalOptions, type LocalServer } from '../local/startLocal';
 import { Client, finishSetup, signIn } from './client';
+import { addMembers } from './members';
 
 /** A PostgreSQL server on which tests may make databases. Without it they run on the embedded one. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
+
+/** An embedded database is a thousand files, and on a disk each test file waits to copy and remove them. */
+const MEMORY = '/dev/shm';
+const SCRATCH =
+  existsSync(MEMORY) && statfsSync(MEMORY).bavail * statfsSync(MEMORY).bsize > 2 ** 30 ? MEMORY : tmpdir();
 
 async function administer(serverUrl: string, command: string) {
   const client = new pg.Client(serverUrl);
@@ -49,7 +55,7 @@ export function useServer() {
       signIn(server.url, server.standIns.appleId.signIn, identity),
     signUp: async ({ sub, email, ...profile }: Record<string, any> = {}) =>
       finishSetup(await tools.signIn({ sub, email }), profile),
-    signUpMany: (count: number) => Promise.all(Array.from({ length: count }, () => tools.signUp())),
+    signUpMany: (count: number): Promise<Client[]> => addMembers(server, count),
     /** Moves the clock, and waits for all due work. */
     advance: (advanceSeconds = 0) => tools.visitor.ok('POST', '/local/clock', { advanceSeconds }),
     advanceTo: (time: string | Date) => tools.advance(Math.max(0, (+new Date(time) - +server.clock.now()) / 1000)),
@@ -71,7 +77,7 @@ export function useServer() {
   const server = tools as typeof tools & LocalServer;
 
   beforeAll(async () => {
-    tools.dataDir = mkdtempSync(join(tmpdir(), 'quick-poll-'));
+    tools.dataDir = mkdtempSync(join(SCRATCH, 'quick-poll-'));
     const template = inject('templateDir');
     if (template) cpSync(template, tools.dataDir, { recursive: true });
     database = POSTGRES_URL ? await createDatabase(POSTGRES_URL) : undefined;
