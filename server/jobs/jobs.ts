@@ -78,7 +78,10 @@ export function createJobs(jobs: Job[], onFault: OnFault): Jobs {
         }
       }
 
-      return { step, loop };
+      /** Asking a job's first loop finds all its work. The others need only finish what they hold. */
+      const drainStep = rank === 0 ? step : (): Promise<boolean> => inTurn(() => false);
+
+      return { step, drainStep, loop };
     });
   });
   setMaxListeners(workers.length, stopping.signal);
@@ -89,7 +92,7 @@ export function createJobs(jobs: Job[], onFault: OnFault): Jobs {
       // A piece that a loop did meanwhile may have made work for a job that was already asked.
       for (let before = -1; before !== piecesDone;) {
         before = piecesDone;
-        for (const worker of workers) while (await worker.step());
+        for (const worker of workers) while (await worker.drainStep());
       }
     },
     oldestDue: () =>

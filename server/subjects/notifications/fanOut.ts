@@ -84,18 +84,22 @@ function firstToHear({ event, senderId, addresseeId }: Turn): string | null {
   return addresseeId ?? senderId;
 }
 
-/** The lock passes over a device that is signing out at this moment, where the foreign key would fail the step. */
+/**
+ * The lock passes over a device that is signing out at this moment, where the foreign key would fail the step.
+ * LATERAL keeps it one look-up per person; for a plain join, PostgreSQL reads every sign-in.
+ */
 async function queueDeliveries(tx: Db, told: { eventId: number; userId: string }[], now: Date): Promise<void> {
   if (told.length === 0) return;
   await tx.execute(sql`
     insert into ${deliveries} (type, lane, poll_id, request_id, stale_at, due_at, session_hash)
-    select type, lane, poll_id, request_id, stale_at, ${now}::timestamptz, ${sessions.tokenHash}
+    select type, lane, poll_id, request_id, stale_at, ${now}::timestamptz, token_hash
     from unnest(${sql.param(told.map(one => one.eventId))}::bigint[], ${sql.param(told.map(one => one.userId))}::uuid[])
       with ordinality as told (event_id, user_id)
     join ${outbox} on ${outbox.id} = event_id
-    join ${sessions} on ${sessions.userId} = told.user_id and ${sessions.pushToken} is not null
-    order by ordinality
-    for key share of ${sessions}`);
+    cross join lateral (
+      select token_hash from ${sessions} where ${sessions.userId} = told.user_id and push_token is not null
+      for key share) phone
+    order by ordinality`);
 }
 
 /** Queues the next stretch of each event's recipients, and returns where the unfinished events carry on. */
