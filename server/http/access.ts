@@ -1,9 +1,9 @@
-import type { onRequestAsyncHookHandler } from 'fastify';
+import type { FastifyRequest, onRequestHookHandler } from 'fastify';
 import type { Access } from '../../domain/wire/routes';
 import type { Rate } from '../core/limits';
 import { setupRequired, signedOut, type Sessions, type Viewer } from '../sessions/sessions';
 import type { Bearer } from '../sessions/tokens';
-import type { RateLimits } from './rateLimits';
+import { userRate, type RateLimits } from './rateLimits';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -18,20 +18,30 @@ export function accessHooks(
   sessions: Sessions,
   limits: RateLimits,
   rate?: Rate,
-): onRequestAsyncHookHandler[] {
+): onRequestHookHandler[] {
   if (access === 'probe') return [];
   if (access === 'anyone') return [limits.byAddress];
-  const limitUser = rate ? limits.ownRate(rate) : limits.byUser;
+  const limitUser = rate ? userRate(rate) : limits.byUser;
 
+  function identify(request: FastifyRequest): Bearer {
+    request.bearer = sessions.readHeader(request.headers.authorization);
+    if (!request.bearer) throw signedOut();
+    limitUser(request.bearer.userId);
+    return request.bearer;
+  }
+
+  if (access === 'voter') {
+    return [
+      (request, _reply, done) => {
+        identify(request);
+        done();
+      },
+    ];
+  }
   return [
     async request => {
-      const { authorization } = request.headers;
-      if (access === 'optional' && authorization === undefined) return limits.byAddress(request);
-      request.bearer = sessions.readHeader(authorization);
-      if (!request.bearer) throw signedOut();
-      await limitUser(request);
-      if (access === 'voter') return;
-      request.viewer = await sessions.resume(request.bearer);
+      if (access === 'optional' && request.headers.authorization === undefined) return limits.byAddress(request);
+      request.viewer = await sessions.resume(identify(request));
       if (access === 'member' && !request.viewer.isSetUp) throw setupRequired();
     },
   ];

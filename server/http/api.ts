@@ -71,6 +71,8 @@ export function routesOn(app: FastifyInstance, sessions: Sessions, limits: RateL
         response: { ...(answer && { 200: answer }), '4xx': errorBody, '5xx': errorBody },
       },
       config: { access },
+      // A vote's receipt is always too short to compress.
+      ...(access === 'voter' && { compress: false }),
       onRequest: accessHooks(access, sessions, limits, rate),
       handler: handler as (request: unknown, reply: FastifyReply) => Promise<unknown>,
     });

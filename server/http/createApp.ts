@@ -52,7 +52,6 @@ export async function createApp({
     loggerInstance: log,
     // Fastify's request lines carry the URL, and so what people search for.
     logController: new LogController({ disableRequestLogging: true }),
-    childLoggerFactory: logger => logger,
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: LIMITS.requestMs,
     trustProxy: trustedProxies.length > 0 && trustedProxies,

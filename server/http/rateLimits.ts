@@ -1,6 +1,7 @@
-import rateLimit, { normalizeIP, type CreateRateLimitOptions } from '@fastify/rate-limit';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { HOUR } from '../core/clock';
+import { LRUCache } from 'lru-cache';
+import { HOUR, SECOND } from '../core/clock';
 import { LIMITS, type Rate } from '../core/limits';
 import { Refusal } from '../core/refusal';
 
@@ -11,25 +12,29 @@ declare module 'fastify' {
   }
 }
 
-/** Counts a request, and refuses one past the rate. */
-export type Limiter = (request: FastifyRequest) => Promise<void>;
+const USERS_REMEMBERED = 5000;
+
+/** Counts a user's request, and refuses one past the rate. */
+export type UserRate = (userId: string) => void;
 
 export interface RateLimits {
-  byAddress: Limiter;
-  /** The rate that a user's requests share. Like `ownRate`, it needs the request's `bearer`. */
-  byUser: Limiter;
-  ownRate(rate: Rate): Limiter;
+  byAddress(request: FastifyRequest): Promise<void>;
+  byUser: UserRate;
 }
 
-function limiter(app: FastifyInstance, options: CreateRateLimitOptions): Limiter {
-  const count = app.createRateLimit(options);
-  return async request => {
-    const result = await count(request);
-    if (result.isAllowed || !result.isExceeded) return;
-    const wait = result.ttlInSeconds === 1 ? 'a second' : `${result.ttlInSeconds} seconds`;
-    throw new Refusal('rate_limited', `Too many requests. Try again in ${wait}.`, {
-      retryAfterSeconds: result.ttlInSeconds,
-    });
+function tooManyRequests(retryAfterSeconds: number): Refusal {
+  const wait = retryAfterSeconds === 1 ? 'a second' : `${retryAfterSeconds} seconds`;
+  return new Refusal('rate_limited', `Too many requests. Try again in ${wait}.`, { retryAfterSeconds });
+}
+
+// @fastify/rate-limit counts in the same way, but its promises take about a tenth of a vote's time in this process.
+export function userRate({ max, timeWindow }: Rate): UserRate {
+  const windows = new LRUCache<string, { requests: number; endsAt: number }>({ max: USERS_REMEMBERED });
+  return userId => {
+    const now = performance.now();
+    const window = windows.get(userId);
+    if (!window || window.endsAt <= now) windows.set(userId, { requests: 1, endsAt: now + timeWindow });
+    else if (++window.requests > max) throw tooManyRequests(Math.ceil((window.endsAt - now) / SECOND));
   };
 }
 
@@ -50,12 +55,9 @@ function unlistedProxyWarning(app: FastifyInstance): (request: FastifyRequest) =
 
 export async function createRateLimits(app: FastifyInstance, limitAddresses: boolean): Promise<RateLimits> {
   await app.register(rateLimit, { global: false });
-  const ownRate = (rate: Rate): Limiter =>
-    limiter(app, { ...rate, keyGenerator: ({ bearer }) => bearer?.userId ?? '' });
-
   // A school or a carrier has thousands of people behind one address. Each route counts apart, so that all their
   // pages and pictures cannot use up their sign-ins.
-  const countAddress = limiter(app, {
+  const countAddress = app.createRateLimit({
     timeWindow: LIMITS.perAddress.timeWindow,
     max: ({ routeOptions }) => routeOptions.config.mostPerAddress ?? LIMITS.perAddress.max,
     keyGenerator: ({ ip, routeOptions }) => `${normalizeIP(ip)} ${routeOptions.url}`,
@@ -66,9 +68,9 @@ export async function createRateLimits(app: FastifyInstance, limitAddresses: boo
     async byAddress(request) {
       if (!limitAddresses) return;
       warnOfUnlistedProxy(request);
-      await countAddress(request);
+      const result = await countAddress(request);
+      if (!result.isAllowed && result.isExceeded) throw tooManyRequests(result.ttlInSeconds);
     },
-    byUser: ownRate(LIMITS.perUser),
-    ownRate,
+    byUser: userRate(LIMITS.perUser),
   };
 }

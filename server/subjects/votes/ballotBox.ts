@@ -28,6 +28,7 @@ export function createBallotBox(db: UrgentDb, clock: Clock): BallotBox {
     const ballots = group.map(waiting => waiting.ballot);
     const outcomes = await storeBallots(db, ballots, clock.now());
     // Answering waits its turn, so that the database is already at work on the next group meanwhile.
+    // Answering first costs about a fifth of the votes a second.
     setImmediate(() =>
       group.forEach((waiting, place) => {
         const outcome = outcomes[place] as Outcome;

@@ -49,15 +49,14 @@ const now = sql`${placeholder('now')}::timestamptz`;
 const votedOn = sql`select id, author_id, audience, hidden, status, votes_a, votes_b, version
   from polls where id = any(${placeholder('distinctPolls')}::uuid[])`;
 
-const counted = sql`from judged where voter_id in (select voter_id from stored)`;
 // The device that voted learns from its receipt. Telling it too would bring a read of the profile after every vote.
 const tellOtherDevices = changeOf(
-  sql`select voter_id ${counted}`,
+  sql`select voter_id from counted`,
   ['profile', 'votes'],
-  sql`select token_hash ${counted}`,
+  sql`select token_hash from counted`,
 );
 const tellOfNewTitles = changeOf(
-  sql`select voter_id ${counted} and votes_cast + 1 in (${sql.raw(`${PICKLE_VOTES}, ${PERSONALITY_VOTES}`)})`,
+  sql`select voter_id from counted where votes_cast + 1 in (${sql.raw(`${PICKLE_VOTES}, ${PERSONALITY_VOTES}`)})`,
   ['profile'],
 );
 
@@ -110,6 +109,8 @@ const store = statement<Record<string, unknown>, Outcome>(
     insert into votes (voter_id, poll_id, choice, via, created_at)
     select voter_id, poll_id, choice, via, ${now} from judged where verdict = 'valid' order by place
     on conflict do nothing returning voter_id, poll_id, choice
+  ), counted as materialized (
+    select voter_id, token_hash, votes_cast, used from judged where voter_id in (select voter_id from stored)
   ), tally as (
     update polls set votes_a = votes_a + added.a, votes_b = votes_b + added.b, version = version + added.a + added.b
     from (
@@ -120,7 +121,7 @@ const store = statement<Record<string, unknown>, Outcome>(
     update users set votes_cast = votes_cast + 1 where id = any(array(select voter_id from stored))
   ), spent as (
     update allowances set used = used + 1 where kind = 'quickPickVotes' and user_id = any(array(
-      select voter_id from judged where used is not null and voter_id in (select voter_id from stored)))
+      select voter_id from counted where used is not null))
   ), voted as (${tellOtherDevices}), promoted as (${tellOfNewTitles})
   select case when verdict <> 'valid' then verdict when added = 1 then 'stored' else 'repeat' end as verdict,
     coalesce(tally.votes_a, result.votes_a) as "votesA", coalesce(tally.votes_b, result.votes_b) as "votesB",
