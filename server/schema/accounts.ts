@@ -82,12 +82,6 @@ export const sessions = pgTable(
   ],
 );
 
-/** Unused. 1.0.0 reads it while both versions run during an upgrade, so only a later release can drop it. */
-export const lastSignOut = pgTable('last_sign_out', {
-  only: boolean('only').primaryKey().default(true),
-  mark: uuid('mark').notNull().defaultRandom(),
-});
-
 export const nonces = pgTable(
   'nonces',
   { hash: key('hash').primaryKey(), expiresAt: moment('expires_at').notNull() },
