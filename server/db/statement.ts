@@ -21,15 +21,37 @@ const { DATE, INTERVAL, TIMESTAMP, TIMESTAMPTZ } = pg.types.builtins;
 const types = new pg.TypeOverrides();
 for (const time of [DATE, INTERVAL, TIMESTAMP, TIMESTAMPTZ]) types.setTypeParser(time, String);
 
+interface Options {
+  /**
+   * Fetches all the rows as one JSON value. For a page of wide rows, decoding field by field is a third of this
+   * process's work. Times must be selected as text or numbers, since JSON spells them differently.
+   */
+  asJson?: boolean;
+}
+
 /**
  * Raw SQL whose rows are read. `Values` fills its placeholders, and statement.test.ts checks `Row` against the columns
  * that PostgreSQL gives. It is built once and planned once per connection, which for a vote or a feed page saves more
  * time than the query takes.
  */
-export function statement<Values extends object, Row>(name: string, query: SQL): Statement<Values, Row> {
+export function statement<Values extends object, Row>(
+  name: string,
+  query: SQL,
+  { asJson = false }: Options = {},
+): Statement<Values, Row> {
   const { sql: text, params } = new PgDialect().sqlToQuery(query);
   if ((STATEMENTS.get(name) ?? text) !== text) throw new Error(`Two statements are named ${name}`);
   STATEMENTS.set(name, text);
+  if (!asJson) return prepared(name, text, params);
+  const read = prepared<Values, { rows: Row[] | null }>(
+    name,
+    `select json_agg(found) as rows from (${text}) found`,
+    params,
+  );
+  return async (db, values) => (await read(db, values))[0]?.rows ?? [];
+}
+
+function prepared<Values, Row>(name: string, text: string, params: unknown[]): Statement<Values, Row> {
   const pieces = text.split(/\$\d+/).map(piece => sql.raw(piece));
 
   return async (db, given) => {

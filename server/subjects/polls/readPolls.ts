@@ -89,6 +89,7 @@ export function pollsQuery<Values extends object>(name: string, picks: SQL[], or
   const read = statement<Values, Seen>(
     name,
     sql`select ${SEEN} from (${sql.join(picks, sql` union all `)}) polls ${order}`,
+    { asJson: true },
   );
   return async (db, values) => (await read(db, values)).map(shape);
 }
