@@ -3,8 +3,12 @@ import type { Poll } from '../../domain/wire/polls';
 
 export const inMinutes = (minutes: number) => new Date(Date.now() + minutes * 60_000).toISOString();
 
+// Samples are equal whenever they are made, so a test can compare two.
+const START = Date.now();
+const fromStart = (minutes: number) => new Date(START + minutes * 60_000).toISOString();
+
 export function aMember(change: Partial<Me> = {}): Me {
-  const quota = (remaining: number) => ({ remaining, resetsAt: inMinutes(600) });
+  const quota = (remaining: number) => ({ remaining, resetsAt: fromStart(600) });
   return {
     id: 'sam-id',
     handle: 'sam',
@@ -37,8 +41,8 @@ export function aPoll(id: string, change: Partial<Poll> = {}): Poll {
     audience: 'public',
     category: 'Food',
     durationMinutes: 60,
-    createdAt: inMinutes(-30),
-    closesAt: inMinutes(30),
+    createdAt: fromStart(-30),
+    closesAt: fromStart(30),
     status: 'open',
     votesA: 0,
     votesB: 0,
