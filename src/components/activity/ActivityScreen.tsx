@@ -2,18 +2,18 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import type { FlashListRef, ViewToken } from '@shopify/flash-list';
 import { observer } from 'mobx-react';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { ActivityEntry } from '../../../domain/wire/activity';
 import { activity } from '../../utils/stores/activity';
 import { connection } from '../../utils/stores/connection';
 import { useCurrent } from '../../utils/stores/useCurrent';
-import { space, useColors } from '../../utils/theme';
+import { space } from '../../utils/theme';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
 import { ListFooter } from '../ui/ListFooter';
 import { OfflineBanner } from '../ui/OfflineBanner';
-import { RecycledList } from '../ui/RecycledList';
+import { RecycledList, usePullToRefresh } from '../ui/RecycledList';
 import { Screen } from '../ui/Screen';
 import { RowsSkeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
@@ -27,8 +27,8 @@ function setInView({ viewableItems }: { viewableItems: ViewToken<ActivityEntry>[
 }
 
 export const ActivityScreen = observer(function ActivityScreen() {
-  const { accent, surface } = useColors();
   const { list } = activity;
+  const pullToRefresh = usePullToRefresh(list);
   const { items } = list;
   useCurrent(list);
   useFocusEffect(activity.markAsShown);
@@ -52,15 +52,7 @@ export const ActivityScreen = observer(function ActivityScreen() {
         onViewableItemsChanged={setInView}
         onEndReached={list.loadMore}
         onEndReachedThreshold={1}
-        refreshControl={
-          <RefreshControl
-            refreshing={list.isRefreshing}
-            onRefresh={list.refresh}
-            tintColor={accent}
-            colors={[accent]}
-            progressBackgroundColor={surface}
-          />
-        }
+        refreshControl={pullToRefresh}
         ListFooterComponent={entries.length > 0 ? <End /> : <NoEntries />}
         contentContainerStyle={{ paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: useBottomInset() }}
       />

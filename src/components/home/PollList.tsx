@@ -2,17 +2,17 @@ import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { observer } from 'mobx-react';
 import { useCallback, useMemo, useRef, type ReactElement } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { connection } from '../../utils/stores/connection';
 import type { PollList as Polls } from '../../utils/stores/PollList';
 import { useCurrent } from '../../utils/stores/useCurrent';
-import { space, useColors } from '../../utils/theme';
+import { space } from '../../utils/theme';
 import { PollCard } from '../poll/PollCard';
 import { PollSkeleton } from '../poll/PollSkeleton';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
 import { ListFooter } from '../ui/ListFooter';
-import { RecycledList } from '../ui/RecycledList';
+import { RecycledList, usePullToRefresh } from '../ui/RecycledList';
 import { NewPollsPill } from './NewPollsPill';
 import { useWatchesOnScreen } from './useWatchesOnScreen';
 
@@ -37,7 +37,7 @@ function renderCard({ item }: { item: string }): ReactElement {
 
 /** Poll cards that page, refresh and stay current, around a reader who keeps their place. */
 export const PollList = observer(function PollList({ list, header, pinnedId, empty }: Props) {
-  const { accent, surface } = useColors();
+  const pullToRefresh = usePullToRefresh(list);
   const { ids } = list;
   const scroller = useRef<FlashListRef<string>>(null);
   // FlashList hears of a jump only with the scroll event that follows it.
@@ -81,15 +81,7 @@ export const PollList = observer(function PollList({ list, header, pinnedId, emp
         onScroll={() => (isJumping.current = false)}
         onEndReached={list.loadMore}
         onEndReachedThreshold={2}
-        refreshControl={
-          <RefreshControl
-            refreshing={list.isRefreshing}
-            onRefresh={list.refresh}
-            tintColor={accent}
-            colors={[accent]}
-            progressBackgroundColor={surface}
-          />
-        }
+        refreshControl={pullToRefresh}
         ListHeaderComponent={header}
         ListFooterComponent={ids.length > 0 ? <ListFooter list={list} /> : <NoPolls list={list} empty={empty} />}
       />

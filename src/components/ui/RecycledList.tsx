@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, useRef, type ReactElement, type Ref } from 'react';
-import { View, type LayoutChangeEvent, type ViewProps } from 'react-native';
+import { RefreshControl, View, type LayoutChangeEvent, type RefreshControlProps, type ViewProps } from 'react-native';
+import { useColors } from '../../utils/theme';
 import { readingOrder } from './readingOrder';
 
 /**
@@ -20,4 +21,21 @@ function Cell({ index, style, onLayout, ...cell }: ViewProps & { index: number }
 /** FlashList, as every long list uses it. */
 export function RecycledList<T>(props: FlashListProps<T> & { ref?: Ref<FlashListRef<T>> }): ReactElement {
   return <FlashList {...props} CellRendererComponent={Cell} />;
+}
+
+/** For a list's `refreshControl`, which must be this very element and no wrapper around it. */
+export function usePullToRefresh(list: {
+  isRefreshing: boolean;
+  refresh: () => void;
+}): ReactElement<RefreshControlProps> {
+  const { accent, surface } = useColors();
+  return (
+    <RefreshControl
+      refreshing={list.isRefreshing}
+      onRefresh={list.refresh}
+      tintColor={accent}
+      colors={[accent]}
+      progressBackgroundColor={surface}
+    />
+  );
 }
