@@ -26,6 +26,9 @@ import { serveLive } from './subjects/live/live';
 import { AWAITS_REVIEW } from './subjects/moderation/reporting';
 import { readKeys } from './subjects/secret/secretStamp';
 
+/** Votes are a steady stream once the last one is rarely older than this. */
+const BUSY_VOTING_MS = 20;
+
 interface Parts {
   settings: Settings;
   database: Database;
@@ -74,10 +77,15 @@ export async function assemble({
         throw new Refusal('forbidden', 'Local mode answers only its own pages, on loopback.');
     });
   }
-  const countVote = (): void => metrics?.countVote();
+  let votedAt = -Infinity;
+  function countVote(): void {
+    votedAt = performance.now();
+    metrics?.countVote();
+  }
+  const isBusyVoting = (): boolean => performance.now() - votedAt < BUSY_VOTING_MS;
   await assembleRoutes(app, { settings, database, clock, log, keys, sessions, services, countVote });
 
-  const work = assembleJobs({ db, clock, log, keys, services, onFault });
+  const work = assembleJobs({ db, clock, log, keys, services, onFault, isBusyVoting });
   const jobs = createJobs([...work, databaseWatchJob(watch, db), ...alerting.jobs], onFault);
   const live = serveLive(app.server, {
     db: database.urgent,

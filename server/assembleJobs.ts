@@ -26,10 +26,11 @@ interface Needs {
   keys: Keys;
   services: Omit<Services, 'appStore'>;
   onFault: OnFault;
+  isBusyVoting(): boolean;
 }
 
 /** The product's background work. Each subject is handed only what it uses. */
-export function assembleJobs({ db, clock, log, keys, services, onFault }: Needs): Job[] {
+export function assembleJobs({ db, clock, log, keys, services, onFault, isBusyVoting }: Needs): Job[] {
   const { photoStore, appleId, play, fcm } = services;
   return [
     ...closingJobs(db, clock),
@@ -44,7 +45,7 @@ export function assembleJobs({ db, clock, log, keys, services, onFault }: Needs)
     ...expiryJobs(db, clock),
     ...appleJobs({ db, clock, keys, appleId }),
     ...billingJobs({ db, clock, play }),
-    ...notificationJobs({ db, clock, log, fcm }),
+    ...notificationJobs({ db, clock, log, fcm, isBusyVoting }),
     subscriberCountJob(db, clock),
   ];
 }

@@ -74,7 +74,7 @@ function mismatches(row: Shape, columns: Shape): string[] {
 }
 
 test('every statement selects each field of its row type, as that type', async () => {
-  const files = sourcesWith(/[=>n] statement[<(]/);
+  const files = sourcesWith(/\sstatement[<(]/);
   for (const file of files) await import(file);
   const calls = declaredRows(files);
   const unnamed = calls.filter(call => !call.name);

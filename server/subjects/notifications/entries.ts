@@ -9,7 +9,7 @@ import { activity, activityBacklog, type ActivityKind } from '../../schema/activ
 import { nextRecipients } from './recipients';
 
 /** How many friends and followers one transaction reaches, shared among its pieces of news. */
-const RECIPIENTS_AT_ONCE = 500;
+const RECIPIENTS_AT_ONCE = 100;
 const NEWS_AT_ONCE = 50;
 /** So that an ordinary poll is done with at once, however many close beside it. */
 const LEAST_SHARE = 10;
