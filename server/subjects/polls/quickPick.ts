@@ -1,5 +1,4 @@
 import { and, sql, type SQL } from 'drizzle-orm';
-import { DURATIONS } from '../../../domain/poll';
 import type { PollPage } from '../../../domain/wire/polls';
 import { after, SECOND } from '../../core/clock';
 import type { Db } from '../../db/database';
@@ -13,12 +12,9 @@ import { IS_OPEN, polls } from '../../schema/polls';
 /** A poll with less left than this could close before its card reaches the top of the stack. */
 const TIME_TO_VOTE = 45 * SECOND;
 
-const LONGEST = sql.raw(`interval '${Math.max(...DURATIONS)} minutes'`);
-
-// PostgreSQL reads these votes once into memory. A look-up per poll took six times as long for a heavy voter.
-const HAS_VOTED = sql`${polls.id} in (
-  select ${votes.pollId} from ${votes}
-  where ${votes.voterId} = ${VIEWER} and ${votes.createdAt} >= ${sql.placeholder('time')}::timestamptz - ${LONGEST})`;
+// One look-up per poll. Reading all of a voter's recent votes at once is slower unless nearly every poll is passed over.
+const HAS_VOTED = sql`exists (
+  select from ${votes} where ${votes.voterId} = ${VIEWER} and ${votes.pollId} = ${polls.id} offset 0)`;
 
 // CASE makes the vote the first check, and so the only one for a poll that is passed over.
 const VOTABLE = sql`case when ${polls.authorId} = ${VIEWER} or ${HAS_VOTED} then false else ${isWelcome(VIEWER)} end`;
