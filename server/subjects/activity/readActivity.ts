@@ -21,7 +21,7 @@ import { friendRequests, friends } from '../../schema/friends';
 import { polls } from '../../schema/polls';
 import { withTitle } from '../accounts/people';
 import { NEWEST_FIRST, type Position } from '../polls/paging';
-import { pollQuery, VIEWER } from '../polls/readPolls';
+import { pollsByIds, VIEWER } from '../polls/readPolls';
 import { canSee } from '../visibility/canSee';
 import { isWelcome } from '../visibility/feedConditions';
 import { KEPT_FOR } from './expiry';
@@ -79,11 +79,6 @@ const readUnread = statement<Reader, { unread: number }>(
     from (select from ${activity} where not is_read and ${IS_SHOWN} limit ${sql.raw(String(MOST_UNREAD))}) shown`,
 );
 
-const pollsById = pollQuery<{ ids: string[] }>(
-  'activity_polls',
-  sql`${polls.id} = any(${sql.placeholder('ids')}::uuid[])`,
-);
-
 const cursorParts = z
   .tuple([z.string().regex(/^\d{1,14}$/), id])
   .transform(([ms, id]) => ({ time: new Date(+ms), id }));
@@ -120,7 +115,7 @@ export async function readActivity(
   const found = await readPage(db, { ...readerOf(viewerId, now), ...from });
   const rows = found.slice(0, PAGE_SIZE);
   const [seen, unread] = await Promise.all([
-    pollsById(db, { viewerId, ids: rows.flatMap(row => row.pollId ?? []) }),
+    pollsByIds(db, { viewerId, ids: rows.flatMap(row => row.pollId ?? []) }),
     countUnread(db, viewerId, now),
   ]);
 

@@ -6,7 +6,7 @@ import { HAS_ENDED, polls } from '../../schema/polls';
 import { votes } from '../../schema/votes';
 import { isWelcome } from '../visibility/feedConditions';
 import { NEWEST_FIRST, PAGE_LIMIT, PAGE_SIZE, pageThrough, placeOf, type Position } from './paging';
-import { pollQuery, pollsQuery, VIEWER, visible } from './readPolls';
+import { pollQuery, pollsByIds, VIEWER, visible } from './readPolls';
 import { writeCursor } from '../../core/cursor';
 
 const IS_MINE = eq(polls.authorId, VIEWER);
@@ -48,18 +48,11 @@ const latestVotes = statement<Position & { viewerId: string }, { id: string; tim
     order by created_at desc, poll_id desc ${PAGE_LIMIT}`,
 );
 
-const IDS = sql`${sql.placeholder('ids')}::uuid[]`;
-const inGivenOrder = pollsQuery<{ ids: string[] }>(
-  'polls_by_ids',
-  [visible(sql`${polls.id} = any(${IDS})`)],
-  sql`order by array_position(${IDS}, ${polls.id})`,
-);
-
 export async function readVotedPolls(db: Db, viewerId: string, cursor?: string): Promise<PollPage> {
   const found = await latestVotes(db, { viewerId, ...placeOf(cursor, NEWEST_FIRST).from });
   const last = found.length > PAGE_SIZE ? found[PAGE_SIZE - 1] : undefined;
   return {
-    polls: await inGivenOrder(db, { viewerId, ids: found.slice(0, PAGE_SIZE).map(vote => vote.id) }),
+    polls: await pollsByIds(db, { viewerId, ids: found.slice(0, PAGE_SIZE).map(vote => vote.id) }),
     nextCursor: last ? writeCursor([0, Math.round(last.time), last.id]) : null,
   };
 }

@@ -104,6 +104,15 @@ export function pollQuery<Values extends object>(
   return pollsQuery(name, [visible(which, sql`${order} ${limit}`)], order);
 }
 
+const IDS = sql`${sql.placeholder('ids')}::uuid[]`;
+
+/** In the order given. */
+export const pollsByIds = pollsQuery<{ ids: string[] }>(
+  'polls_by_ids',
+  [visible(sql`${polls.id} = any(${IDS})`)],
+  sql`order by array_position(${IDS}, ${polls.id})`,
+);
+
 const pollById = pollQuery<{ id: string }>('poll_by_id', eq(polls.id, sql.placeholder('id')));
 
 export async function findPoll(db: Db, viewerId: string | null, id: string): Promise<Poll | undefined> {
