@@ -1,6 +1,7 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { startFcmStandIn } from '../../local/standIns/fcm';
 import { startGoogleStandIn } from '../../local/standIns/google';
+import { newRsaKey } from '../../local/standIns/signingKey';
 import { createFcm } from './fcm';
 import type { Push } from './message';
 import { outcomeOfAnswer } from './outcome';
@@ -14,8 +15,10 @@ const PUSH: Push = {
   collapseId: 'p1',
 };
 
+const googleKey = newRsaKey();
+
 async function start() {
-  const google = await startGoogleStandIn();
+  const google = await startGoogleStandIn(googleKey);
   const standIn = await startFcmStandIn({ google });
   onTestFinished(async () => void (await Promise.all([standIn.close(), google.close()])));
   return { google, standIn, fcm: createFcm(standIn.settings) };

@@ -32,6 +32,7 @@ test('a watch is answered at once, and counts then arrive coalesced and in order
   const late = await watching(voters[0], poll);
   const closed = { name: 'poll:closed', pollId: poll.id, winner: 'B' };
   await expect.poll(() => late.about(poll)).toMatchObject([{ name: 'poll:counts', votesB: 40 }, closed]);
+  await expect.poll(() => socket.about(poll).at(-1)).toEqual(closed);
   await author.ok('DELETE', `/polls/${poll.id}`);
   for (const watcher of [socket, late]) {
     await expect.poll(() => watcher.about(poll).at(-1)).toEqual({ name: 'poll:removed', pollId: poll.id });
