@@ -3,7 +3,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import type pg from 'pg';
 import type { Db } from './database';
 import { isDeadlock, isUnanswered } from './errors';
-import { keepingPlans } from './statement';
+import { keepingPlans } from './prepared';
 
 const DEADLOCK_TRIES = 4;
 

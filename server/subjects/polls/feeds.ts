@@ -1,44 +1,17 @@
-import { and, eq, gte, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 import type { Audience, Category } from '../../../domain/poll';
 import type { Poll } from '../../../domain/wire/polls';
 import type { Answer } from '../../../domain/wire/routes';
 import type { Db } from '../../db/database';
-import { friends } from '../../schema/friends';
 import { isWelcome } from '../visibility/feedConditions';
 import { aroundWithheldStreaks } from '../visibility/streaks';
-import { NEWEST_FIRST, PAGE_LIMIT, PAGE_SIZE, pageThrough, type Position } from './paging';
+import { circlePage } from './circlePage';
+import { NEWEST_FIRST, PAGE_LIMIT, pageThrough, type Position } from './paging';
 import { pollsQuery, VIEWER, visible, type PollQuery } from './readPolls';
 import { IN_FEED, OPEN_IN_FEED, polls } from '../../schema/polls';
-import { canSee } from '../visibility/canSee';
 
 const { orderBy, isPast } = NEWEST_FIRST;
 const PAGE = sql`${orderBy} ${PAGE_LIMIT}`;
-
-/**
- * The newest polls of a viewer's circle, for one index look-up per friend, however much each has posted.
- * A page cannot reach back past the point where a pageful of authors' latest polls are there to fill it.
- */
-function amongNewestOfCircle(listed: SQL | undefined, wanted: SQL | undefined): SQL {
-  const shown = and(wanted, canSee(VIEWER));
-  const newestBy = (author: SQL, only: SQL | undefined, limit: SQL): SQL => sql`lateral (
-    select ${polls.id}, ${polls.createdAt} from ${polls}
-    where ${and(eq(polls.authorId, author), listed, only)} ${orderBy} ${limit})`;
-  const floor = sql`coalesce((select created_at from pageful), '-infinity')`;
-  return sql`${polls.id} = any(array(
-    with latest as materialized (
-      select circle.author, newest.*
-      from (select ${friends.friendId} as author from ${friends} where ${friends.userId} = ${VIEWER}
-            union all select ${VIEWER}) circle, ${newestBy(sql`circle.author`, undefined, sql`limit 1`)} newest
-    ), pageful as materialized (
-      select created_at from (select * from latest order by created_at desc offset 0) sorted
-      where exists (select from ${polls} where ${polls.id} = sorted.id and ${shown} offset 0)
-      order by created_at desc offset ${sql.raw(String(PAGE_SIZE))} limit 1
-    )
-    select page.id
-    from latest, ${newestBy(sql`latest.author`, and(gte(polls.createdAt, floor), shown), PAGE_LIMIT)} page
-    where latest.created_at >= ${floor}
-    order by page.created_at desc, page.id desc ${PAGE_LIMIT}))`;
-}
 
 function publicPage(which: SQL | undefined): SQL {
   // IS TRUE keeps the cursor from the index, which must start where the stretch does.
@@ -60,10 +33,7 @@ function feed(scope: Audience, status: 'any' | 'open'): Record<'whole' | 'chosen
   const stretch = (name: string, only: { listed?: SQL; wanted?: SQL }): FeedStretch => {
     const listed = and((status === 'open' ? OPEN_IN_FEED : IN_FEED)[scope], only.listed);
     const wanted = and(only.wanted, isWelcome(VIEWER));
-    const page =
-      scope === 'public'
-        ? publicPage(and(listed, wanted))
-        : visible(amongNewestOfCircle(and(listed, isPast), wanted), PAGE);
+    const page = scope === 'public' ? publicPage(and(listed, wanted)) : circlePage(and(listed, isPast), wanted);
     return pollsQuery(`${scope}_${status}_${name}`, [DAILIES, page], orderBy);
   };
   const category = sql.placeholder('category');

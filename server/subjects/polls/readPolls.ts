@@ -77,6 +77,18 @@ function shape(seen: Seen): Poll {
   };
 }
 
+/** All that a poll query can be given. */
+const VALUE_TYPES = {
+  viewerId: 'uuid',
+  id: 'uuid',
+  ids: 'uuid[]',
+  time: 'timestamptz',
+  category: 'category',
+  key: 'text',
+};
+
+type PollValues = Partial<Record<keyof typeof VALUE_TYPES, unknown>>;
+
 export type PollQuery<Values> = (db: Db, values: Values & { viewerId: string | null }) => Promise<Poll[]>;
 
 /** Picks those of the polls that `which` names that the viewer may see. `page` orders and limits them. */
@@ -85,17 +97,17 @@ export function visible(which: SQL | undefined, page?: SQL): SQL {
 }
 
 /** Reads several picks of `visible` in one round trip, which costs more than a small query does. */
-export function pollsQuery<Values extends object>(name: string, picks: SQL[], order?: SQL): PollQuery<Values> {
-  const read = statement<Values, Seen>(
+export function pollsQuery<Values extends PollValues>(name: string, picks: SQL[], order?: SQL): PollQuery<Values> {
+  const read = statement<PollValues, Seen>(
     name,
     sql`select ${SEEN} from (${sql.join(picks, sql` union all `)}) polls ${order}`,
-    { asJson: true },
+    { sharedAs: VALUE_TYPES },
   );
   return async (db, values) => (await read(db, values)).map(shape);
 }
 
 /** Reads one pick of `visible`. */
-export function pollQuery<Values extends object>(
+export function pollQuery<Values extends PollValues>(
   name: string,
   which: SQL | undefined,
   order?: SQL,
