@@ -83,8 +83,8 @@ describe('how a send ends', () => {
   });
 
   test("another service account's key gets no access token", async () => {
-    const [{ standIn }, other] = await Promise.all([start(), start()]);
-    const account = { ...standIn.settings.account, privateKey: other.google.account.privateKey };
+    const { standIn } = await start();
+    const account = { ...standIn.settings.account, privateKey: newRsaKey() };
     const outcome = await createFcm({ ...standIn.settings, account }).send(PUSH);
     expect(outcome).toMatchObject({ fate: 'notAccepted', reason: expect.stringContaining('invalid_grant') });
   });
