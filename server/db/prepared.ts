@@ -1,4 +1,5 @@
 import { DrizzleQueryError, fillPlaceholders, sql, type Query } from 'drizzle-orm';
+import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Db } from './database';
 
@@ -34,5 +35,29 @@ export function prepared<Values, Row>(name: string, { sql: text, params }: Query
     } catch (cause) {
       throw new DrizzleQueryError(text, values, cause as Error);
     }
+  };
+}
+
+interface Preparable<Result> {
+  prepare(name: string): { execute(values: Record<string, unknown>): Promise<Result> };
+}
+
+export type Built<Values, Result> = (db: Db, values: Values) => Promise<Result>;
+
+let builtQueries = 0;
+
+/**
+ * A Drizzle query with placeholders, built and planned once per connection. Building one takes this process two or
+ * three times as long as running it, so this is for those that every post runs.
+ */
+export function builtOnce<Result>(build: (db: Db) => Preparable<Result>): Built<Record<string, unknown>, Result> {
+  const name = `built_${builtQueries++}`;
+  const built = new WeakMap<pg.Pool | pg.PoolClient, ReturnType<Preparable<Result>['prepare']>>();
+  return (db, values) => {
+    const connection = connections.get(db);
+    if (!connection) return build(db).prepare(name).execute(values);
+    const query = built.get(connection) ?? build(drizzle(connection) as Db).prepare(name);
+    built.set(connection, query);
+    return query.execute(values);
   };
 }

@@ -2,6 +2,7 @@ import { and, eq, not, sql } from 'drizzle-orm';
 import { DateTime } from 'luxon';
 import type { ModerationNotice } from '../../../domain/wire/activity';
 import type { Db } from '../../db/database';
+import { statement } from '../../db/statement';
 import { friendRequests } from '../../schema/friends';
 import { deliveries, outbox } from '../../schema/notifications';
 import { polls } from '../../schema/polls';
@@ -25,13 +26,15 @@ interface Consequences {
   pushes: (typeof outbox.$inferInsert)[];
 }
 
+const readAuthors = statement<{ ids: string[] }, { id: string; authorId: string | null }>(
+  'authors_of',
+  sql`select id, author_id as "authorId" from ${polls} where id = any(${sql.placeholder('ids')}::uuid[])`,
+);
+
 async function authorsOf(tx: Db, announcements: Announcement[]): Promise<Map<string, string | null>> {
   const ids = announcements.flatMap(one => ('pollId' in one ? one.pollId : []));
   if (ids.length === 0) return new Map();
-  const rows = await tx
-    .select({ id: polls.id, authorId: polls.authorId })
-    .from(polls)
-    .where(sql`${polls.id} = any(${sql.param(ids)})`);
+  const rows = await readAuthors(tx, { ids });
   return new Map(rows.map(poll => [poll.id, poll.authorId]));
 }
 

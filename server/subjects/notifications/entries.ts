@@ -1,7 +1,8 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Clock } from '../../core/clock';
 import { noteChange } from '../../db/changes';
 import type { Db } from '../../db/database';
+import { statement } from '../../db/statement';
 import type { Job } from '../../jobs/jobs';
 import { takeDue, whenDue } from '../../jobs/takeDue';
 import { users } from '../../schema/accounts';
@@ -28,26 +29,29 @@ export type CrowdNews = Pick<typeof activityBacklog.$inferSelect, 'kind' | 'poll
   afterUserId: string | null;
 };
 
-const rowsOf = (entries: Entry[]): SQL => sql`json_to_recordset(${JSON.stringify(entries)}::text::json) as entry (
+const rowsOf = (json: string | Placeholder): SQL => sql`json_to_recordset(${json}::text::json) as entry (
   "userId" uuid, kind activity_kind, "pollId" uuid, "personId" uuid, "isRead" boolean, "createdAt" timestamptz)`;
 
 /** Nobody is told the same thing twice, so what can happen again must first make room. */
 export async function forgetEarlier(tx: Db, entries: Entry[]): Promise<void> {
   if (entries.length === 0) return;
   await tx.execute(sql`
-    delete from ${activity} using ${rowsOf(entries)}
+    delete from ${activity} using ${rowsOf(JSON.stringify(entries))}
     where user_id = "userId" and ${activity.kind} = entry.kind and (poll_id = "pollId" or person_id = "personId")`);
 }
 
 /** The lock passes over an account that is being erased at this moment, where the foreign key would fail them all. */
-async function storeEntries(tx: Db, entries: Entry[]): Promise<void> {
-  if (entries.length === 0) return;
-  await tx.execute(sql`
-    insert into ${activity} (user_id, kind, poll_id, person_id, is_read, created_at)
+const insertEntries = statement<{ entries: string }, object>(
+  'store_entries',
+  sql`insert into ${activity} (user_id, kind, poll_id, person_id, is_read, created_at)
     select "userId", kind, "pollId", "personId", "isRead" is true, "createdAt"
-    from ${rowsOf(entries)} join ${users} on ${users.id} = "userId" and ${users.deletedAt} is null
-    for key share of ${users}
-    on conflict do nothing`);
+    from ${rowsOf(sql.placeholder('entries'))}, lateral (
+      select from ${users} where ${users.id} = "userId" and ${users.deletedAt} is null for key share) living
+    on conflict do nothing`,
+);
+
+async function storeEntries(tx: Db, entries: Entry[]): Promise<void> {
+  if (entries.length > 0) await insertEntries(tx, { entries: JSON.stringify(entries) });
 }
 
 /** Stores the entries, and those for the first stretch of each crowd. The rest of a crowd is left to the job. */

@@ -4,10 +4,10 @@ import type { NewOption, NewPoll, Option, Poll } from '../../../domain/wire/poll
 import { photos } from '../../schema/media';
 import { PHOTO_FIELDS, polls, WORD_FIELDS, type PollContent, type WordField } from '../../schema/polls';
 
-const FIELDS = [...WORD_FIELDS, ...PHOTO_FIELDS];
+export const CONTENT_FIELDS = [...WORD_FIELDS, ...PHOTO_FIELDS];
 
 /** What is left of a deleted poll's content. */
-export const NO_CONTENT = Object.fromEntries(FIELDS.map(field => [field, null])) as PollContent;
+export const NO_CONTENT = Object.fromEntries(CONTENT_FIELDS.map(field => [field, null])) as PollContent;
 
 const wordsIn = (option: NewOption): string | null => (option.kind === 'text' ? option.text : option.caption || null);
 const photoIn = (option: NewOption): string | null => (option.kind === 'photo' ? option.photoPath : null);
@@ -46,7 +46,7 @@ const sizeOf = (side: Choice): SQL => sql`case when ${polls[`photo${side}`]} is 
 
 /** The select list of `SelectedContent`. */
 export const CONTENT = sql`${sql.join(
-  FIELDS.map(field => sql`${polls[field]} as ${sql.identifier(field)}`),
+  CONTENT_FIELDS.map(field => sql`${polls[field]} as ${sql.identifier(field)}`),
   sql`, `,
 )}, ${sizeOf('A')} as "sizeA", ${sizeOf('B')} as "sizeB"`;
 

@@ -40,7 +40,7 @@ function wordsOf(text: string, word: RegExp, names: string[]): string {
 function readingsOf(text: string, names: string[]): string[] {
   const seen = text.normalize('NFKC').replace(UNSEEN, '');
   const disguised = wordsOf(seen, WORD_WITH_DISGUISES, names);
-  return [disguised, disguised.replace(SPELLED_OUT, ''), wordsOf(seen, WORD_BY_CASE, names)];
+  return [...new Set([disguised, disguised.replace(SPELLED_OUT, ''), wordsOf(seen, WORD_BY_CASE, names)])];
 }
 
 export function isOffensive(text: string): boolean {
