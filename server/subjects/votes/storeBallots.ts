@@ -45,9 +45,11 @@ export interface Outcome extends VotingRecord {
 const { placeholder } = sql;
 const now = sql`${placeholder('now')}::timestamptz`;
 
+const distinctPolls = sql`${placeholder('distinctPolls')}::uuid[]`;
+
 // A poll past its time is read without a lock, or a flood of late votes would keep the closing job out.
 const votedOn = sql`select id, author_id, audience, hidden, status, votes_a, votes_b, version
-  from polls where id = any(${placeholder('distinctPolls')}::uuid[])`;
+  from polls where id = any(${distinctPolls})`;
 
 // The device that voted learns from its receipt. Telling it too would bring a read of the profile after every vote.
 const tellOtherDevices = changeOf(
@@ -60,32 +62,34 @@ const tellOfNewTitles = changeOf(
   ['profile'],
 );
 
-// Each lock waits on a count of the step before, which forces the order: polls, users, allowances.
+// Locks are taken in one order: polls, users, allowances. The sort by voter cannot end before every poll is locked.
+// Every poll has a ballot, so FULL changes no row. It rules out comparing each ballot with each poll.
 // A locked row is read as it is now, not as it was when the statement began.
 const store = statement<Record<string, unknown>, Outcome>(
   'store_ballots',
   sql`
   with running as materialized (
     ${votedOn} and closes_at > ${now} order by id for no key update
-  ), poll as materialized (
+  ), poll as (
     select *, false as is_over from running
     union all select *, true from (${votedOn} and id not in (select id from running)) late
+    where (select count(*) from running) < cardinality(${distinctPolls})
   ), ballot as materialized (
     select * from unnest(
       ${placeholder('voters')}::uuid[], ${placeholder('tokenHashes')}::text[], ${placeholder('polls')}::uuid[],
       ${placeholder('choices')}::text[]::choice[], ${placeholder('vias')}::text[]::via[]
     ) with ordinality as sent (voter_id, token_hash, poll_id, choice, via, place)
-    where (select count(*) from poll) >= 0 order by voter_id
+    full join poll on poll.id = sent.poll_id order by voter_id
   ), judged as materialized (
-    select ballot.*, voter.votes_cast, voter.closed_votes, voter.majority_votes, session.renew,
-      poll.votes_a, poll.votes_b, poll.version, allowance.used, allowance.resets_at,
+    select voter_id, token_hash, poll_id, choice, via, place, votes_a, votes_b, version,
+      voter.votes_cast, voter.closed_votes, voter.majority_votes, session.renew, allowance.used, allowance.resets_at,
       case
         when session.renew is null or voter.set_up is null then 'signed_out'
         when not voter.set_up then 'setup_required'
-        when poll.id is null or poll.status = 'deleted'
-          or not ${canSee(sql`ballot.voter_id`, alias(polls, 'poll'))} then 'not_found'
-        when poll.author_id = ballot.voter_id then 'own_poll'
-        when poll.status = 'closed' or poll.is_over then 'closed'
+        when ballot.id is null or ballot.status = 'deleted'
+          or not ${canSee(sql`ballot.voter_id`, alias(polls, 'ballot'))} then 'not_found'
+        when ballot.author_id = ballot.voter_id then 'own_poll'
+        when ballot.status = 'closed' or ballot.is_over then 'closed'
         when ballot.via = 'feed' or voter.pro then 'valid'
         when allowance.resets_at is null or allowance.resets_at <= ${now} then 'no_allowance'
         when allowance.used >= ${sql.raw(String(FREE.limits.quickPickVotes))} then 'quota'
@@ -104,13 +108,14 @@ const store = statement<Record<string, unknown>, Outcome>(
       where ballot.via = 'quickpick' and not voter.pro and user_id = ballot.voter_id and kind = 'quickPickVotes'
       for no key update
     ) allowance on true
-    left join poll on poll.id = ballot.poll_id
   ), stored as (
     insert into votes (voter_id, poll_id, choice, via, created_at)
     select voter_id, poll_id, choice, via, ${now} from judged where verdict = 'valid' order by place
     on conflict do nothing returning voter_id, poll_id, choice
-  ), counted as materialized (
-    select voter_id, token_hash, votes_cast, used from judged where voter_id in (select voter_id from stored)
+  ), result as materialized (
+    select *, (voter_id in (select voter_id from stored))::int as added from judged
+  ), counted as not materialized (
+    select * from result where added = 1
   ), tally as (
     update polls set votes_a = votes_a + added.a, votes_b = votes_b + added.b, version = version + added.a + added.b
     from (
@@ -128,8 +133,7 @@ const store = statement<Record<string, unknown>, Outcome>(
     coalesce(tally.version, result.version) as version,
     votes_cast + added as "votesCast", closed_votes as "closedVotes", majority_votes as "majorityVotes",
     renew as "renewSession", used + added as "quotaUsed", date_part('epoch', resets_at) * 1000 as "quotaResetsAt"
-  from (select *, (voter_id in (select voter_id from stored))::int as added from judged) result
-  left join tally on tally.id = result.poll_id
+  from result left join tally on tally.id = result.poll_id
   order by place`,
 );
 
