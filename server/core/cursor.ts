@@ -14,15 +14,3 @@ export function readCursor<T>(cursor: string, parts: z.ZodType<T>): T {
   if (read.success) return read.data;
   throw badCursor();
 }
-
-const seq = z.tuple([
-  z
-    .string()
-    .regex(/^\d{1,15}$/)
-    .transform(Number),
-]);
-
-/** For a list in falling order of a serial number: the number that the page's rows are below. */
-export function readSeqCursor(cursor: string | undefined): number {
-  return cursor ? readCursor(cursor, seq)[0] : Number.MAX_SAFE_INTEGER;
-}

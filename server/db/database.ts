@@ -28,7 +28,7 @@ export interface Database {
   db: Db;
   urgent: UrgentDb;
   lists: ListsDb;
-  /** How many queries are waiting for a connection of `db` or `lists`. */
+  /** How many queries are waiting for a connection of `db` or `lists`. A shared one counts once for each caller. */
   backlog(): number;
   close(): Promise<void>;
 }

@@ -6,8 +6,17 @@ import { prepared, type Prepared } from './prepared';
 /** The SQL type of each of a query's values. */
 export type ValueTypes<Values> = Record<keyof Values, string>;
 
+interface Found<Row> {
+  rows: Row[] | null;
+}
+
 /** Few enough that a rush is spread over all of a pool's connections, and that nobody waits long for the others. */
 const MOST_CALLS = 4;
+
+const riders = new WeakMap<Db, number>();
+
+/** How many calls wait on another's query, which a pool's own count of waiting queries leaves out. */
+export const ridersOn = (db: Db): number => riders.get(db) ?? 0;
 
 /** Runs a query once for each row of `calls`, and gives each run's rows as one JSON value. */
 function forEachCall({ sql: text, params }: Query, types: Record<string, string>): Query {
@@ -30,12 +39,18 @@ function forEachCall({ sql: text, params }: Query, types: Record<string, string>
  * and starting its plan are a third of the work, and decoding its rows field by field would be another third.
  */
 export function shared<Values, Row>(name: string, query: Query, types: ValueTypes<Values>): Prepared<Values, Row> {
-  const read = prepared<{ calls: string }, { rows: Row[] | null }>(name, forEachCall(query, types));
-  const loaders = new WeakMap<Db, DataLoader<Values, { rows: Row[] | null }>>();
+  const read = prepared<{ calls: string }, Found<Row>>(name, forEachCall(query, types));
+  const loaders = new WeakMap<Db, DataLoader<Values, Found<Row>>>();
+
+  function readAll(db: Db, calls: readonly Values[]): Promise<Found<Row>[]> {
+    const ride = (sign: 1 | -1): void => void riders.set(db, ridersOn(db) + sign * (calls.length - 1));
+    ride(1);
+    return read(db, { calls: JSON.stringify(calls) }).finally(() => ride(-1));
+  }
+
   return async (db, values) => {
     const loader =
-      loaders.get(db) ??
-      new DataLoader(calls => read(db, { calls: JSON.stringify(calls) }), { cache: false, maxBatchSize: MOST_CALLS });
+      loaders.get(db) ?? new DataLoader(calls => readAll(db, calls), { cache: false, maxBatchSize: MOST_CALLS });
     loaders.set(db, loader);
     return (await loader.load(values)).rows ?? [];
   };

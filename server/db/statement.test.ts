@@ -16,7 +16,7 @@ const sources = readdirSync(packageFile('server'), { recursive: true, encoding: 
   .map(file => packageFile(`server/${file}`));
 const sourcesWith = (pattern: RegExp) => sources.filter(file => pattern.test(readFileSync(file, 'utf8')));
 
-/** What a column arrives as. `json` can be anything, and the two drivers read a wide number differently. */
+/** What a column arrives as. `json` can be anything, and a wide number arrives as text or, in JSON, as a number. */
 type Kind = 'string' | 'number' | 'boolean' | 'array' | 'object' | 'json' | 'wide number';
 type Shape = Map<string, Kind>;
 

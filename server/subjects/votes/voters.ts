@@ -1,15 +1,26 @@
 import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { z } from 'zod';
 import type { Answer } from '../../../domain/wire/routes';
 import { isMember, isProAt, person } from '../accounts/people';
 import { users } from '../../schema/accounts';
 import type { Db } from '../../db/database';
-import { readSeqCursor, writeCursor } from '../../core/cursor';
+import { readCursor, writeCursor } from '../../core/cursor';
 import { notFound, Refusal } from '../../core/refusal';
 import { hasBlockedByName } from '../visibility/feedConditions';
 import { readPoll } from '../polls/readPolls';
 import { votes } from '../../schema/votes';
 
 const PAGE_SIZE = 50;
+
+const cursorParts = z.tuple([
+  z
+    .string()
+    .regex(/^\d{1,15}$/)
+    .transform(Number),
+]);
+
+/** The serial number that a page's votes are below. */
+const ceilingOf = (cursor?: string): number => (cursor ? readCursor(cursor, cursorParts)[0] : Number.MAX_SAFE_INTEGER);
 
 interface VotersQuery {
   viewerId: string;
@@ -38,7 +49,7 @@ export async function readVoters(
     })
     .from(votes)
     .innerJoin(users, and(eq(users.id, votes.voterId), isMember))
-    .where(and(eq(votes.pollId, pollId), lt(votes.seq, readSeqCursor(cursor))))
+    .where(and(eq(votes.pollId, pollId), lt(votes.seq, ceilingOf(cursor))))
     .orderBy(desc(votes.seq))
     .limit(PAGE_SIZE + 1);
   const last = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
