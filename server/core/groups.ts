@@ -21,7 +21,7 @@ export function inGroups<Item>(keyOf: (item: Item) => unknown, work: (group: Ite
 
   function takeGroup(): Item[] {
     // Two even groups take turns best: this process answers one while the database works on the other.
-    // Uneven ones store 8 to 11% fewer votes, which is past the 10% that votes may lose against 1.0.0.
+    // Uneven ones store 8 to 11% fewer votes, which would put them over 10% behind 1.0.0's.
     const half = Math.ceil((queue.length + lastSize) / 2);
     const size = Math.min(LARGEST_GROUP, Math.max(TOO_FEW_TO_SPLIT, half));
     const group = new Map<unknown, Item>();

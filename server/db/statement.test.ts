@@ -118,3 +118,22 @@ test('a statement gives the same rows on its own, in a transaction and in a nest
   expect(await server.db.transaction(tx => echo(tx, values))).toEqual(rows);
   expect(await server.db.transaction(tx => tx.transaction(inner => echo(inner, values)))).toEqual(rows);
 });
+
+test('calls that share a query each get their own rows, and a failure spoils no later call', async () => {
+  const { placeholder } = sql;
+  const shares = statement<{ among: number }, object>(
+    'test_shares',
+    sql`select n, ${12}::int / ${placeholder('among')} as share from generate_series(1, ${placeholder('among')} % 3) n`,
+    { sharedAs: { among: 'int' } },
+  );
+  const divide = statement<{ by: number }, object>('test_divide', sql`select 12 / ${placeholder('by')}::int as part`);
+  for (const name of ['test_shares', 'test_divide']) STATEMENTS.delete(name);
+  const askAll = (db: typeof server.db) => Promise.all([1, 2, 3, 4, 6].map(among => shares(db, { among })));
+  const rows = [[{ n: 1, share: 12 }], [1, 2].map(n => ({ n, share: 6 })), [], [{ n: 1, share: 3 }], []];
+
+  expect(await askAll(server.db)).toEqual(rows);
+  await expect(divide(server.db, { by: 0 })).rejects.toMatchObject({ cause: { code: '22012' } });
+  expect(await divide(server.db, { by: 4 })).toEqual([{ part: 3 }]);
+  expect(await askAll(server.db)).toEqual(rows);
+  expect(await server.db.transaction(tx => tx.transaction(askAll))).toEqual(rows);
+});

@@ -28,7 +28,7 @@ function tooManyRequests(retryAfterSeconds: number): Refusal {
 }
 
 // @fastify/rate-limit counts in the same way, but its promises take a tenth of a vote's time in this process. That
-// stores up to 7% fewer on a hot poll, and so more than the 10% that votes may lose against 1.0.0.
+// stores up to 7% fewer votes, which would put them over 10% behind 1.0.0's.
 export function userRate({ max, timeWindow }: Rate): UserRate {
   const windows = new LRUCache<string, { requests: number; endsAt: number }>({ max: USERS_REMEMBERED });
   return userId => {
