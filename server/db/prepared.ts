@@ -3,7 +3,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Db } from './database';
 
-export type Prepared<Values, Row> = (db: Db, values: Values) => Promise<Row[]>;
+export type Statement<Values, Row> = (db: Db, values: Values) => Promise<Row[]>;
 
 const connections = new WeakMap<Db, pg.Pool | pg.PoolClient>();
 
@@ -19,7 +19,7 @@ const types = new pg.TypeOverrides();
 for (const time of [DATE, INTERVAL, TIMESTAMP, TIMESTAMPTZ]) types.setTypeParser(time, String);
 
 /** Runs a query under a name, so that each connection plans it once. */
-export function prepared<Values, Row>(name: string, { sql: text, params }: Query): Prepared<Values, Row> {
+export function prepared<Values, Row>(name: string, { sql: text, params }: Query): Statement<Values, Row> {
   const pieces = text.split(/\$\d+/).map(piece => sql.raw(piece));
   const places = Array.from(text.matchAll(/\$(\d+)/g), ([, place]) => Number(place) - 1);
 

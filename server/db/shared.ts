@@ -1,7 +1,7 @@
 import DataLoader from 'dataloader';
 import { Placeholder, sql, type Query } from 'drizzle-orm';
 import type { Db } from './database';
-import { prepared, type Prepared } from './prepared';
+import { prepared, type Statement } from './prepared';
 
 /** The SQL type of each of a query's values. */
 export type ValueTypes<Values> = Record<keyof Values, string>;
@@ -38,7 +38,7 @@ function forEachCall({ sql: text, params }: Query, types: Record<string, string>
  * Lets the calls that are made in one turn of the event loop share a query. For a page of polls, sending the query
  * and starting its plan are a third of the work, and decoding its rows field by field would be another third.
  */
-export function shared<Values, Row>(name: string, query: Query, types: ValueTypes<Values>): Prepared<Values, Row> {
+export function shared<Values, Row>(name: string, query: Query, types: ValueTypes<Values>): Statement<Values, Row> {
   const read = prepared<{ calls: string }, Found<Row>>(name, forEachCall(query, types));
   const loaders = new WeakMap<Db, DataLoader<Values, Found<Row>>>();
 

@@ -1,10 +1,9 @@
 import type { SQL } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
-import type { Db } from './database';
-import { prepared } from './prepared';
+import { prepared, type Statement } from './prepared';
 import { shared, type ValueTypes } from './shared';
 
-export type Statement<Values, Row> = (db: Db, values: Values) => Promise<Row[]>;
+export type { Statement };
 
 /** The SQL of every statement, by name. */
 export const STATEMENTS = new Map<string, string>();

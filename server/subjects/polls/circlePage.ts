@@ -2,17 +2,16 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { friends } from '../../schema/friends';
 import { polls } from '../../schema/polls';
 import { canSeeInCircle } from '../visibility/canSee';
-import { NEWEST_FIRST, PAGE_LIMIT, PAGE_SIZE } from './paging';
+import { NEWEST_FIRST, PAGE_LIMIT, PAGE_ROWS } from './paging';
 import { VIEWER } from './readPolls';
 
 const { orderBy } = NEWEST_FIRST;
-const FULL = sql.raw(String(PAGE_SIZE + 1));
 
 /** How many of each author's polls are glanced at: one, and a share of three more pages. */
-const DEPTH = sql`(select 1 + 3 * ${FULL} / count(*) from circle)`;
+const DEPTH = sql`(select 1 + 3 * ${PAGE_ROWS} / count(*) from circle)`;
 
 /** A poll that is older than a full draft's last cannot be on the page. */
-const FLOOR = sql`coalesce((select min(created_at) from draft having count(*) = ${FULL}), '-infinity')`;
+const FLOOR = sql`coalesce((select min(created_at) from draft having count(*) = ${PAGE_ROWS}), '-infinity')`;
 
 /**
  * A page of the newest polls of a viewer and their friends, for about one index look-up per friend, however much each

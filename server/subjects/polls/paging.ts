@@ -8,7 +8,8 @@ import { polls } from '../../schema/polls';
 export const PAGE_SIZE = 20;
 
 /** One poll more than a page, which shows whether another page follows. */
-export const PAGE_LIMIT = sql.raw(`limit ${PAGE_SIZE + 1}`);
+export const PAGE_ROWS = sql.raw(String(PAGE_SIZE + 1));
+export const PAGE_LIMIT = sql`limit ${PAGE_ROWS}`;
 
 /** Where a page begins: just past this time and id. */
 export interface Position {

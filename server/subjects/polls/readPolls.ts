@@ -96,7 +96,7 @@ export function visible(which: SQL | undefined, page?: SQL): SQL {
   return sql`(select * from ${polls} where ${which} and ${canSee(VIEWER)} ${page})`;
 }
 
-/** Reads several picks of `visible` in one round trip, which costs more than a small query does. */
+/** Reads several picks in one round trip. Each must apply the visibility rule, as `visible` and `circlePage` do. */
 export function pollsQuery<Values extends PollValues>(name: string, picks: SQL[], order?: SQL): PollQuery<Values> {
   const read = statement<PollValues, Seen>(
     name,
