@@ -88,12 +88,8 @@ test('a vote with no answer is marked unconfirmed on every screen until the answ
   people,
 }) => {
   const poll = await (await people.add('Ada')).post();
-  let letThrough = () => {};
-  const held = new Promise<void>(resolve => (letThrough = resolve));
-  const app = await openApp(await people.add('Ben'), {
-    path: 'quick-pick',
-    before: page => page.route('**/polls/*/votes', route => held.then(() => route.continue())),
-  });
+  const app = await openApp(await people.add('Ben'), { path: 'quick-pick' });
+  const letThrough = await app.hold('**/polls/*/votes');
   const mark = app.text('Vote not confirmed yet');
   await app.button('Vote A: Tacos').tap();
   await expect(mark).toBeVisible();

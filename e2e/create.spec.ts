@@ -228,8 +228,7 @@ test('a stalled upload can be cancelled, which keeps the draft', async ({ openAp
   await writePoll(app);
   await addPhotoA(app, await drawPhoto());
   await expect(app.button('Change photo for option A')).toBeVisible();
-  await app.page.route('**/media', () => {}, { times: 1 });
-  await app.button('Post publicly').tap();
+  await app.stall('**/media', () => app.button('Post publicly').tap());
   await app.button('Cancel upload').tap();
   await expect(app.page.getByRole('progressbar', { name: 'Uploading photos' })).toHaveCount(0);
   await app.button('Post publicly').tap();

@@ -67,10 +67,8 @@ test('a delete that is under way cannot be cancelled or closed', async ({ openAp
   const ada = await people.add('Ada');
   const poll = await ada.post();
   const app = await openApp(ada, { path: `p/${poll.id}` });
-  let letThrough = () => {};
-  const held = new Promise<void>(resolve => (letThrough = resolve));
   await app.button('Delete poll').tap();
-  await app.page.route(`**/polls/${poll.id}`, route => held.then(() => route.continue()));
+  const letThrough = await app.hold(`**/polls/${poll.id}`);
   await app.button('Delete').tap();
   await expect(app.button('Cancel')).toBeDisabled();
   await expect(app.button('Close')).toBeDisabled();

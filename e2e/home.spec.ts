@@ -163,9 +163,13 @@ test('a feed that fails to load says so, and Retry loads it', async ({ openApp, 
   const app = await openApp(await people.add('Ben'), {
     before: page => page.route('**/feed?*', route => route.fulfill({ status: 503, json })),
   });
-  await expect(app.text('Quick Poll is busy.')).toBeVisible();
-  await app.page.unrouteAll();
+  await expect(app.text(json.message)).toBeVisible();
+
+  // The app also tries again by itself, and an answer to that would take Retry away.
+  const letThrough = await app.hold('**/feed?*');
   await app.button('Retry').tap();
+  await expect(app.text(json.message)).toBeHidden();
+  letThrough();
   await expect(app.card(poll)).toBeVisible();
 });
 

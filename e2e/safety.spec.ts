@@ -141,10 +141,9 @@ test('a report, a block and an unblock whose answers are lost are found to be do
 test('a block that was under way when the app closed is finished at the next start', async ({ openApp, people }) => {
   const [poll, sam] = [await (await people.add('Ada')).post(), await people.add('Sam')];
   const app = await openApp(sam, { path: `p/${poll.id}` });
-  await app.page.route('**/block-author', () => {}, { times: 1 });
   await app.button('Report or block').tap();
   await app.button('Block author').tap();
-  await app.button('Block').tap();
+  await app.stall('**/block-author', () => app.button('Block').tap());
   await expect(app.button('Cancel')).toBeDisabled();
 
   await app.page.goto('/app/blocked');

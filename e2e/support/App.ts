@@ -80,6 +80,23 @@ export class App {
     await (await chooser).setFiles({ name, mimeType: name.endsWith('.png') ? 'image/png' : 'image/jpeg', buffer });
   }
 
+  /** Such requests wait until the returned function is called, and then reach the server. */
+  async hold(url: string): Promise<() => void> {
+    let letThrough = (): void => {};
+    const held = new Promise<void>(resolve => (letThrough = resolve));
+    await this.page.route(url, route => held.then(() => route.continue()));
+    return letThrough;
+  }
+
+  /** The next such request is never answered. Resolves once `send` has led to it, so that no later one is caught. */
+  async stall(url: string, send: () => Promise<void>): Promise<void> {
+    let onCaught = (): void => {};
+    const caught = new Promise<void>(resolve => (onCaught = resolve));
+    await this.page.route(url, () => onCaught(), { times: 1 });
+    await send();
+    await caught;
+  }
+
   private onTop(locator: Locator): Locator {
     return locator.and(this.page.locator(':not([data-covered] *)'));
   }
