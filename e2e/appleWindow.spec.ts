@@ -1,4 +1,4 @@
-import { startAppleFront, type AppleFront } from './support/appleFront';
+import { readyWith, startAppleFront, type AppleFront } from './support/appleFront';
 import { expect, test as base } from './support/test';
 import { WebKit } from './support/WebKit';
 
@@ -30,8 +30,7 @@ test("in WebKit, a newcomer goes from a poll's link through Apple's window to a 
   const poll = await ada.post();
   await safari.open(`${front.url}/p/${poll.id}`);
   await safari.tap(/Ramen/);
-  await safari.see('[role=button]', /^Sign in with Apple$/);
-  await expect.poll(front.nonces).toBe(1);
+  await safari.see(`${readyWith(1)} [role=button]`, /^Sign in with Apple$/);
   await safari.tap(/^Sign in with Apple$/);
   await safari.see('input', /^robin/);
   await safari.tap(/^Save$/);
@@ -45,11 +44,11 @@ test("Apple's window opens inside the tap, also after the page has waited longer
   server,
 }) => {
   const app = await openApp(null, { baseURL: front.url, before: page => page.clock.install() });
-  await app.page.waitForLoadState('networkidle');
-  for (const issued of [2, 3, 4]) {
+  await expect(app.page.locator(readyWith(1))).toBeAttached();
+  for (const attempts of [2, 3, 4]) {
     await server.advance(4 * 60);
     await app.page.clock.fastForward('04:00');
-    await expect.poll(front.nonces).toBe(issued);
+    await expect(app.page.locator(readyWith(attempts))).toBeAttached();
   }
   await app.button('Sign in with Apple').tap();
   await expect(app.field('Display name')).toHaveValue('Robin');
@@ -57,12 +56,12 @@ test("Apple's window opens inside the tap, also after the page has waited longer
 
 test('a blocked window says what to do, and Retry opens it', async ({ openApp, front }) => {
   const app = await openApp(null, { baseURL: front.url });
-  await app.page.waitForLoadState('networkidle');
+  await expect(app.page.locator(readyWith(1))).toBeAttached();
   await app.page.evaluate('window.blocksPopUps = true');
   await app.button('Sign in with Apple').tap();
   await expect(app.page.getByRole('alert')).toHaveText(/blocked Apple's sign-in window.*allow pop-ups/);
 
-  await expect.poll(front.nonces).toBe(2);
+  await expect(app.page.locator(readyWith(2))).toBeAttached();
   await app.page.evaluate('window.blocksPopUps = false');
   await app.button('Retry').tap();
   await expect(app.field('Display name')).toHaveValue('Robin');

@@ -22,10 +22,19 @@ const APPLE_SCRIPT = `window.AppleID = { auth: {
   },
 } };`;
 
+/** The app has its first attempt ready once Apple's script has loaded, and each later one once its nonce is hashed. */
+const COUNT_ATTEMPTS = `{
+  const { dataset } = document.documentElement;
+  const digest = crypto.subtle.digest.bind(crypto.subtle);
+  dataset.attempts = 1;
+  crypto.subtle.digest = (...input) => digest(...input).finally(() => dataset.attempts++);
+}`;
+
+/** Selects the page once the app has made this many attempts ready. A nonce that is still on its way does not count. */
+export const readyWith = (attempts: number): string => `html[data-attempts="${attempts}"]`;
+
 export interface AppleFront {
   url: string;
-  /** How many nonces the app has been given. */
-  nonces(): number;
   close(): void;
 }
 
@@ -56,7 +65,7 @@ export async function startAppleFront(serverUrl: string, name: string): Promise<
     const { pathname, searchParams } = new URL(incoming.url ?? '', url);
     if (pathname === '/appleauth/authorize') return response.end(await authorize(searchParams.get('nonce')));
     if (pathname.startsWith('/appleauth/'))
-      return response.setHeader('content-type', 'text/javascript').end(APPLE_SCRIPT);
+      return response.setHeader('content-type', 'text/javascript').end(APPLE_SCRIPT + COUNT_ATTEMPTS);
 
     const headers = { ...incoming.headers, 'accept-encoding': 'identity' };
     const outgoing = incoming.pipe(forward({ hostname, port, method: incoming.method, path: incoming.url, headers }));
@@ -85,7 +94,6 @@ export async function startAppleFront(serverUrl: string, name: string): Promise<
 
   return {
     url,
-    nonces: () => noncesByHash.size,
     close() {
       proxy.close();
       sockets.forEach(socket => socket.destroy());
