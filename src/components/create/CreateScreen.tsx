@@ -6,8 +6,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { TEXT_RULES } from '../../../domain/text';
 import { draft } from '../../utils/stores/draft';
 import { areAlike } from '../../utils/stores/draftRules';
-import { notices } from '../../utils/stores/notices';
-import { posting } from '../../utils/stores/posting';
+import { posting, tellPosted } from '../../utils/stores/posting';
 import { OrCoin } from '../poll/OrCoin';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Field } from '../ui/Field';
@@ -34,7 +33,7 @@ export function CreateScreen(): ReactElement {
     const poll = await posting.post();
     // Someone who has gone elsewhere meanwhile is not pulled away from it.
     if (poll && navigation.isFocused()) navigation.navigate('PollDetail', { id: poll.id, prompt: 'posted' });
-    else if (poll) notices.show('Your pickle was posted.', 'success');
+    else if (poll) tellPosted();
     const { question, optionA, optionB, durationMinutes } = draft.errors;
     if (poll || question) form.current?.scrollTo({ y: 0, animated: !poll });
     else if (optionA || optionB) form.current?.scrollTo({ y: optionsTop.current });

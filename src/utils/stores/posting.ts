@@ -35,6 +35,11 @@ function draftAsPoll(): NewPoll {
   return { question, audience, category, durationMinutes, optionA: optionOf('A'), optionB: optionOf('B') };
 }
 
+/** For an author who is not taken to their new poll. */
+export function tellPosted(): void {
+  notices.show('Your pickle was posted.', 'success');
+}
+
 /** Its input is the submission's key. The draft itself is held unchanged until the write has ended. */
 const post = new Write<string, Poll>({
   kind: 'post',
@@ -55,7 +60,7 @@ const post = new Write<string, Poll>({
     polls.absorb([poll]);
     feeds.add(poll);
     draft.clear();
-    if (!posting.isAwaited) notices.show('Your pickle was posted.', 'success');
+    if (!posting.isAwaited) tellPosted();
   },
   onFailed(_key, error) {
     const { submission } = draft.saved;
