@@ -234,3 +234,15 @@ test('a stalled upload can be cancelled, which keeps the draft', async ({ openAp
   await app.button('Post publicly').tap();
   await expect(app.heading('Weekend?')).toBeVisible();
 });
+
+test('an author who has left Create while posting is told, and stays where they went', async ({ openApp, people }) => {
+  const app = await openApp(await people.add('Ada'));
+  await writePoll(app);
+  const letThrough = await app.hold('**/polls');
+  await app.button('Post publicly').tap();
+  await app.goTo('Profile');
+  letThrough();
+  await expect(app.toast).toHaveText('Your pickle was posted.');
+  await expect(app.page.getByRole('tab', { name: 'Profile' })).toHaveAttribute('aria-selected', 'true');
+  await expect(app.totalVotes).toHaveCount(0);
+});
