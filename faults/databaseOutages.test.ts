@@ -67,3 +67,32 @@ test('a transaction that the network leaves hanging is refused, and never finish
   await expectNothingLost(site);
   expect(errorsLogged(site)).toEqual([]);
 });
+
+test('a connection that is lost with a crowd of votes on it loses no answer, and each voter then counts once', async () => {
+  const server = await site.serve();
+  const [author, ...voters] = await addPeople(site, server, 41);
+  const voteBothWays = (poll: { id: string }) =>
+    Promise.all(['A', 'B'].flatMap(choice => voters.map(voter => site.ledger.vote(voter, poll, choice))));
+
+  // More losses than the pool has connections, so that one which was never given back would show.
+  for (let losses = 0; losses < 5; losses++) {
+    const poll = await author.post();
+    const { voting } = await site.holding(`select from polls where id = '${poll.id}' for update`, async () => {
+      const voting = voteBothWays(poll);
+      await expect.poll(site.lockWaits).toBe(1);
+      await author.get('/me');
+      await site.sql("select pg_terminate_backend(pid, 5000) from pg_stat_activity where wait_event_type = 'Lock'");
+      return { voting };
+    });
+    const statuses = (await voting).map(answer => answer.status);
+    expect(statuses).toContain(503);
+    expect([200, 409, 503]).toEqual(expect.arrayContaining(statuses));
+
+    const again = (await voteBothWays(poll)).map(answer => answer.status);
+    expect(again.toSorted()).toEqual([...Array(40).fill(200), ...Array(40).fill(409)]);
+    const { votesA, votesB } = await author.get(`/polls/${poll.id}`);
+    expect(votesA + votesB).toBe(40);
+  }
+  await expectNothingLost(site);
+  expect(errorsLogged(site)).toEqual([]);
+});

@@ -1,3 +1,5 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 import { inGroups, sharedLookUp } from './groups';
 
@@ -42,6 +44,50 @@ test('a crowd is split into even groups', async () => {
   const { groups, next } = heldGroups();
   for (let n = 0; n < 64; n++) groups.add(String.fromCharCode(48 + n));
   expect([(await next())?.length, (await next())?.length]).toEqual([32, 32]);
+});
+
+test('a full group is sent ahead, while a few items and a third group wait', async () => {
+  const sizes: number[] = [];
+  const neverEnding = (group: number[]) => new Promise<void>(() => sizes.push(group.length));
+  const groups = inGroups(item => item, neverEnding, { mostAtOnce: 2 });
+  let next = 0;
+  const add = async (count: number) => {
+    for (let n = 0; n < count; n++) groups.add(next++);
+    await nextTurn();
+    return sizes;
+  };
+  expect(await add(16)).toEqual([16]);
+  expect(await add(15)).toEqual([16]);
+  expect(await add(1)).toEqual([16, 16]);
+  expect(await add(100)).toEqual([16, 16]);
+});
+
+test('however arrivals and ends interleave, each item is handed over once, in at most two groups at a time', async () => {
+  const step = fc.record({ keys: fc.array(fc.nat(40), { maxLength: 50, size: 'max' }), ending: fc.nat(2) });
+  const property = fc.asyncProperty(fc.array(step), async steps => {
+    const [added, handed]: { key: number }[][] = [[], []];
+    const running: (() => void)[] = [];
+    const groups = inGroups<{ key: number }>(
+      item => item.key,
+      group => {
+        handed.push(...group);
+        return new Promise(end => running.push(end));
+      },
+      { mostAtOnce: 2 },
+    );
+    for (const { keys, ending } of steps) {
+      const items = keys.map(key => ({ key }));
+      added.push(...items);
+      items.forEach(groups.add);
+      await nextTurn();
+      expect(running.length).toBeLessThanOrEqual(2);
+      running.splice(ending, 1)[0]?.();
+    }
+    for (await nextTurn(); running.length > 0; await nextTurn()) running.pop()?.();
+    expect(handed.length).toBe(added.length);
+    expect(new Set(handed).size).toBe(added.length);
+  });
+  await fc.assert(property, { seed: 1 });
 });
 
 test('questions asked together share a look-up, and a failure reaches them all but no later one', async () => {

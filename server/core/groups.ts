@@ -13,10 +13,16 @@ export interface Groups<Item> {
 /**
  * Hands items to `work` a group at a time: those that arrive during one group make up the next, and a lone one
  * goes at once. No group holds two items with the same key. `work` must not reject.
+ *
+ * With `mostAtOnce` above one, a crowd that is as large as the last group does not wait for that group to end.
  */
-export function inGroups<Item>(keyOf: (item: Item) => unknown, work: (group: Item[]) => Promise<void>): Groups<Item> {
+export function inGroups<Item>(
+  keyOf: (item: Item) => unknown,
+  work: (group: Item[]) => Promise<void>,
+  { mostAtOnce = 1 } = {},
+): Groups<Item> {
   let queue: Item[] = [];
-  let working = false;
+  let workers = 0;
   let lastSize = 0;
 
   function takeGroup(): Item[] {
@@ -35,18 +41,23 @@ export function inGroups<Item>(keyOf: (item: Item) => unknown, work: (group: Ite
     return [...group.values()];
   }
 
+  function isDueBeside(otherWorkers: number): boolean {
+    const fewest = otherWorkers === 0 ? 1 : Math.max(TOO_FEW_TO_SPLIT, lastSize);
+    return otherWorkers < mostAtOnce && queue.length >= fewest;
+  }
+
   async function workThroughAll(): Promise<void> {
-    working = true;
+    workers++;
     // Lets the other requests that were read in this turn of the event loop join the first group.
     await nextTurn();
-    while (queue.length > 0) await work(takeGroup());
-    working = false;
+    while (isDueBeside(workers - 1)) await work(takeGroup());
+    workers--;
   }
 
   return {
     add(item) {
       queue.push(item);
-      if (!working) void workThroughAll();
+      if (isDueBeside(workers)) void workThroughAll();
     },
     waiting: () => queue.length,
     clear: () => queue.splice(0),

@@ -41,6 +41,7 @@ export async function openEmbedded(folder: string): Promise<Database> {
   return {
     db,
     urgent: db as UrgentDb,
+    pipeline: work => work(db),
     lists: db as ListsDb,
     backlog: () => 0,
     async close() {

@@ -6,6 +6,7 @@ import { SECOND } from '../core/clock';
 import { packageFile } from '../core/packageFiles';
 import { forDriver, ignore, withConnection } from './connecting';
 import type { Database, Db, ListsDb, UrgentDb } from './database';
+import { pipelineOn } from './pipeline';
 import { pooled } from './pooled';
 import { ridersOn } from './shared';
 import { stamp, type Mode } from './stamp';
@@ -56,12 +57,13 @@ function timeWaits(pool: pg.Pool, onWait: (seconds: number) => void): void {
   Object.assign(pool, { connect: timed });
 }
 
-function connectionPool(url: string, max: number, settings: SessionSettings): pg.Pool {
+function connectionPool(url: string, max: number, settings: SessionSettings, { pipeline = false } = {}): pg.Pool {
   // Set once connected: PgBouncer refuses them as start-up parameters, and `?options=` in the address replaces those.
   const setUp = Object.entries({ ...EVERY_SESSION, ...settings }).map(([name, value]) => `set ${name} = '${value}';`);
   return new pg.Pool({
     connectionString: forDriver(url),
     max,
+    pipeline,
     keepAlive: true,
     idleTimeoutMillis: 0,
     connectionTimeoutMillis: 3 * SECOND,
@@ -92,7 +94,7 @@ export async function openPostgres(url: string, mode: Mode, options: Options = {
   await prepare(url, mode, options);
   const pools = {
     general: connectionPool(url, 10, {}),
-    urgent: connectionPool(url, 4, BY_KEY_ONLY),
+    urgent: connectionPool(url, 4, BY_KEY_ONLY, { pipeline: true }),
     lists: connectionPool(url, 6, BY_KEY_ONLY),
   };
   const { onWait } = options;
@@ -101,6 +103,7 @@ export async function openPostgres(url: string, mode: Mode, options: Options = {
   return {
     db,
     urgent: pooled(pools.urgent) as UrgentDb,
+    pipeline: pipelineOn(pools.urgent),
     lists,
     backlog: () => pools.general.waitingCount + pools.lists.waitingCount + ridersOn(db) + ridersOn(lists),
     close: async () => void (await Promise.all(Object.values(pools).map(pool => pool.end()))),

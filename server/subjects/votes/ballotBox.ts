@@ -1,5 +1,5 @@
 import type { Clock } from '../../core/clock';
-import type { UrgentDb } from '../../db/database';
+import type { Database } from '../../db/database';
 import { isDeadlock, isOutage } from '../../db/errors';
 import { inGroups } from '../../core/groups';
 import { LIMITS } from '../../core/limits';
@@ -19,14 +19,15 @@ export type BallotBox = (ballot: Ballot) => Promise<Outcome>;
 const voterOf = ({ ballot }: Waiting): string => ballot.userId;
 
 /** Votes that arrive during one commit share the next, one per user, because a commit reads each quota once. */
-export function createBallotBox(db: UrgentDb, clock: Clock): BallotBox {
-  const toStore = inGroups(voterOf, group => attempt(store, group));
+export function createBallotBox({ urgent, pipeline }: Database, clock: Clock): BallotBox {
+  // A full group is sent ahead, or the database would idle between two. That puts a hot poll over 10% behind 1.0.0's.
+  const toStore = inGroups(voterOf, group => attempt(store, group), { mostAtOnce: 2 });
   // Opening an allowance takes several queries, so it has a queue of its own and holds up no other vote.
   const toOpen = inGroups(voterOf, group => attempt(open, group));
 
   async function store(group: Waiting[]): Promise<void> {
     const ballots = group.map(waiting => waiting.ballot);
-    const outcomes = await storeBallots(db, ballots, clock.now());
+    const outcomes = await pipeline(db => storeBallots(db, ballots, clock.now()));
     // Answering waits its turn, so that the database is already at work on the next group meanwhile.
     // Answering first costs about a fifth of the votes a second.
     setImmediate(() =>
@@ -39,7 +40,7 @@ export function createBallotBox(db: UrgentDb, clock: Clock): BallotBox {
   }
 
   async function open(group: Waiting[]): Promise<void> {
-    await openAllowances(db, group.map(voterOf), 'quickPickVotes', clock.now());
+    await openAllowances(urgent, group.map(voterOf), 'quickPickVotes', clock.now());
     group.forEach(toStore.add);
   }
 

@@ -15,7 +15,7 @@ interface VoteParts {
 }
 
 export function voteRoutes(route: Route, { database, clock, sessions, countVote }: VoteParts): void {
-  const cast = createBallotBox(database.urgent, clock);
+  const cast = createBallotBox(database, clock);
   const refuseUnlessRepeat = refusingUnlessRepeat(database.urgent);
 
   route('POST /polls/:id/votes', async ({ bearer, params, body }) => {
