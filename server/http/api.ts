@@ -71,7 +71,8 @@ export function routesOn(app: FastifyInstance, sessions: Sessions, limits: RateL
         response: { ...(answer && { 200: answer }), '4xx': errorBody, '5xx': errorBody },
       },
       config: { access },
-      // A vote's receipt is always too short to compress.
+      // A vote's receipt is always too short to compress. Compression's hooks and a promise in `accessHooks` together
+      // cost a hot poll about 5% of its votes, which would put it at or over 10% behind 1.0.0's.
       ...(access === 'voter' && { compress: false }),
       onRequest: accessHooks(access, sessions, limits, rate),
       handler: handler as (request: unknown, reply: FastifyReply) => Promise<unknown>,

@@ -20,7 +20,7 @@ const voterOf = ({ ballot }: Waiting): string => ballot.userId;
 
 /** Votes that arrive during one commit share the next, one per user, because a commit reads each quota once. */
 export function createBallotBox({ urgent, pipeline }: Database, clock: Clock): BallotBox {
-  // A full group is sent ahead, or the database would idle between two. That puts a hot poll over 10% behind 1.0.0's.
+  // Unless a full group is sent ahead, the database idles between two, and a hot poll falls over 10% behind 1.0.0's.
   const toStore = inGroups(voterOf, group => attempt(store, group), { mostAtOnce: 2 });
   // Opening an allowance takes several queries, so it has a queue of its own and holds up no other vote.
   const toOpen = inGroups(voterOf, group => attempt(open, group));
