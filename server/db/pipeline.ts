@@ -1,7 +1,7 @@
-import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import type pg from 'pg';
 import type { Db, Pipeline } from './database';
+import { clientOf } from './pooled';
 import { keepingPlans } from './prepared';
 
 interface Loan {
@@ -11,9 +11,7 @@ interface Loan {
 }
 
 async function borrow(pool: pg.Pool): Loan['connection'] {
-  const client = await pool.connect().catch((cause: Error) => {
-    throw new DrizzleQueryError('connect', [], cause);
-  });
+  const client = await clientOf(pool);
   return { client, db: keepingPlans(drizzle(client) as Db, client) };
 }
 

@@ -7,10 +7,15 @@ import { keepingPlans } from './prepared';
 
 const DEADLOCK_TRIES = 4;
 
-async function transact<T>(pool: pg.Pool, ...[work, config]: Parameters<Db['transaction']>): Promise<T> {
-  const client = await pool.connect().catch((cause: Error) => {
-    throw new DrizzleQueryError('begin', [], cause);
+/** A failure is wrapped as a query's is, so that `isOutage` knows it. */
+export function clientOf(pool: pg.Pool): Promise<pg.PoolClient> {
+  return pool.connect().catch((cause: Error) => {
+    throw new DrizzleQueryError('connect', [], cause);
   });
+}
+
+async function transact<T>(pool: pg.Pool, ...[work, config]: Parameters<Db['transaction']>): Promise<T> {
+  const client = await clientOf(pool);
   // A silent connection may still be inside the transaction, which its next user would then commit.
   function hangUpIfSilent(error: unknown): never {
     if (isUnanswered(error)) void client.end();
