@@ -80,6 +80,7 @@ test('a connection that is lost with a crowd of votes on it loses no answer, and
     const { voting } = await site.holding(`select from polls where id = '${poll.id}' for update`, async () => {
       const voting = voteBothWays(poll);
       await expect.poll(site.lockWaits).toBe(1);
+      // A round trip, in which the rest of the crowd arrives and a second group is sent ahead.
       await author.get('/me');
       await site.sql("select pg_terminate_backend(pid, 5000) from pg_stat_activity where wait_event_type = 'Lock'");
       return { voting };
